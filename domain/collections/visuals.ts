@@ -1,0 +1,3 @@
+import type { CollectionSpec } from '@domain/collections/spec';
+
+export const visualsCollections = {} as const satisfies Record<string, CollectionSpec>;

@@ -1,0 +1,3 @@
+export const assistantCalls = {};
+
+export const assistantActions = {};

@@ -1,0 +1,3 @@
+export const crmCalls = {};
+
+export const crmActions = {};

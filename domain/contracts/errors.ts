@@ -1,0 +1,34 @@
+import type { z } from 'zod';
+
+/** Each is also a status code of callable functions, so a refusal crosses a call unchanged. */
+export type RefusalCode =
+  | 'invalid-argument'
+  | 'unauthenticated'
+  | 'permission-denied'
+  | 'not-found'
+  | 'already-exists'
+  | 'failed-precondition'
+  | 'resource-exhausted'
+  | 'unavailable';
+
+/** An expected failure, whose message is written for the user. */
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+
+  constructor(code: RefusalCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+export function parseOrRefuse<T>(schema: z.ZodType<T>, input: unknown): T {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+
+  const problems = parsed.error.issues
+    .slice(0, 3)
+    .map(({ message, path }) =>
+      path.length > 0 ? `${message} (${path.join('.')}).` : `${message}.`,
+    );
+  throw new Refusal('invalid-argument', problems.join(' '));
+}

@@ -1,0 +1,3 @@
+export const financeCalls = {};
+
+export const financeActions = {};

@@ -1,0 +1,3 @@
+export const projectsCalls = {};
+
+export const projectsActions = {};

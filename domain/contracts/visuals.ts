@@ -1,0 +1,3 @@
+export const visualsCalls = {};
+
+export const visualsActions = {};

@@ -1,0 +1,34 @@
+import Big from 'big.js';
+
+const formats = new Map<string, Intl.NumberFormat>();
+
+function formatFor(currency: string) {
+  const format =
+    formats.get(currency) ?? new Intl.NumberFormat('en', { style: 'currency', currency });
+  formats.set(currency, format);
+  return format;
+}
+
+/** Decimal places of a currency: 2 for GBP, 0 for JPY. */
+export function currencyDigits(currency: string) {
+  return formatFor(currency).resolvedOptions().maximumFractionDigits ?? 2;
+}
+
+/** Rounds half away from zero. */
+export function toMinor(major: Big.BigSource, currency: string) {
+  return new Big(major)
+    .times(10 ** currencyDigits(currency))
+    .round(0, Big.roundHalfUp)
+    .toNumber();
+}
+
+/** "12500.50", as a field or a spreadsheet takes it. */
+export function toMajorText(minor: number, currency: string) {
+  const digits = currencyDigits(currency);
+  return new Big(minor).div(10 ** digits).toFixed(digits);
+}
+
+/** "£12,500.50". */
+export function formatMoney(minor: number, currency: string) {
+  return formatFor(currency).format(Number(toMajorText(minor, currency)));
+}

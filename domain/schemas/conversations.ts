@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { idField, recordShape, storedFileSchema, titleField } from '@domain/schemas/fields';
+
+export const conversationSchema = z.object({
+  ...recordShape,
+  title: titleField,
+  createdBy: idField,
+  participantIds: z.array(idField),
+  lastMessagePreview: z.string(),
+  /** Set by the server before it writes a finance figure. Only studio owners can then join. */
+  ownersOnly: z.boolean(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;
+
+export const mentionSchema = z.object({
+  type: z.enum(['client', 'project', 'member', 'lead', 'deal']),
+  id: idField,
+  /** The name as it stands in the text, after the "@". */
+  label: z.string(),
+});
+export type Mention = z.infer<typeof mentionSchema>;
+
+export const messageSchema = z.object({
+  ...recordShape,
+  role: z.enum(['user', 'assistant']),
+  /** For a reply, the person whom it answers. */
+  authorId: idField,
+  text: z.string(),
+  attachments: z.array(storedFileSchema).default([]),
+  mentions: z.array(mentionSchema).default([]),
+  source: z.enum(['mobile', 'web']),
+  /** From the voice call. Only the message that carries it gets a spoken reply. */
+  voiceReceipt: idField.nullable().default(null),
+  // The rest is written by the server, on replies.
+  state: z.enum(['streaming', 'done', 'stopped', 'failed']).default('done'),
+  error: z.string().nullable().default(null),
+  actionIds: z.array(idField).default([]),
+  /** Answers or next requests that can be sent with a tap. */
+  choices: z.array(z.string()).default([]),
+  audioPath: z.string().nullable().default(null),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+/** Derived from the message, so that a repeated trigger answers once. Rules refuse such ids. */
+export function replyIdFor(messageId: string) {
+  return `reply-${messageId}`;
+}

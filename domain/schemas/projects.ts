@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { ADDRESS_MAX_CHARS, PHASES_MAX } from '@domain/limits';
+import {
+  dayField,
+  idField,
+  nameField,
+  ownedRecordShape,
+  textField,
+  titleField,
+} from '@domain/schemas/fields';
+
+const PERCENT_MESSAGE = 'Use a number from 0 to 100';
+
+export const phaseSchema = z.object({
+  /** Stable through renames, so that hours and invoices can point at it. */
+  id: idField,
+  name: nameField,
+  percent: z.int(PERCENT_MESSAGE).min(0, PERCENT_MESSAGE).max(100, PERCENT_MESSAGE),
+  /** The phase's share of the fee, in per cent. */
+  share: z.number(PERCENT_MESSAGE).min(0, PERCENT_MESSAGE).max(100, PERCENT_MESSAGE),
+});
+export type Phase = z.infer<typeof phaseSchema>;
+
+export const PROJECT_STATUSES = ['active', 'on_hold', 'done', 'archived'] as const;
+export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
+
+export const projectFields = z.object({
+  name: nameField,
+  clientId: idField.nullable(),
+  dealId: idField.nullable(),
+  status: z.enum(PROJECT_STATUSES),
+  siteAddress: textField(ADDRESS_MAX_CHARS),
+  phases: z.array(phaseSchema).max(PHASES_MAX, `A project has at most ${PHASES_MAX} phases`),
+});
+export const projectSchema = projectFields.extend(ownedRecordShape);
+export type ProjectFields = z.infer<typeof projectFields>;
+export type Project = z.infer<typeof projectSchema>;
+
+/** Its owner is the person it is assigned to. With no project, it is a task. */
+export const deadlineFields = z.object({
+  title: titleField,
+  projectId: idField.nullable(),
+  dueAt: dayField,
+  done: z.boolean(),
+});
+export const deadlineSchema = deadlineFields.extend(ownedRecordShape);
+export type DeadlineFields = z.infer<typeof deadlineFields>;
+export type Deadline = z.infer<typeof deadlineSchema>;

@@ -1,0 +1,25 @@
+import type { z } from 'zod';
+
+/** The part of a document snapshot that the client and Admin SDKs have in common. */
+export type StoredDocument = { id: string; data(): Record<string, unknown> | undefined };
+
+function toMillis(value: unknown) {
+  return (value as { toMillis?: () => number } | null | undefined)?.toMillis?.();
+}
+
+/** Null for a missing document, a tombstone, or one that does not fit its schema. */
+export function readStored<T>(schema: z.ZodType<T>, document: StoredDocument): T | null {
+  const data = document.data();
+  if (!data || data.deleted === true) return null;
+
+  const parsed = schema.safeParse({
+    ...data,
+    id: document.id,
+    createdAt: toMillis(data.createdAt),
+    updatedAt: toMillis(data.updatedAt),
+  });
+  if (parsed.success) return parsed.data;
+
+  console.warn(`Skipped the malformed record ${document.id}`, parsed.error.issues[0]);
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { StudioNotification } from '@domain/schemas/notification';
+
+export type PushSender = {
+  send(tokens: string[], notification: StudioNotification): Promise<void>;
+};

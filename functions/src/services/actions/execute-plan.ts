@@ -1,0 +1,55 @@
+import type { CollectionName } from '@domain/collections';
+import type { ActionOutcome } from '@domain/contracts/core';
+import { recordPath } from '@domain/contracts/paths';
+import { UNDO_WINDOW_MS } from '@domain/rules/undo';
+import { writeChanges } from '@server/services/actions/changes';
+import type { Plan, PlanContext } from '@server/services/actions/kind';
+import { notify } from '@server/services/notifications/notify';
+
+export function outcomeOf({
+  id,
+  title,
+  state,
+  targetId,
+  approverIds,
+  error,
+  reversible,
+}: ActionOutcome): ActionOutcome {
+  return { id, title, state, targetId, approverIds, error, reversible };
+}
+
+/** Writes a plan, tells those whose records it touched, and returns the action's new fields. */
+export function executePlan(
+  context: PlanContext,
+  plan: Plan,
+  reversible: boolean,
+  approverId?: string,
+) {
+  const { transaction, studio, me, ports, actionId } = context;
+  const { changes = [] } = plan;
+  writeChanges(context, changes);
+  plan.commit?.();
+
+  const unaware = (ids: unknown[]) =>
+    ids.filter((id): id is string => typeof id === 'string' && id !== me.id && id !== approverId);
+
+  notify(transaction, context, unaware(changes.map((change) => change.ownerId)), {
+    type: 'changed',
+    title: `${me.name} changed a record of yours`,
+    body: plan.title,
+    targetPath: recordPath(studio.id, 'actions', actionId),
+  });
+  for (const { collection, id, after } of changes) {
+    notify(transaction, context, unaware([after?.ownerId]), {
+      type: 'assigned',
+      title: `${me.name} assigned a record to you`,
+      body: plan.title,
+      targetPath: recordPath(studio.id, collection as CollectionName, id),
+    });
+  }
+
+  return {
+    state: 'executed' as const,
+    undoUntil: reversible ? ports.now() + UNDO_WINDOW_MS : null,
+  };
+}

@@ -1,0 +1,5 @@
+import { LeadFormScreen } from '@/screens/crm/LeadFormScreen';
+
+export default function NewLeadRoute() {
+  return <LeadFormScreen />;
+}

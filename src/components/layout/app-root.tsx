@@ -1,0 +1,25 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { DialogHost } from '@/components/layout/dialog-host';
+import { ToastHost } from '@/components/layout/toast-host';
+import { COLORS } from '@/constants/theme';
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: COLORS.page, primary: COLORS.lavender },
+};
+
+export function AppRoot() {
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={THEME}>
+        <StatusBar style="light" />
+        <Stack screenOptions={{ headerShown: false, animation: 'none' }} />
+        <DialogHost />
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ScreenBody } from '@/components/layout/screen';
+import { Loaded } from '@/components/ui/loaded';
+import { GUTTER_PX, MIC_CLEARANCE_PX } from '@/constants/layout';
+import type { LoadState } from '@/hooks/use-records';
+
+const HALF_GAP_PX = 4;
+const CONTENT_STYLE = {
+  paddingHorizontal: GUTTER_PX - HALF_GAP_PX,
+  paddingBottom: MIC_CLEARANCE_PX,
+};
+// FlashList would hold the old first row in place, and so hide a new record above it.
+const SHOW_NEW_ROWS = { disabled: true };
+
+type RecordListProps<Item> = {
+  records: readonly Item[];
+  load: LoadState;
+  renderRow: (record: Item) => ReactElement;
+  empty: ReactNode;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  columns?: number;
+  onEndReached?: () => void;
+};
+
+/** A long list or gallery, with its loading, failed, offline and empty states. */
+export function RecordList<Item extends { id: string }>({
+  records,
+  load,
+  renderRow,
+  empty,
+  header,
+  columns,
+  onEndReached,
+}: RecordListProps<Item>) {
+  if (!load.isLoaded || records.length === 0) {
+    return (
+      <ScreenBody>
+        {header}
+        <Loaded load={load}>{empty}</Loaded>
+      </ScreenBody>
+    );
+  }
+  return (
+    <FlashList
+      data={records}
+      numColumns={columns}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item }) => <View className="p-1">{renderRow(item)}</View>}
+      ListHeaderComponent={header && <View className="p-1 pb-3">{header}</View>}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+    />
+  );
+}

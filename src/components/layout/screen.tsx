@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { MIC_CLEARANCE_PX } from '@/constants/layout';
+import { useGo } from '@/hooks/use-go';
+
+type ScreenProps = {
+  title: string;
+  eyebrow?: string;
+  /** Shows Back. It leads here when the screen was opened by a link. */
+  backTo?: string;
+  /** Icon buttons at the right of the title. */
+  actions?: ReactNode;
+  /** Stays in view under the content, above the keyboard. */
+  footer?: ReactNode;
+  /** False where the content is a list that scrolls itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({
+  title,
+  eyebrow,
+  backTo,
+  actions,
+  footer,
+  scrolls = true,
+  children,
+}: ScreenProps) {
+  const go = useGo();
+  const hasBack = backTo !== undefined;
+
+  return (
+    <View className="flex-1 bg-page">
+      <View
+        className={`min-h-[68px] flex-row items-center gap-1 py-2 pr-4 ${hasBack ? 'pl-2' : 'pl-5'}`}
+      >
+        {hasBack && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            tone="lavender"
+            onPress={() => go.back(backTo)}
+          />
+        )}
+        <View className="flex-1">
+          {eyebrow ? (
+            <Text variant="eyebrow" numberOfLines={1}>
+              {eyebrow}
+            </Text>
+          ) : null}
+          <Text role="heading" variant={hasBack ? 'headline' : 'hero'} numberOfLines={2}>
+            {title}
+          </Text>
+        </View>
+        {actions}
+      </View>
+      {scrolls ? <ScreenBody>{children}</ScreenBody> : children}
+      {footer ? (
+        <View className="border-t border-hairline">
+          <View className="w-full max-w-4xl gap-2 self-center px-5 py-3">{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+type ScreenBodyProps = { children: ReactNode };
+
+export function ScreenBody({ children }: ScreenBodyProps) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1">
+      <View
+        className="w-full max-w-4xl gap-5 self-center px-5 pt-1"
+        style={{ paddingBottom: MIC_CLEARANCE_PX }}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import type { IconName } from '@/constants/icons';
+import type { Accent } from '@/constants/theme';
+import { classNames } from '@/utils/class-names';
+
+type RowCardProps = {
+  icon: IconName;
+  accent?: Accent;
+  eyebrow?: string;
+  title: string;
+  caption?: string;
+  isSelected?: boolean;
+  onPress: () => void;
+  /** Before the chevron: an amount or a tag. */
+  trailing?: ReactNode;
+  /** Under the caption: a progress bar. */
+  children?: ReactNode;
+};
+
+export function RowCard({
+  icon,
+  accent = 'lavender',
+  eyebrow,
+  title,
+  caption,
+  isSelected,
+  onPress,
+  trailing,
+  children,
+}: RowCardProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-current={isSelected || undefined}
+      onPress={() => onPress()}
+      className={classNames(
+        'flex-row items-center gap-3 rounded-2xl border p-4 active:opacity-70',
+        isSelected ? 'border-lavender/35 bg-lavender/10' : 'border-hairline bg-card',
+      )}
+    >
+      <IconTile icon={icon} accent={accent} />
+      <View className="flex-1">
+        {eyebrow ? (
+          <Text variant="eyebrow" tone={accent} numberOfLines={1}>
+            {eyebrow}
+          </Text>
+        ) : null}
+        <Text variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {caption ? (
+          <Text variant="caption" numberOfLines={2}>
+            {caption}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+      <Icon name="chevron-forward" tone="faint" size={18} />
+    </Pressable>
+  );
+}

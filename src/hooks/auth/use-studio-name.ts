@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+import { watchDocument } from '@/services/copy/watch-document';
+import { loadValue, studioKeyPrefix } from '@/services/device/saved-values';
+import { type Studio, studioSchema } from '@domain/schemas/studio';
+
+/** The name of a studio that is not open: from the device first, then from the server. */
+export function useStudioName(userId: string, studioId: string) {
+  const [name, setName] = useState<string>();
+
+  useEffect(() => {
+    void loadValue<Studio>(`${studioKeyPrefix(userId, studioId)}studio`).then((saved) =>
+      setName((known) => known ?? saved?.name),
+    );
+    return watchDocument(`studios/${studioId}`, studioSchema, {
+      onValue: (studio) => setName(studio?.name),
+      onError: () => setName('A studio that you cannot open'),
+    });
+  }, [userId, studioId]);
+
+  return name;
+}

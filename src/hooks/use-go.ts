@@ -1,0 +1,32 @@
+import { type Href, router } from 'expo-router';
+import { createContext, use } from 'react';
+
+import { useStudio } from '@/hooks/use-studio';
+import type { CollectionName } from '@domain/collections';
+import { recordRoute, studioPath } from '@domain/contracts/paths';
+
+/** True inside a split view's list while a detail is open beside it. */
+export const ReplacesDetailContext = createContext(false);
+
+/** Moves around the open studio. Routes are relative to it: "crm/leads/new". */
+export function useGo() {
+  const studioId = useStudio().studio.id;
+  const replacesDetail = use(ReplacesDetailContext);
+  const href = (route: string) => studioPath(studioId, route) as Href;
+
+  const replace = (route: string) => router.replace(href(route));
+  const to = (route: string) => (replacesDetail ? replace(route) : router.push(href(route)));
+
+  return {
+    to,
+    replace,
+    toRecord: (collection: CollectionName, id: string) => to(recordRoute(collection, id) ?? ''),
+    /** `fallbackRoute` is for a screen that was opened by a link and has nothing behind it. */
+    back: (fallbackRoute: string) => (router.canGoBack() ? router.back() : replace(fallbackRoute)),
+    /** A section sits straight on Home, so that Back leads there and screens do not pile up. */
+    toSection(route: string) {
+      router.dismissTo(href(''));
+      if (route) router.push(href(route));
+    },
+  };
+}

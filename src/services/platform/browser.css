@@ -1,0 +1,5 @@
+:root {
+  /* Makes scroll bars, date inputs and autofill dark. */
+  color-scheme: dark;
+  scrollbar-width: thin;
+}

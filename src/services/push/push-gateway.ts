@@ -1,0 +1,13 @@
+import type { StudioNotification } from '@domain/schemas/notification';
+
+export type PushNotification = Pick<StudioNotification, 'id' | 'title' | 'body' | 'targetPath'>;
+
+export type PushGateway = {
+  /** Asks for permission. Null where it is refused. */
+  register(): Promise<string | null>;
+  /** Tells of a notification that arrives or is tapped. Returns the function that stops it. */
+  onReceive(
+    handler: (notification: PushNotification, event: 'arrived' | 'tapped') => void,
+  ): () => void;
+  display(notification: PushNotification): Promise<void>;
+};

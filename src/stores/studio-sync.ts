@@ -1,0 +1,156 @@
+import { accountKnown } from '@/services/auth/watch-account';
+import {
+  type CollectionCopy,
+  loadCollection,
+  saveCollection,
+} from '@/services/copy/saved-collection';
+import { syncCollection } from '@/services/copy/sync-collection';
+import { watchDocument } from '@/services/copy/watch-document';
+import {
+  loadValue,
+  removeValues,
+  saveValue,
+  studioKeyPrefix,
+} from '@/services/device/saved-values';
+import { describeError } from '@/services/firebase/describe-error';
+import { isOnline, useConnectionStore } from '@/stores/connection-store';
+import { NO_COPY, updateCollection, useCopyStore } from '@/stores/copy-store';
+import { WHOLE_COLLECTIONS, type WholeCollection } from '@domain/collections';
+import { studioSchema } from '@domain/schemas/studio';
+
+const SAVE_DELAY_MS = 400;
+
+type Opening = { userId: string; studioId: string; keyPrefix: string; signal: AbortSignal };
+type Copy = CollectionCopy<{ id: string }>;
+
+let opening: AbortController | undefined;
+
+/** Stops listeners and pending saves. */
+export function closeStudio() {
+  opening?.abort();
+  useCopyStore.setState(NO_COPY);
+}
+
+/** For someone who no longer belongs to a studio: wipes what the device holds of it. */
+export async function forgetStudio(userId: string, studioId: string) {
+  if (useCopyStore.getState().studioId === studioId) {
+    opening?.abort();
+    useCopyStore.setState({ ...NO_COPY, userId, studioId, isDenied: true });
+  }
+  await removeValues(studioKeyPrefix(userId, studioId));
+}
+
+function fail({ userId, studioId, signal }: Opening, error: unknown) {
+  if (signal.aborted) return;
+  if ((error as { code?: string }).code === 'permission-denied')
+    void forgetStudio(userId, studioId);
+  else useCopyStore.setState({ error: describeError(error) });
+}
+
+function keepWhole(
+  { studioId, keyPrefix, signal }: Opening,
+  name: WholeCollection,
+  epoch: string,
+  saved: Copy | null,
+) {
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let saving = Promise.resolve();
+
+  return syncCollection({
+    studioId,
+    name,
+    saved,
+    signal,
+    onProgress: (progress) => updateCollection(name, { progress }),
+    onCopy(copy) {
+      updateCollection(name, { confirmed: copy.records, isLoaded: true });
+      const save = () =>
+        void (saving = saving.then(() => saveCollection(keyPrefix + name, epoch, copy, signal)));
+      clearTimeout(saveTimer);
+      saveTimer = setTimeout(save, saved || saveTimer ? SAVE_DELAY_MS : 0);
+    },
+  });
+}
+
+async function showSavedCopy({ keyPrefix, signal }: Opening) {
+  const studio = studioSchema.safeParse(await loadValue(`${keyPrefix}studio`)).data;
+  if (!studio) return null;
+
+  const copies = await Promise.all(
+    WHOLE_COLLECTIONS.map((name) => loadCollection(keyPrefix + name, studio.epoch)),
+  );
+  if (signal.aborted) return null;
+
+  WHOLE_COLLECTIONS.forEach((name, index) => {
+    const copy = copies[index];
+    if (copy) updateCollection(name, { confirmed: copy.records, isLoaded: true });
+  });
+  useCopyStore.setState({ studio });
+  return { epoch: studio.epoch, copies };
+}
+
+async function sync(open: Opening) {
+  const { userId, studioId, keyPrefix, signal } = open;
+  const saved = await showSavedCopy(open);
+  await accountKnown();
+  if (signal.aborted) return;
+
+  let epoch = saved?.epoch;
+  let isSyncing = false;
+
+  const stop = watchDocument(`studios/${studioId}`, studioSchema, {
+    onValue(studio) {
+      if (!studio) return void forgetStudio(userId, studioId);
+      if (epoch !== undefined && epoch !== studio.epoch) return void startAfresh(open);
+
+      epoch = studio.epoch;
+      useCopyStore.setState({ studio });
+      void saveValue(`${keyPrefix}studio`, studio);
+      if (isSyncing) return;
+
+      isSyncing = true;
+      WHOLE_COLLECTIONS.forEach((name, index) => {
+        keepWhole(open, name, studio.epoch, saved?.copies[index] ?? null).catch((error: unknown) =>
+          fail(open, error),
+        );
+      });
+    },
+    onError: (error) => fail(open, error),
+  });
+  signal.addEventListener('abort', stop);
+}
+
+async function startAfresh({ userId, studioId, keyPrefix }: Opening) {
+  opening?.abort();
+  useCopyStore.setState({ ...NO_COPY, userId, studioId });
+  await removeValues(keyPrefix);
+  retrySync();
+}
+
+/** Shows the device's copy of a studio, then keeps it up to date. */
+export function openStudio(userId: string, studioId: string) {
+  const current = useCopyStore.getState();
+  const isSame = current.userId === userId && current.studioId === studioId;
+  opening?.abort();
+  opening = new AbortController();
+  useCopyStore.setState(
+    isSame ? { error: null, isDenied: false } : { ...NO_COPY, userId, studioId },
+  );
+
+  const open = {
+    userId,
+    studioId,
+    keyPrefix: studioKeyPrefix(userId, studioId),
+    signal: opening.signal,
+  };
+  sync(open).catch((error: unknown) => fail(open, error));
+}
+
+export function retrySync() {
+  const { userId, studioId } = useCopyStore.getState();
+  if (userId && studioId) openStudio(userId, studioId);
+}
+
+useConnectionStore.subscribe((state, earlier) => {
+  if (isOnline(state) && !isOnline(earlier) && useCopyStore.getState().error) retrySync();
+});

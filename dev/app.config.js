@@ -1,0 +1,3 @@
+const config = require('../app.config');
+
+module.exports = { ...config, experiments: { ...config.experiments, typedRoutes: false } };

@@ -1,0 +1,5 @@
+import type { AppServices } from '@/services/app-services';
+
+export function accountStandIns(): Pick<AppServices, 'pushGateway' | 'socialSignIns'> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function appAddress() {
+  return new URL(window.location.href);
+}

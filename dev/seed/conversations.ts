@@ -1,0 +1,3 @@
+import type { Demo } from '@dev/seed/demo';
+
+export async function seedConversations(_demo: Demo) {}

@@ -1,0 +1,5 @@
+import type { ImagingPorts } from '@server/ports/imaging';
+
+export function imagingStandIns(): ImagingPorts {
+  return {};
+}

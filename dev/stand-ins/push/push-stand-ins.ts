@@ -1,0 +1,5 @@
+import type { Ports } from '@server/ports/ports';
+
+export function pushStandIns(): Pick<Ports, 'push'> {
+  return {};
+}

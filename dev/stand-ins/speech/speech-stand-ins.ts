@@ -1,0 +1,5 @@
+import type { SpeechPorts } from '@server/ports/speech';
+
+export function speechStandIns(): SpeechPorts {
+  return {};
+}

@@ -1,0 +1,27 @@
+import { exitWith } from '@dev/stack/prerequisites';
+import { buildWebApp, runNode, runWithBackend, serveWebApp } from '@test/support/test-backend';
+
+const [suite = 'all', ...args] = process.argv.slice(2);
+const suites = suite === 'all' ? ['rules', 'functions', 'e2e'] : [suite];
+const built =
+  suites.includes('e2e') && !process.env.LINTEL_REUSE_BUILD && buildWebApp().catch(exitWith);
+
+runWithBackend(`test-${suite}`, async (ports) => {
+  if (suite === 'serve') {
+    console.log(
+      `Run suites with LINTEL_TEST_PORT=${ports.app}. Process ${process.pid} serves until stopped.`,
+    );
+    await new Promise(() => {});
+  }
+
+  let hasPassed = true;
+  for (const name of suites) {
+    if (name === 'e2e') await Promise.all([built, serveWebApp(ports)]);
+    const runner =
+      name === 'e2e'
+        ? [require.resolve('@playwright/test/cli'), 'test']
+        : ['node_modules/.bin/vitest', 'run', `--project=${name}`];
+    hasPassed = (await runNode([...runner, ...args])) && hasPassed;
+  }
+  return hasPassed;
+});

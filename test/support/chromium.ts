@@ -1,0 +1,21 @@
+import { findOnPath } from '@dev/stack/prerequisites';
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+};
+
+export function chromiumOptions(extraArgs: string[] = []) {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? findOnPath('chromium', 'chromium-browser', 'google-chrome');
+  if (!executablePath)
+    throw new Error('The browser tests need Chromium on the PATH, or its path in CHROMIUM_PATH.');
+
+  // No name resolves but this machine's, so that nothing is requested from outside.
+  const args = [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--disable-quic',
+    ...extraArgs,
+  ];
+  return { executablePath, args };
+}

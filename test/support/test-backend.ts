@@ -1,0 +1,89 @@
+import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import express from 'express';
+
+import { type LocalPorts, portsFrom } from '@dev/ports';
+import { startBackend } from '@dev/stack/backend';
+import { connectAdmin, enterLocalEnvironment } from '@dev/stack/local-environment';
+import { exitWith, findBusyPort, requirePrograms, SetupProblem } from '@dev/stack/prerequisites';
+import { warmFunctions } from '@dev/stack/warm-functions';
+
+import { assembleRules } from '../../scripts/assemble-rules';
+
+const HOST = '127.0.0.1';
+const WEB_FOLDER = resolve('.local/web');
+
+// With LINTEL_TEST_PORT set, `npm run test:serve` keeps a backend there and the suites use it.
+const KEPT_BACKEND = 'test-serve';
+const KEPT_PORTS = process.env.LINTEL_TEST_PORT
+  ? portsFrom(Number(process.env.LINTEL_TEST_PORT))
+  : undefined;
+
+export async function runNode(args: string[], cwd = '.', env = {}) {
+  const [code] = await once(
+    spawn(process.execPath, args, { cwd, stdio: 'inherit', env: { ...process.env, ...env } }),
+    'exit',
+  );
+  return code === 0;
+}
+
+/** Builds the dev entry in production mode. */
+export async function buildWebApp() {
+  const args = [
+    require.resolve('expo/bin/cli'),
+    'export',
+    '--platform=web',
+    `--output-dir=${WEB_FOLDER}`,
+  ];
+  if (!(await runNode(args, 'dev', { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' })))
+    throw new SetupProblem('The web app did not build.');
+}
+
+export async function serveWebApp(ports: LocalPorts) {
+  const server = express()
+    .use(express.static(WEB_FOLDER, { dotfiles: 'allow' }))
+    .use((_request, response) => response.sendFile('index.html', { root: WEB_FOLDER }))
+    .listen(ports.app, HOST);
+  await once(server, 'listening');
+}
+
+async function findFreePorts() {
+  // Below the range that the system hands out to outgoing connections.
+  for (let first = 20_000 + 20 * randomInt(500); ; first += 20) {
+    if (!(await findBusyPort(portsFrom(first), HOST))) return portsFrom(first);
+  }
+}
+
+/** Runs `work` against an empty backend of its own, logged in `.local/{name}`, and exits by its verdict. */
+export function runWithBackend(name: string, work: (ports: LocalPorts) => Promise<boolean>) {
+  async function run() {
+    if (KEPT_PORTS && name !== KEPT_BACKEND) {
+      assembleRules();
+      enterLocalEnvironment(KEPT_PORTS, resolve('.local', KEPT_BACKEND, 'media'));
+      connectAdmin();
+      return work(KEPT_PORTS);
+    }
+
+    requirePrograms();
+    const folder = resolve('.local', name);
+    await rm(folder, { recursive: true, force: true });
+
+    // A short run spends more on Java's optimising compiler than it gets back.
+    process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+    const ports = KEPT_PORTS ?? (await findFreePorts());
+    const backend = await startBackend({ folder, host: HOST, ports, keepsData: false });
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+    try {
+      await backend.ready;
+      await warmFunctions(ports);
+      return await work(ports);
+    } finally {
+      await backend.stop();
+    }
+  }
+  run().then((hasPassed) => process.exit(hasPassed ? 0 : 1), exitWith);
+}

@@ -1,10 +1,16 @@
 import type { CollectionSpec } from '@domain/collections/spec';
 import { formatDay } from '@domain/rules/dates';
-import { sentenceCase } from '@domain/rules/words';
+import { formatBytes, joinFacts, sentenceCase } from '@domain/rules/words';
 import {
   type DeadlineFields,
   deadlineFields,
   deadlineSchema,
+  type DocumentFields,
+  documentFields,
+  documentSchema,
+  type NoteFields,
+  noteFields,
+  noteSchema,
   type ProjectFields,
   projectFields,
   projectSchema,
@@ -64,6 +70,41 @@ export const projectsCollections = {
       formats: {
         dueAt: (deadline: DeadlineFields) => formatDay(deadline.dueAt),
         done: (deadline: DeadlineFields) => (deadline.done ? 'Done' : 'Open'),
+      },
+    },
+  },
+  documents: {
+    schema: documentSchema,
+    noun: 'document',
+    titleField: 'name',
+    readers: 'members',
+    caching: 'whole',
+    route: 'projects/documents',
+    links: [{ field: 'projectId', to: 'projects', onDelete: 'delete' }],
+    editable: {
+      fields: documentFields,
+      blank: (): Partial<DocumentFields> => ({ name: '' }),
+      labels: { name: 'Name', projectId: 'Project', file: 'File' },
+      formats: {
+        file: ({ file }: DocumentFields) => joinFacts(file.name, formatBytes(file.sizeBytes)),
+      },
+    },
+  },
+  notes: {
+    schema: noteSchema,
+    noun: 'site note',
+    titleField: 'text',
+    readers: 'members',
+    caching: 'paged',
+    route: 'projects/notes',
+    links: [{ field: 'projectId', to: 'projects', onDelete: 'delete' }],
+    editable: {
+      fields: noteFields,
+      blank: (): NoteFields => ({ projectId: '', day: '', text: '', photos: [] }),
+      labels: { projectId: 'Project', day: 'Date', text: 'Note', photos: 'Photos' },
+      formats: {
+        day: (note: NoteFields) => formatDay(note.day),
+        photos: (note: NoteFields) => note.photos.map(({ name }) => name).join('\n'),
       },
     },
   },

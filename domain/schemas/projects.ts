@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
-import { ADDRESS_MAX_CHARS, PHASES_MAX } from '@domain/limits';
+import { ADDRESS_MAX_CHARS, NOTES_MAX_CHARS, PHASES_MAX } from '@domain/limits';
+import { NOTE_PHOTOS_MAX } from '@domain/limits/projects';
+import { totalShare } from '@domain/rules/progress';
 import {
   dayField,
   idField,
   nameField,
   ownedRecordShape,
+  storedFileSchema,
   textField,
   titleField,
 } from '@domain/schemas/fields';
@@ -16,11 +19,18 @@ export const phaseSchema = z.object({
   /** Stable through renames, so that hours and invoices can point at it. */
   id: idField,
   name: nameField,
-  percent: z.int(PERCENT_MESSAGE).min(0, PERCENT_MESSAGE).max(100, PERCENT_MESSAGE),
+  percent: z
+    .int('Use a whole number from 0 to 100')
+    .min(0, PERCENT_MESSAGE)
+    .max(100, PERCENT_MESSAGE),
   /** The phase's share of the fee, in per cent. */
   share: z.number(PERCENT_MESSAGE).min(0, PERCENT_MESSAGE).max(100, PERCENT_MESSAGE),
 });
 export type Phase = z.infer<typeof phaseSchema>;
+
+const phaseList = z
+  .array(phaseSchema)
+  .max(PHASES_MAX, `A project has at most ${PHASES_MAX} phases`);
 
 export const PROJECT_STATUSES = ['active', 'on_hold', 'done', 'archived'] as const;
 export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
@@ -31,9 +41,12 @@ export const projectFields = z.object({
   dealId: idField.nullable(),
   status: z.enum(PROJECT_STATUSES),
   siteAddress: textField(ADDRESS_MAX_CHARS),
-  phases: z.array(phaseSchema).max(PHASES_MAX, `A project has at most ${PHASES_MAX} phases`),
+  phases: phaseList.refine(
+    (phases) => totalShare(phases) <= 100,
+    'The fee shares add up to more than 100%',
+  ),
 });
-export const projectSchema = projectFields.extend(ownedRecordShape);
+export const projectSchema = projectFields.extend({ ...ownedRecordShape, phases: phaseList });
 export type ProjectFields = z.infer<typeof projectFields>;
 export type Project = z.infer<typeof projectSchema>;
 
@@ -47,3 +60,25 @@ export const deadlineFields = z.object({
 export const deadlineSchema = deadlineFields.extend(ownedRecordShape);
 export type DeadlineFields = z.infer<typeof deadlineFields>;
 export type Deadline = z.infer<typeof deadlineSchema>;
+
+export const documentFields = z.object({
+  name: nameField,
+  projectId: idField,
+  file: storedFileSchema,
+});
+export const documentSchema = documentFields.extend(ownedRecordShape);
+export type DocumentFields = z.infer<typeof documentFields>;
+export type ProjectDocument = z.infer<typeof documentSchema>;
+
+export const noteFields = z.object({
+  projectId: idField,
+  /** The day of the visit, which may be before the note was written. */
+  day: dayField,
+  text: textField(NOTES_MAX_CHARS).min(1, 'Write what you saw or agreed'),
+  photos: z
+    .array(storedFileSchema)
+    .max(NOTE_PHOTOS_MAX, `A note holds at most ${NOTE_PHOTOS_MAX} photos`),
+});
+export const noteSchema = noteFields.extend(ownedRecordShape);
+export type NoteFields = z.infer<typeof noteFields>;
+export type SiteNote = z.infer<typeof noteSchema>;

@@ -1,0 +1,21 @@
+import type { Action, FieldValues } from '@domain/schemas/action';
+import { storedFileSchema } from '@domain/schemas/fields';
+
+/** The paths of the files that a record's fields hold, singly or in a list. */
+export function filePaths(fields: FieldValues | null | undefined) {
+  return Object.values(fields ?? {})
+    .flat()
+    .flatMap((value) => storedFileSchema.safeParse(value).data?.path ?? []);
+}
+
+/** The files that a settled action left on no record: those it took off, or those it never got to add. */
+export function releasedFiles({ state, inversePayload }: Pick<Action, 'state' | 'inversePayload'>) {
+  if (state === 'proposed' || state === 'approved') return [];
+
+  return inversePayload.flatMap(({ collection, id, before, after }) => {
+    const [dropped, kept] = state === 'executed' ? [before, after] : [after, before];
+    const keptPaths = filePaths(kept);
+    const paths = filePaths(dropped).filter((path) => !keptPaths.includes(path));
+    return paths.length > 0 ? [{ collection, id, paths }] : [];
+  });
+}

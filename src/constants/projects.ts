@@ -1,0 +1,9 @@
+import type { Accent } from '@/constants/theme';
+import type { ProjectStatus } from '@domain/schemas/projects';
+
+export const PROJECT_ACCENTS: Record<ProjectStatus, Accent> = {
+  active: 'lavender',
+  on_hold: 'gold',
+  done: 'teal',
+  archived: 'soft',
+};

@@ -1,4 +1,5 @@
 import { searchRecords } from '@domain/queries/search';
+import { sortedOnce } from '@domain/queries/sorted-once';
 import { addDays, type DayRange, startOfDayIn } from '@domain/rules/dates';
 import type { Lead, LeadStatus } from '@domain/schemas/crm';
 
@@ -9,6 +10,8 @@ export type LeadFilter = {
   created?: DayRange & { timeZone: string };
 };
 
+const newestFirst = sortedOnce<Lead>((a, b) => b.createdAt - a.createdAt);
+
 /** Newest first. */
 export function findLeads(
   leads: readonly Lead[],
@@ -17,8 +20,7 @@ export function findLeads(
   const fromMs = created ? startOfDayIn(created.timeZone, created.from) : -Infinity;
   const untilMs = created ? startOfDayIn(created.timeZone, addDays(created.to, 1)) : Infinity;
 
-  return searchRecords(leads, search)
+  return searchRecords(newestFirst(leads), search)
     .filter((lead) => (!status || lead.status === status) && (!ownerId || lead.ownerId === ownerId))
-    .filter((lead) => lead.createdAt >= fromMs && lead.createdAt < untilMs)
-    .sort((a, b) => b.createdAt - a.createdAt);
+    .filter((lead) => lead.createdAt >= fromMs && lead.createdAt < untilMs);
 }

@@ -18,9 +18,13 @@ import {
   titleField,
 } from '@domain/schemas/fields';
 
+export const CRM_LISTS = ['leads', 'contacts', 'deals'] as const;
+export type CrmList = (typeof CRM_LISTS)[number];
+
 const reachShape = {
   name: nameField,
-  email: optionalEmailField,
+  /** In lower case, so that a query can match it. */
+  email: optionalEmailField.toLowerCase(),
   phone: textField(PHONE_MAX_CHARS),
   notes: textField(NOTES_MAX_CHARS),
 };

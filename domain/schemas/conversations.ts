@@ -8,6 +8,8 @@ export const conversationSchema = z.object({
   createdBy: idField,
   participantIds: z.array(idField),
   lastMessagePreview: z.string(),
+  /** When the previewed message was written, since triggers arrive in any order. */
+  lastMessageAt: z.number().default(0),
   /** Set by the server before it writes a finance figure. Only studio owners can then join. */
   ownersOnly: z.boolean(),
 });
@@ -30,7 +32,7 @@ export const messageSchema = z.object({
   attachments: z.array(storedFileSchema).default([]),
   mentions: z.array(mentionSchema).default([]),
   source: z.enum(['mobile', 'web']),
-  /** From the voice call. Only the message that carries it gets a spoken reply. */
+  /** From the voice call. The server copies it to the one reply that may be played aloud. */
   voiceReceipt: idField.nullable().default(null),
   // The rest is written by the server, on replies.
   state: z.enum(['streaming', 'done', 'stopped', 'failed']).default('done'),
@@ -38,7 +40,6 @@ export const messageSchema = z.object({
   actionIds: z.array(idField).default([]),
   /** Answers or next requests that can be sent with a tap. */
   choices: z.array(z.string()).default([]),
-  audioPath: z.string().nullable().default(null),
 });
 export type Message = z.infer<typeof messageSchema>;
 

@@ -1,0 +1,40 @@
+import { isAddressedToColleague } from '@domain/rules/mentions';
+import type { Conversation, Message } from '@domain/schemas/conversations';
+import { bringInMentioned } from '@server/services/conversations/bring-in-mentioned';
+import { previewFields } from '@server/services/conversations/update-preview';
+import { commitOptimistically } from '@server/services/store/commit-optimistically';
+import { collectionRef, toRecord, touched } from '@server/services/store/records';
+import type { StudioContext } from '@server/services/studio/context';
+
+type Admission = { conversation: Conversation; shouldAnswer: boolean };
+
+/**
+ * Takes a user's message into its conversation; a repeat changes nothing.
+ * Null where the conversation is gone, or the author is no longer in it.
+ */
+export function admitMessage(
+  context: StudioContext,
+  conversationId: string,
+  message: Message,
+): Promise<Admission | null> {
+  return commitOptimistically(async (batch) => {
+    const stored = await collectionRef(context.studio.id, 'conversations')
+      .doc(conversationId)
+      .get();
+    const conversation = toRecord('conversations', stored);
+    if (!conversation?.participantIds.includes(message.authorId)) return null;
+
+    const changes = {
+      ...previewFields(conversation, message),
+      ...(await bringInMentioned(batch, context, conversation, message)),
+    };
+    // The precondition keeps a member from joining while a reply marks this for owners only.
+    if (Object.keys(changes).length > 0)
+      batch.update(stored.ref, { ...changes, ...touched() }, { lastUpdateTime: stored.updateTime });
+
+    return {
+      conversation: { ...conversation, ...changes },
+      shouldAnswer: !isAddressedToColleague(message),
+    };
+  });
+}

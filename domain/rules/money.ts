@@ -32,3 +32,23 @@ export function toMajorText(minor: number, currency: string) {
 export function formatMoney(minor: number, currency: string) {
   return formatFor(currency).format(Number(toMajorText(minor, currency)));
 }
+
+/** Minor units by currency, since amounts in different currencies are never added. */
+export type MoneyTotals = Record<string, number>;
+
+export function totalByCurrency<T extends { currency: string }>(
+  items: readonly T[],
+  amountOf: (item: T) => number,
+) {
+  const totals: MoneyTotals = {};
+  for (const item of items) totals[item.currency] = (totals[item.currency] ?? 0) + amountOf(item);
+  return totals;
+}
+
+/** "£12,500.50 + €800.00", with the home currency first. With nothing, zero in the home currency. */
+export function formatTotals(totals: MoneyTotals, homeCurrency: string) {
+  const amounts = Object.entries({ [homeCurrency]: 0, ...totals })
+    .filter(([, minor]) => minor !== 0)
+    .map(([currency, minor]) => formatMoney(minor, currency));
+  return amounts.join(' + ') || formatMoney(0, homeCurrency);
+}

@@ -8,14 +8,17 @@ export function filePaths(fields: FieldValues | null | undefined) {
     .flatMap((value) => storedFileSchema.safeParse(value).data?.path ?? []);
 }
 
+export function droppedFiles(before: FieldValues | null, after: FieldValues | null) {
+  const keptPaths = filePaths(after);
+  return filePaths(before).filter((path) => !keptPaths.includes(path));
+}
+
 /** The files that a settled action left on no record: those it took off, or those it never got to add. */
 export function releasedFiles({ state, inversePayload }: Pick<Action, 'state' | 'inversePayload'>) {
   if (state === 'proposed' || state === 'approved') return [];
 
   return inversePayload.flatMap(({ collection, id, before, after }) => {
-    const [dropped, kept] = state === 'executed' ? [before, after] : [after, before];
-    const keptPaths = filePaths(kept);
-    const paths = filePaths(dropped).filter((path) => !keptPaths.includes(path));
+    const paths = state === 'executed' ? droppedFiles(before, after) : droppedFiles(after, before);
     return paths.length > 0 ? [{ collection, id, paths }] : [];
   });
 }

@@ -1,3 +1,72 @@
-export const financeCalls = {};
+import { z } from 'zod';
 
-export const financeActions = {};
+import { defineCall } from '@domain/contracts/define-call';
+import { MAIL_BODY_MAX_CHARS, MAIL_SUBJECT_MAX_CHARS } from '@domain/limits';
+import { FEE_REPORTS_PER_CALL, INVOICE_MAX_LINES } from '@domain/limits/finance';
+import type { FeeReport } from '@domain/queries/fees';
+import type { KpiReport } from '@domain/rules/kpis';
+import { PERIOD_UNITS } from '@domain/rules/periods';
+import { billingDetailsFields, feeFields, ratesFields } from '@domain/schemas/billing';
+import { currencyField, emailField, idField, textField } from '@domain/schemas/fields';
+import { bookDayField, signedAmountField } from '@domain/schemas/finance-fields';
+import { draftFields, paymentFields } from '@domain/schemas/invoice';
+import { timeEntryFields } from '@domain/schemas/time-entry';
+
+type FileInCall = { name: string; mime: string; base64: string };
+
+const invoiceRef = z.object({ invoiceId: idField });
+
+/** The month, quarter or year that holds `day`. */
+export const periodChoice = z.object({ unit: z.enum(PERIOD_UNITS), day: bookDayField });
+export type PeriodChoice = z.infer<typeof periodChoice>;
+
+export const financeCalls = {
+  kpis: defineCall<KpiReport>()('owner', periodChoice),
+  feeReports: defineCall<FeeReport[]>()(
+    'owner',
+    z.object({ projectIds: z.array(idField).max(FEE_REPORTS_PER_CALL) }),
+  ),
+  saveFee: defineCall()('owner', feeFields.extend({ projectId: idField })),
+  saveRates: defineCall()('owner', ratesFields),
+  saveBillingDetails: defineCall()('owner', billingDetailsFields),
+  invoicePdf: defineCall<FileInCall>()('owner', invoiceRef),
+};
+
+export const invoiceMailFields = z.object({
+  to: emailField,
+  subject: textField(MAIL_SUBJECT_MAX_CHARS)
+    .min(1, 'Enter a subject')
+    .regex(/^.*$/, 'Keep the subject on one line'),
+  body: textField(MAIL_BODY_MAX_CHARS).min(1, 'Enter a message'),
+});
+/** Whatever is left out is drafted from the invoice. */
+const invoiceMail = invoiceRef.extend(invoiceMailFields.partial().shape);
+
+export const financeActions = {
+  /** Billable, today and outside any phase, unless given. */
+  'time.log': timeEntryFields.partial({ phaseId: true, day: true, billable: true, note: true }),
+  'time.delete': z.object({ entryId: idField }),
+  'invoice.draft': z.discriminatedUnion('from', [
+    // With no `phaseId`, every phase. For hours, null means those outside any phase.
+    z.object({ from: z.literal('phase'), projectId: idField, phaseId: idField.optional() }),
+    z.object({ from: z.literal('hours'), projectId: idField, phaseId: idField.nullish() }),
+    draftFields.partial({ buyer: true, datedOn: true, dueAt: true, note: true }).extend({
+      from: z.literal('lines'),
+      projectId: idField.nullable(),
+      currency: currencyField,
+    }),
+  ]),
+  'invoice.change': invoiceRef.extend(draftFields.shape),
+  'invoice.delete': invoiceRef,
+  'invoice.issue': invoiceRef,
+  'invoice.credit': invoiceRef.extend({
+    reason: draftFields.shape.note.min(1, 'Say why it is credited'),
+    /** Before tax, for each of the invoice's lines. All that is left, unless given. */
+    amounts: z.array(signedAmountField).max(INVOICE_MAX_LINES).optional(),
+  }),
+  'invoice.email': invoiceMail,
+  'invoice.remind': invoiceMail,
+  /** The whole balance, today, unless given. */
+  'payment.record': invoiceRef.extend(paymentFields.partial().shape),
+  'payment.remove': z.object({ paymentId: idField }),
+};

@@ -1,0 +1,69 @@
+import { Refusal } from '@domain/contracts/errors';
+import { formatDay } from '@domain/rules/dates';
+import { balanceOf } from '@domain/rules/invoice-state';
+import { formatMoney } from '@domain/rules/money';
+import { applyPayment, withoutPayment } from '@domain/rules/payments';
+import type { Invoice, PaymentFields } from '@domain/schemas/invoice';
+import { deletion, edit } from '@server/services/actions/changes';
+import type { Planner } from '@server/services/finance/kinds/planner';
+import { factRows } from '@server/services/finance/kinds/preview-rows';
+import { todayOf } from '@server/services/finance/today';
+import { requireRecord } from '@server/services/store/records';
+
+function describe(verb: string, invoice: Invoice, payment: PaymentFields, paidAfter: number) {
+  const money = (minor: number) => formatMoney(minor, invoice.currency);
+  const noun = payment.amount < 0 ? 'refund' : 'payment';
+  return {
+    title: `${verb} a ${noun} of ${money(Math.abs(payment.amount))} on ${invoice.number}`,
+    target: { collection: 'invoices' as const, id: invoice.id },
+    preview: [
+      ...factRows({
+        Client: invoice.buyer.name,
+        Date: formatDay(payment.paidOn),
+        Reference: payment.reference,
+      }),
+      {
+        label: 'Balance',
+        before: money(balanceOf(invoice)),
+        after: money(balanceOf({ ...invoice, paid: paidAfter })),
+      },
+    ],
+  };
+}
+
+export const planRecordPayment: Planner<'payment.record'> = async (context, payload) => {
+  const invoice = await requireRecord(context, 'invoices', payload.invoiceId);
+  const today = todayOf(context);
+  const { amount = Math.max(0, balanceOf(invoice)), paidOn = today, reference = '' } = payload;
+  if (paidOn > today)
+    throw new Refusal('invalid-argument', 'A payment cannot be dated in the future.');
+
+  const { payment, invoiceChange } = applyPayment(invoice, { amount, paidOn, reference });
+  return {
+    ...describe('Record', invoice, payment, invoiceChange.paid),
+    changes: [
+      {
+        collection: 'payments',
+        id: context.actionId,
+        ownerId: context.me.id,
+        before: null,
+        after: payment,
+      },
+      edit('invoices', invoice, invoiceChange),
+    ],
+  };
+};
+
+export const planRemovePayment: Planner<'payment.remove'> = async (context, { paymentId }) => {
+  const payment = await requireRecord(context, 'payments', paymentId);
+  const invoice = await requireRecord(context, 'invoices', payment.invoiceId);
+  const invoiceChange = withoutPayment(invoice, payment.amount);
+  const removal = await deletion(context, 'payments', payment);
+  return {
+    ...describe('Remove', invoice, payment, invoiceChange.paid),
+    changes: [
+      ...removal.map((change) => ({ ...change, ownerId: context.me.id })),
+      edit('invoices', invoice, invoiceChange),
+    ],
+  };
+};

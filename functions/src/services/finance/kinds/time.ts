@@ -1,0 +1,59 @@
+import { Refusal } from '@domain/contracts/errors';
+import { formatDay } from '@domain/rules/dates';
+import { formatDuration } from '@domain/rules/duration';
+import type { Project } from '@domain/schemas/projects';
+import type { TimeEntryFields } from '@domain/schemas/time-entry';
+import { creation, deletion } from '@server/services/actions/changes';
+import type { Planner } from '@server/services/finance/kinds/planner';
+import { factRows } from '@server/services/finance/kinds/preview-rows';
+import { todayOf } from '@server/services/finance/today';
+import { findRecord, requireRecord } from '@server/services/store/records';
+
+function entryRows(entry: TimeEntryFields, project: Project) {
+  return factRows({
+    Project: project.name,
+    Phase: project.phases.find(({ id }) => id === entry.phaseId)?.name,
+    Date: formatDay(entry.day),
+    Time: formatDuration(entry.minutes),
+    Billable: entry.billable ? 'Yes' : 'No',
+    Note: entry.note,
+  });
+}
+
+export const planLogTime: Planner<'time.log'> = async (context, payload) => {
+  const {
+    projectId,
+    minutes,
+    phaseId = null,
+    day = todayOf(context),
+    billable = true,
+    note = '',
+  } = payload;
+  const project = await requireRecord(context, 'projects', projectId);
+  if (phaseId && !project.phases.some(({ id }) => id === phaseId))
+    throw new Refusal('not-found', `${project.name} has no such phase.`);
+
+  const entry = { projectId, phaseId, day, minutes, billable, note };
+  return {
+    title: `Log ${formatDuration(minutes)} on ${project.name}`,
+    target: { collection: 'timeEntries', id: context.actionId },
+    changes: [creation(context, 'timeEntries', context.actionId, entry)],
+    preview: entryRows(entry, project),
+  };
+};
+
+export const planDeleteTime: Planner<'time.delete'> = async (context, { entryId }) => {
+  const entry = await findRecord(context, 'timeEntries', entryId);
+  if (entry?.ownerId !== context.me.id)
+    throw new Refusal('not-found', 'That time entry does not exist, or is not yours.');
+  if (entry.invoiceId)
+    throw new Refusal('failed-precondition', 'These hours have been invoiced, so they are locked.');
+
+  const project = await requireRecord(context, 'projects', entry.projectId);
+  return {
+    title: `Delete ${formatDuration(entry.minutes)} on ${project.name}`,
+    target: { collection: 'timeEntries', id: entryId },
+    changes: await deletion(context, 'timeEntries', entry),
+    preview: entryRows(entry, project),
+  };
+};

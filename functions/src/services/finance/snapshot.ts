@@ -1,0 +1,65 @@
+import { type Query, type QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+
+import { FORMAT_VERSION } from '@domain/schemas/fields';
+import type { Studio } from '@domain/schemas/studio';
+import { studioRef } from '@server/services/store/records';
+
+/** A server timestamp can be earlier than its commit. */
+const CURSOR_MARGIN_MS = 60_000;
+/** With more changes than this, measuring again is cheaper than reading them. */
+const MAX_CHANGES = 200;
+
+/** Figures that are measured from a collection, a bucket (such as a month) at a time. */
+export type SnapshotSource<T> = {
+  name: string;
+  records: Query;
+  /** The buckets that a changed record may have altered. */
+  spoils: (record: QueryDocumentSnapshot) => string[] | 'all';
+  /** For what `records` cannot show: a record that has left the query. */
+  stillHolds?: (value: T) => Promise<boolean>;
+  measure: (bucket: string) => Promise<T>;
+};
+
+type Stored = { basis: string; readAt: Timestamp; buckets: string };
+
+/** The stored buckets that no change has touched, and the time up to which that is known. */
+async function keepUnspoiled<T>(source: SnapshotSource<T>, stored: Stored) {
+  const since = Timestamp.fromMillis(stored.readAt.toMillis() - CURSOR_MARGIN_MS);
+  const recent = await source.records.where('updatedAt', '>', since).limit(MAX_CHANGES).get();
+  const spoiled = recent.docs
+    .filter((record) => record.updateTime > stored.readAt)
+    .map(source.spoils);
+
+  const isAllSpoiled = recent.size === MAX_CHANGES || spoiled.includes('all');
+  const buckets = new Map<string, T>(isAllSpoiled ? [] : JSON.parse(stored.buckets));
+  for (const bucket of spoiled.flat()) buckets.delete(bucket);
+  for (const [bucket, value] of buckets) {
+    if (source.stillHolds && !(await source.stillHolds(value))) buckets.delete(bucket);
+  }
+  return { buckets, readAt: recent.readTime, isQuiet: recent.empty };
+}
+
+/**
+ * The wanted buckets as of now. They are kept between calls and only spoiled ones are measured
+ * again, so a call costs two reads while nothing changes, however large the collection is.
+ */
+export async function readSnapshot<T>(studio: Studio, source: SnapshotSource<T>, wanted: string[]) {
+  const ref = studioRef(studio.id).collection('snapshots').doc(source.name);
+  const basis = `${FORMAT_VERSION}/${studio.epoch}/${studio.timeZone}`;
+  const document = await ref.get();
+  const stored = document.data() as Stored | undefined;
+  const { buckets, readAt, isQuiet } =
+    stored?.basis === basis
+      ? await keepUnspoiled(source, stored)
+      : { buckets: new Map<string, T>(), readAt: document.readTime, isQuiet: false };
+
+  const missing = [...new Set(wanted)].filter((bucket) => !buckets.has(bucket));
+  await Promise.all(
+    missing.map(async (bucket) => buckets.set(bucket, await source.measure(bucket))),
+  );
+
+  // Each writer's buckets are true as of its own `readAt`, so it does not matter which lands last.
+  if (!isQuiet || missing.length > 0)
+    await ref.set({ basis, readAt, buckets: JSON.stringify([...buckets]) } satisfies Stored);
+  return (bucket: string) => buckets.get(bucket) as T;
+}

@@ -12,3 +12,5 @@ export const RECORDINGS_PER_USER_PER_MINUTE = 20;
 export const SPOKEN_MAX_CHARS = 900;
 /** Playing a reply again is free, so it needs a cap of its own. */
 export const SPOKEN_REPLIES_PER_USER_PER_DAY = 300;
+/** Names of people and records that go with a recording, to help the recogniser. */
+export const VOICE_NAMES_MAX = 100;

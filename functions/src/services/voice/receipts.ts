@@ -1,8 +1,9 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { idField, recordShape } from '@domain/schemas/fields';
 import { readStored, type StoredDocument } from '@domain/stored-record';
-import { studioRef } from '@server/services/store/records';
+import { studioRef, touched } from '@server/services/store/records';
 
 /** One paid recording. Only the server reads these. */
 const receiptSchema = z.object({
@@ -24,4 +25,20 @@ export function receiptRef(studioId: string, id: string) {
 
 export function toReceipt(document: StoredDocument) {
   return readStored(receiptSchema, document);
+}
+
+/** Moves a receipt on if it is still in the state `from`, and returns it as it then stands. */
+export function advanceReceipt(
+  studioId: string,
+  id: string,
+  from: Receipt['state'],
+  change: Partial<Receipt>,
+) {
+  const ref = receiptRef(studioId, id);
+  return getFirestore().runTransaction(async (transaction) => {
+    const receipt = toReceipt(await transaction.get(ref));
+    if (receipt?.state !== from) return receipt;
+    transaction.update(ref, { ...change, ...touched() });
+    return { ...receipt, ...change };
+  });
 }

@@ -1,0 +1,58 @@
+match /studios/{studioId}/conversations/{id} {
+  function startsPrivate(data) {
+    return createsOnly(['title', 'createdBy', 'participantIds', 'lastMessagePreview', 'ownersOnly'])
+      && isUser(data.createdBy) && data.participantIds == [request.auth.uid]
+      && data.lastMessagePreview == '' && data.ownersOnly == false;
+  }
+  allow read: if isMember(studioId) && request.auth.uid in resource.data.participantIds;
+  allow create: if isMember(studioId) && isName(request.resource.data.title) && startsPrivate(request.resource.data);
+  allow update: if isMember(studioId) && isName(request.resource.data.title) && changesOnly(['title'])
+    && isUser(resource.data.createdBy) && request.auth.uid in resource.data.participantIds;
+}
+
+match /studios/{studioId}/conversations/{conversationId}/messages/{id} {
+  function conversationPath() {
+    return /databases/$(database)/documents/studios/$(studioId)/conversations/$(conversationId);
+  }
+
+  function takesPart(conversation) {
+    return isMember(studioId) && request.auth.uid in conversation.participantIds
+      && (!conversation.ownersOnly || isStudioOwner(studioId));
+  }
+
+  // Rules cannot loop, so each place in a list is checked by itself.
+  function areOwnFiles(files) {
+    let count = files.size();
+    return files is list && count <= 5
+      && (count < 1 || isOwnFile(files[0], studioId)) && (count < 2 || isOwnFile(files[1], studioId))
+      && (count < 3 || isOwnFile(files[2], studioId)) && (count < 4 || isOwnFile(files[3], studioId))
+      && (count < 5 || isOwnFile(files[4], studioId));
+  }
+
+  // One pattern for all three fields, since a request may evaluate only 1,000 expressions.
+  function isMention(mention) {
+    return mention.size() == 3 && (mention.type + ' ' + mention.id + '\n' + mention.label)
+      .matches('(client|project|member|lead|deal) [\\w-]{1,200}\\n(?s:.{1,120})');
+  }
+
+  function areMentions(mentions) {
+    let count = mentions.size();
+    return mentions is list && count <= 8
+      && (count < 1 || isMention(mentions[0])) && (count < 2 || isMention(mentions[1]))
+      && (count < 3 || isMention(mentions[2])) && (count < 4 || isMention(mentions[3]))
+      && (count < 5 || isMention(mentions[4])) && (count < 6 || isMention(mentions[5]))
+      && (count < 7 || isMention(mentions[6])) && (count < 8 || isMention(mentions[7]));
+  }
+
+  function isOwnMessage(data) {
+    return createsOnly(['role', 'authorId', 'text', 'attachments', 'mentions', 'source', 'voiceReceipt'])
+      && data.role == 'user' && isUser(data.authorId) && data.source in ['mobile', 'web']
+      && isText(data.text, 8000) && (data.text != '' || data.attachments.size() > 0)
+      && isLink(data.voiceReceipt) && areOwnFiles(data.attachments) && areMentions(data.mentions);
+  }
+
+  allow read: if takesPart(get(conversationPath()).data);
+  // getAfter, because a first message is written together with its conversation.
+  allow create: if takesPart(getAfter(conversationPath()).data) && !id.matches('reply-.*')
+    && isOwnMessage(request.resource.data);
+}

@@ -9,7 +9,8 @@ module.exports = {
   name: 'Lintel',
   slug: 'lintel',
   version: require('./package.json').version,
-  scheme: 'lintel',
+  // Google's sign-in returns to the app under its id.
+  scheme: ['lintel', appId],
   icon: asset('icon'),
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,

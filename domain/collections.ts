@@ -10,6 +10,7 @@ import { peopleCollections } from '@domain/collections/people';
 import { projectsCollections } from '@domain/collections/projects';
 import type { CollectionSpec } from '@domain/collections/spec';
 import { visualsCollections } from '@domain/collections/visuals';
+import { NAME_MAX_CHARS } from '@domain/limits';
 import type { FieldValues } from '@domain/schemas/action';
 
 /** Every collection under `studios/{studioId}/` that a client can read. */
@@ -66,7 +67,10 @@ export function collectionPath(studioId: string, name: CollectionName, parentId?
 
 export function titleOf(name: CollectionName, record: FieldValues) {
   const { titleField, noun } = specOf(name);
-  return String((titleField && record[titleField]) || noun);
+  const [line = ''] = String((titleField && record[titleField]) || noun).split('\n', 1);
+  return line.length > NAME_MAX_CHARS
+    ? `${line.slice(0, NAME_MAX_CHARS).replace(/[\ud800-\udbff]$/, '')}…`
+    : line;
 }
 
 /** The links that point at records of `name`, each with the collection that holds it. */

@@ -34,6 +34,8 @@ const SEARCHED_FIELDS = [
   'source',
   'address',
   'siteAddress',
+  'text',
+  'prompt',
 ];
 
 // Records are immutable, so each is folded once however often it is searched.

@@ -9,12 +9,12 @@ export function isUndoable(action: Action, nowMs: number) {
 }
 
 /**
- * Who is offered Undo: the owners of the records that changed, and the requester unless a
- * colleague had to approve, since taking that back would change the colleague's record.
+ * Who is offered Undo: whoever gave the word for it, and the owner of a record that a colleague
+ * edited under standing approval. A studio owner's reassignment is not the old owner's to reverse.
  */
 export function isOfferedUndo(action: Action, userId: string) {
-  if (action.inversePayload.some((change) => change.ownerId === userId)) return true;
-  return action.requesterId === userId && (action.decidedBy ?? userId) === userId;
+  if ((action.decidedBy ?? action.requesterId) === userId) return true;
+  return action.inversePayload.some(({ ownerId, after }) => ownerId === userId && !after?.ownerId);
 }
 
 /** The entries of `next` that differ from `current`. */

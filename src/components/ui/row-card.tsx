@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -9,7 +9,8 @@ import type { Accent } from '@/constants/theme';
 import { classNames } from '@/utils/class-names';
 
 type RowCardProps = {
-  icon: IconName;
+  /** An element takes the tile's place. */
+  icon: IconName | ReactElement;
   accent?: Accent;
   eyebrow?: string;
   title: string;
@@ -43,7 +44,7 @@ export function RowCard({
         isSelected ? 'border-lavender/35 bg-lavender/10' : 'border-hairline bg-card',
       )}
     >
-      <IconTile icon={icon} accent={accent} />
+      {typeof icon === 'string' ? <IconTile icon={icon} accent={accent} /> : icon}
       <View className="flex-1">
         {eyebrow ? (
           <Text variant="eyebrow" tone={accent} numberOfLines={1}>

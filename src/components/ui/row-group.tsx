@@ -33,7 +33,9 @@ type GroupRowProps = {
   title: string;
   caption?: string;
   tone?: Tone;
+  leading?: ReactNode;
   trailing?: ReactNode;
+  isSelected?: boolean;
   onPress?: () => void;
 };
 
@@ -43,9 +45,11 @@ export function GroupRowText({
   title,
   caption,
   tone,
-}: Omit<GroupRowProps, 'trailing' | 'onPress'>) {
+  leading,
+}: Omit<GroupRowProps, 'trailing' | 'isSelected' | 'onPress'>) {
   return (
     <>
+      {leading}
       {icon && <Icon name={icon} tone={tone ?? 'lavender'} />}
       <View className="flex-1">
         {label ? <Text variant="caption">{label}</Text> : null}
@@ -58,7 +62,7 @@ export function GroupRowText({
   );
 }
 
-export function GroupRow({ trailing, onPress, ...text }: GroupRowProps) {
+export function GroupRow({ trailing, isSelected, onPress, ...text }: GroupRowProps) {
   if (!onPress) {
     return (
       <View className={GROUP_ROW_CLASSES}>
@@ -71,7 +75,8 @@ export function GroupRow({ trailing, onPress, ...text }: GroupRowProps) {
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={`${GROUP_ROW_CLASSES} active:bg-well`}
+      aria-current={isSelected || undefined}
+      className={`${GROUP_ROW_CLASSES} active:bg-well ${isSelected ? 'bg-lavender/10' : 'bg-transparent'}`}
     >
       <GroupRowText {...text} />
       {trailing}

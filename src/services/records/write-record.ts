@@ -6,7 +6,7 @@ import { Refusal } from '@domain/contracts/errors';
 const CONFIRM_TIMEOUT_MS = 12_000;
 
 /** With no connection the SDK queues a write and never settles, which would leave a form spinning. */
-function confirmedInTime(write: Promise<void>) {
+export function confirmedInTime(write: Promise<void>) {
   return new Promise<void>((resolve, reject) => {
     const timer = setTimeout(
       () =>

@@ -65,8 +65,16 @@ export async function deletion(
 
     for (const other of linked) {
       if (onDelete === 'refuse') {
-        const reason = `${titleOf(collection, record)} has ${plural(specOf(from).noun)}, so it cannot be deleted.`;
+        // Worded alike for every such link, since the asker may not be allowed to know which it is.
+        const reason = `${titleOf(collection, record)} has history that must be kept, so it cannot be deleted.`;
         throw new Refusal('failed-precondition', `${reason} Archive it instead.`);
+      }
+      if (onDelete === 'delete' && other.ownerId && other.ownerId !== record.ownerId) {
+        const reason = `${titleOf(collection, record)} has ${plural(specOf(from).noun)} that belong to colleagues`;
+        throw new Refusal(
+          'failed-precondition',
+          `${reason}, so it cannot be deleted. Archive it instead.`,
+        );
       }
       const effects =
         onDelete === 'unlink'

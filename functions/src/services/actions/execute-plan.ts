@@ -39,12 +39,16 @@ export function executePlan(
     body: plan.title,
     targetPath: recordPath(studio.id, 'actions', actionId),
   });
-  for (const { collection, id, after } of changes) {
-    notify(transaction, context, unaware([after?.ownerId]), {
+  for (const ownerId of new Set(unaware(changes.map(({ after }) => after?.ownerId)))) {
+    const [first, ...others] = changes.filter(({ after }) => after?.ownerId === ownerId) as [
+      Change,
+      ...Change[],
+    ];
+    notify(transaction, context, [ownerId], {
       type: 'assigned',
-      title: `${me.name} assigned a record to you`,
+      title: `${me.name} assigned ${others.length > 0 ? `${others.length + 1} records` : 'a record'} to you`,
       body: plan.title,
-      targetPath: recordPath(studio.id, collection as CollectionName, id),
+      targetPath: recordPath(studio.id, first.collection as CollectionName, first.id),
     });
   }
 

@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import type { CollectionName } from '@domain/collections';
-import type { Change, MailPreview, PreviewRow } from '@domain/schemas/action';
+import type { Action, Change, MailPreview, PreviewRow } from '@domain/schemas/action';
 import type { MailAttachment } from '@server/ports/mail';
 import type { StudioContext } from '@server/services/studio/context';
 
@@ -33,6 +33,8 @@ export type ActionKind<Payload> = {
    * approval, which is refused as stale if the two differ.
    */
   plan(context: PlanContext, payload: Payload): Promise<Plan>;
+  /** Throws a refusal where even "Undo anyway" must not run. */
+  guardUndo?(context: PlanContext, action: Action): Promise<void>;
 };
 
 export type ActionKinds<Payloads extends Record<string, z.ZodType>> = {

@@ -2,8 +2,8 @@ import { type EditableCollection, editableSpecOf, specOf, titleOf } from '@domai
 import type { coreActions } from '@domain/contracts/core';
 import { parseOrRefuse, Refusal } from '@domain/contracts/errors';
 import { isOwnMediaPath } from '@domain/contracts/paths';
+import { filePaths } from '@domain/rules/files';
 import type { FieldValues } from '@domain/schemas/action';
-import { storedFileSchema } from '@domain/schemas/fields';
 import {
   type AnyRecord,
   brokenLinks,
@@ -18,12 +18,6 @@ import { findActiveMember } from '@server/services/studio/context';
 type RecordRef = { collection: EditableCollection; id: string };
 
 const INTERNAL = { external: false, reversible: true, askers: 'members' } as const;
-
-function filePaths(fields: FieldValues) {
-  return Object.values(fields)
-    .flat()
-    .flatMap((value) => storedFileSchema.safeParse(value).data?.path ?? []);
-}
 
 /** The checks that the security rules make on a direct write, and that each link leads somewhere. */
 async function checkFields(

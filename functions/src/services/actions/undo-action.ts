@@ -5,6 +5,7 @@ import { isOfferedUndo, isUndoable } from '@domain/rules/undo';
 import { requireFewChanges, writeChanges } from '@server/services/actions/changes';
 import { readAction } from '@server/services/actions/decide-action';
 import { invertChange } from '@server/services/actions/invert-change';
+import { resolveKind } from '@server/services/actions/registry';
 import { collectionRef, touched } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 
@@ -20,6 +21,8 @@ export function undoAction(
       throw new Refusal('failed-precondition', 'This can no longer be undone.');
     if (!isOfferedUndo(action, context.me.id))
       throw new Refusal('permission-denied', 'This is not yours to undo.');
+
+    await resolveKind(action.kind, action.payload).kind.guardUndo?.(context, action);
 
     const inversions = await Promise.all(
       action.inversePayload.map((change) => invertChange(context, change, action.inversePayload)),

@@ -11,8 +11,9 @@ type Allowance = { key: string; max: number; per: keyof typeof WINDOW_MS; refusa
 export function spendAllowance(
   { studio, ports }: StudioContext,
   { key, max, per, refusal }: Allowance,
+  holder = studioRef(studio.id),
 ) {
-  const ref = studioRef(studio.id).collection('allowances').doc(key);
+  const ref = holder.collection('allowances').doc(key);
   const window = Math.floor(ports.now() / WINDOW_MS[per]);
 
   return commitOptimistically(async (batch) => {

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
-import type { Accent } from '@/constants/theme';
+import { type Accent, ACCENT_FILLS, ACCENT_OUTLINES } from '@/constants/theme';
 import { classNames } from '@/utils/class-names';
 
 type RowCardProps = {
@@ -16,6 +16,7 @@ type RowCardProps = {
   title: string;
   caption?: string;
   isSelected?: boolean;
+  isTinted?: boolean;
   onPress: () => void;
   /** Before the chevron: an amount or a tag. */
   trailing?: ReactNode;
@@ -30,10 +31,12 @@ export function RowCard({
   title,
   caption,
   isSelected,
+  isTinted,
   onPress,
   trailing,
   children,
 }: RowCardProps) {
+  const tint = isSelected ? 'lavender' : accent;
   return (
     <Pressable
       role="button"
@@ -41,7 +44,9 @@ export function RowCard({
       onPress={() => onPress()}
       className={classNames(
         'flex-row items-center gap-3 rounded-2xl border p-4 active:opacity-70',
-        isSelected ? 'border-lavender/35 bg-lavender/10' : 'border-hairline bg-card',
+        isSelected || isTinted
+          ? `${ACCENT_FILLS[tint]} ${ACCENT_OUTLINES[tint]}`
+          : 'border-hairline bg-card',
       )}
     >
       {typeof icon === 'string' ? <IconTile icon={icon} accent={accent} /> : icon}

@@ -1,0 +1,93 @@
+import { spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { isBuiltin } from 'node:module';
+
+import { build } from 'esbuild';
+
+import { readFirebaseSettings } from '@/config/firebase-settings';
+
+import { FUNCTIONS_BUNDLE } from './functions-bundle';
+import { unshippableSources } from './unshippable-sources';
+
+function refuseAny(problem: string, names: string[]) {
+  if (names.length > 0) throw new Error(`${problem}:\n  ${[...new Set(names)].join('\n  ')}`);
+}
+
+async function buildFunctions() {
+  const { metafile } = await build({
+    ...FUNCTIONS_BUNDLE,
+    entryPoints: ['functions/src/index.ts'],
+    outfile: 'functions/lib/index.js',
+    metafile: true,
+  });
+  refuseAny(
+    'The functions hold development code',
+    unshippableSources(Object.keys(metafile.inputs)),
+  );
+
+  // The folder deploys alone, while here the root's packages would hide one that it forgot.
+  const { dependencies } = JSON.parse(readFileSync('functions/package.json', 'utf8')) as {
+    dependencies: object;
+  };
+  const packages = Object.values(metafile.outputs).flatMap(({ imports }) =>
+    imports.map(({ path }) => path.replace(/^((@[^/]+\/)?[^/]+).*/, '$1')),
+  );
+  refuseAny(
+    'functions/package.json lacks',
+    packages.filter((name) => !isBuiltin(name) && !(name in dependencies)),
+  );
+}
+
+function buildApp() {
+  // The Hermes compiler has no build for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  // Metro's cache holds the EXPO_PUBLIC_ values of whichever build filled it.
+  const args = [
+    require.resolve('expo/bin/cli'),
+    'export',
+    '--platform=all',
+    '--source-maps',
+    '--clear',
+    ...bytecode,
+  ];
+  const { status } = spawnSync(process.execPath, args, {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  if (status !== 0) throw new Error('The app did not build.');
+
+  const maps = readdirSync('dist', { recursive: true, encoding: 'utf8' }).filter((file) =>
+    /\.(js|hbc)\.map$/.test(file),
+  );
+  refuseAny(
+    'There is no bundle to check for',
+    ['web', 'ios', 'android'].filter(
+      (platform) => !maps.some((map) => map.includes(`/${platform}/`)),
+    ),
+  );
+  for (const map of maps) {
+    const { sources } = JSON.parse(readFileSync(`dist/${map}`, 'utf8')) as { sources: string[] };
+    refuseAny(`${map} holds development code`, unshippableSources(sources));
+    rmSync(`dist/${map}`);
+  }
+}
+
+async function buildAll() {
+  await buildFunctions();
+  buildApp();
+  console.log(
+    '\nWrote the web, iOS and Android bundles to dist/, and the functions to functions/lib/.',
+  );
+
+  if (readdirSync('.').includes('.env')) process.loadEnvFile();
+  const { missing } = readFirebaseSettings();
+  if (missing.length > 0)
+    console.warn(
+      `This build lacks ${missing.join(' and ')}, and says so when it opens. See docs/deploying.md.`,
+    );
+}
+
+buildAll().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -36,6 +36,7 @@ const SEARCHED_FIELDS = [
   'siteAddress',
   'text',
   'prompt',
+  'number',
 ];
 
 // Records are immutable, so each is folded once however often it is searched.

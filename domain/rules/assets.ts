@@ -15,6 +15,21 @@ export const ASSET_TYPES: Record<AssetKind, { noun: string; mime: string; extens
   world3d: { noun: '3D world', mime: 'model/gltf-binary', extension: 'glb' },
 };
 
+export const BLANK_ASSET = {
+  prompt: '',
+  stylePreset: null,
+  projectId: null,
+  error: null,
+  creditCost: 0,
+  expiresAt: null,
+  sourcePath: null,
+  resultPath: null,
+  stillPath: null,
+  thumbnailPath: null,
+  aspect: null,
+  isPreview: false,
+} satisfies Partial<Asset>;
+
 function toTitle(text: string) {
   const characters = [...sentenceCase(text).replace(/\s+/g, ' ').trim()];
   if (characters.length <= TITLE_MAX_CHARS) return characters.join('');
@@ -39,4 +54,15 @@ export function isUnderWay({ state }: Pick<Asset, 'state'>) {
 /** Whether someone may delete an asset or move it to another project. */
 export function mayManageAsset(asset: Asset, member: Member) {
   return asset.createdBy === member.id || member.role === 'owner';
+}
+
+/** The request that would make an asset again. A photo's is its first render. */
+export function repeatRequest(asset: Asset): JobRequest {
+  const { id, kind, prompt, stylePreset, projectId, sourcePath } = asset;
+  if (kind === 'photo') {
+    const source = { assetId: id };
+    return { kind: 'render', source, prompt, stylePreset: DEFAULT_STYLE_PRESET, projectId };
+  }
+  const source = sourcePath ? { sourceOfAssetId: id } : null;
+  return { kind, source, prompt, stylePreset, projectId };
 }

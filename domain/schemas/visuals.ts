@@ -46,6 +46,7 @@ export const assetSchema = z.object({
   isPreview: z.boolean(),
 });
 export type Asset = z.infer<typeof assetSchema>;
+export type NewAsset = Omit<Asset, keyof typeof recordShape>;
 
 /** A gallery picture, the photo that an earlier job began with, or a file of the requester's own. */
 const jobSourceSchema = z.union([

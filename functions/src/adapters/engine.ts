@@ -1,4 +1,8 @@
+import type { z } from 'zod';
+
 import { Refusal } from '@domain/contracts/errors';
+import { ENGINE_ANSWER_MAX_BYTES } from '@domain/limits/visuals';
+import { unusableAnswer } from '@domain/rules/imaging-engines';
 
 /** A server that the operator runs. `url` is its root, without "/v1". */
 export type Engine = { url: string; model: string; key?: string };
@@ -28,7 +32,11 @@ export async function postToEngine(engine: Engine, request: EngineRequest) {
   }
 
   // The default agent gives up after 300 s without headers, whatever the signal says.
-  const dispatcher = new Agent({ headersTimeout: 0, bodyTimeout: 0 });
+  const dispatcher = new Agent({
+    headersTimeout: 0,
+    bodyTimeout: 0,
+    maxResponseSize: ENGINE_ANSWER_MAX_BYTES,
+  });
   const signal = AbortSignal.timeout(request.timeoutMs);
   const refuse = (cause: string) =>
     new Refusal('unavailable', `The ${request.job} engine ${cause}.`);
@@ -47,5 +55,15 @@ export async function postToEngine(engine: Engine, request: EngineRequest) {
     throw refuse(signal.aborted ? 'took too long to answer' : 'could not be reached');
   } finally {
     await dispatcher.destroy();
+  }
+}
+
+/** The same for an engine that answers JSON, which must fit `schema`. */
+export async function askEngine<T>(engine: Engine, request: EngineRequest, schema: z.ZodType<T>) {
+  const answer = await postToEngine(engine, request);
+  try {
+    return schema.parse(JSON.parse(answer.toString()));
+  } catch {
+    throw unusableAnswer(request.job);
   }
 }

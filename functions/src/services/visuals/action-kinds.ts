@@ -19,9 +19,9 @@ export const visualsKinds: ActionKinds<typeof visualsActions> = {
     reversible: false,
     askers: 'members',
     async plan(context, job) {
-      const { project, debit, queue } = await planJob(context, context.actionId, job);
-      const charge = await prepareCreditEntry(context, debit);
-      const cost = countOf(-debit.delta, 'credit');
+      const { project, charge, queue } = await planJob(context, context.actionId, job);
+      const postCharge = await prepareCreditEntry(context, charge);
+      const cost = countOf(-charge.delta, 'credit');
       const facts = {
         Photo: job.source && (await describeSource(context, job.source)),
         Prompt: job.prompt,
@@ -37,7 +37,7 @@ export const visualsKinds: ActionKinds<typeof visualsActions> = {
           after ? [{ label, before: null, after }] : [],
         ),
         commit() {
-          charge();
+          postCharge();
           queue(context.transaction);
         },
       };

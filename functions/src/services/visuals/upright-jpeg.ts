@@ -2,17 +2,16 @@ import { Refusal } from '@domain/contracts/errors';
 import { FILE_MAX_BYTES } from '@domain/limits';
 import { PHOTO_KEPT_SIDE_PX, PHOTO_MAX_MEGAPIXELS } from '@domain/limits/visuals';
 import { formatBytes } from '@domain/rules/words';
+import type { Jpeg, Size } from '@server/ports/imaging';
 
 const JPEG_QUALITY = 88;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
-
-export type Jpeg = { bytes: Buffer; width: number; height: number };
 
 function tooLarge(limit: string) {
   return new Refusal('invalid-argument', `That image is too large. It can be up to ${limit}.`);
 }
 
-function requireFewPixels({ width, height }: { width: number; height: number }) {
+function requireFewPixels({ width, height }: Size) {
   if (width * height > PHOTO_MAX_MEGAPIXELS * 1e6)
     throw tooLarge(`${PHOTO_MAX_MEGAPIXELS} megapixels`);
 }

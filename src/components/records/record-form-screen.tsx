@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Screen } from '@/components/layout/screen';
+import { FormScreen } from '@/components/layout/form-screen';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import type { RecordEditor } from '@/hooks/records/use-record-form';
@@ -9,33 +8,24 @@ import type { RecordEditor } from '@/hooks/records/use-record-form';
 type RecordFormScreenProps = { editor: RecordEditor; children: ReactNode };
 
 export function RecordFormScreen({ editor, children }: RecordFormScreenProps) {
-  const { noun, isNew, owner, needsApproval, mayTakeOver, saving, takingOver, cancel } = editor;
+  const { noun, isNew, owner, needsApproval, mayTakeOver, saving, takingOver } = editor;
 
   return (
-    <Screen
+    <FormScreen
       title={`${isNew ? 'New' : 'Edit'} ${noun}`}
-      footer={
-        <>
-          <View className="flex-row gap-3">
-            <Button look="outline" label="Cancel" onPress={cancel} className="flex-1" />
-            <Button
-              label={needsApproval ? 'Suggest change' : 'Save'}
-              onPress={saving.run}
-              isBusy={saving.isBusy}
-              isDisabled={takingOver.isBusy}
-              className="flex-[2]"
-            />
-          </View>
-          {mayTakeOver && (
-            <Button
-              look="text"
-              label="Take over and save"
-              onPress={takingOver.run}
-              isBusy={takingOver.isBusy}
-              isDisabled={saving.isBusy}
-            />
-          )}
-        </>
+      submitLabel={needsApproval ? 'Suggest change' : 'Save'}
+      editor={editor}
+      isDisabled={takingOver.isBusy}
+      otherButton={
+        mayTakeOver && (
+          <Button
+            look="text"
+            label="Take over and save"
+            onPress={takingOver.run}
+            isBusy={takingOver.isBusy}
+            isDisabled={saving.isBusy}
+          />
+        )
       }
     >
       {needsApproval && (
@@ -45,6 +35,6 @@ export function RecordFormScreen({ editor, children }: RecordFormScreenProps) {
         />
       )}
       {children}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { useLiveRecord } from '@/hooks/use-live-record';
 import { type LoadState, useLoadState, useRecord } from '@/hooks/use-records';
+import { sectionOf } from '@/utils/section-of';
 import {
   type CollectionName,
   type RecordOf,
@@ -16,9 +17,9 @@ import { sentenceCase } from '@domain/rules/words';
 type AbsentRecordProps = { collection: CollectionName; load: LoadState };
 
 function AbsentRecord({ collection, load }: AbsentRecordProps) {
-  const { noun, route = '' } = specOf(collection);
+  const { noun } = specOf(collection);
   return (
-    <Screen title={sentenceCase(noun)} backTo={route}>
+    <Screen title={sentenceCase(noun)} backTo={sectionOf(collection)}>
       <Loaded load={load}>
         <EmptyState
           icon="help-circle-outline"

@@ -4,6 +4,7 @@ import { announceOutcome } from '@/stores/action-feedback';
 import { updateOwnRecord } from '@/stores/record-writes';
 import { runAction } from '@/stores/server-calls';
 import type { EditableCollection, FieldsOf } from '@domain/collections';
+import { droppedFiles } from '@domain/rules/files';
 
 export type OwnedRecord = { id: string; ownerId: string };
 
@@ -19,7 +20,9 @@ export function useSaveRecord<N extends EditableCollection>(
 
   async function save(fields: Partial<FieldsOf<N>>) {
     if (!record || Object.keys(fields).length === 0) return;
-    if (isMine) return updateOwnRecord(collection, record.id, fields);
+    // Taking a file off is an action, so that it can be undone and the file is cleared up later.
+    const keepsFiles = droppedFiles(record, { ...record, ...fields }).length === 0;
+    if (isMine && keepsFiles) return updateOwnRecord(collection, record.id, fields);
     announceOutcome(
       await runAction('record.update', { collection, id: record.id, fields }),
       'Saved',

@@ -31,3 +31,7 @@ match /studios/{studioId}/deals/{id} {
   allow create, update: if isDeal(request.resource.data)
     && writesOwn(studioId, ['title', 'contactId', 'value', 'currency', 'stage', 'expectedClose']);
 }
+
+match /studios/{studioId}/imports/{id} {
+  allow read: if isMember(studioId) && isUser(resource.data.userId);
+}

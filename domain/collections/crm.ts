@@ -13,6 +13,7 @@ import {
   leadFields,
   leadSchema,
 } from '@domain/schemas/crm';
+import { importSchema } from '@domain/schemas/import';
 
 const BLANK_REACH = { name: '', email: '', phone: '', notes: '' };
 const REACH_LABELS = { name: 'Name', email: 'Email', phone: 'Phone', notes: 'Notes' };
@@ -82,5 +83,12 @@ export const crmCollections = {
           deal.expectedClose ? formatDay(deal.expectedClose) : '',
       },
     },
+  },
+  imports: {
+    schema: importSchema,
+    noun: 'import',
+    titleField: 'fileName',
+    readers: 'self',
+    caching: 'paged',
   },
 } as const satisfies Record<string, CollectionSpec>;

@@ -1,0 +1,65 @@
+import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/node';
+
+import { Refusal } from '@domain/contracts/errors';
+import { WORKBOOK_MAX_CELLS, WORKBOOK_MAX_UNPACKED_BYTES } from '@domain/limits/import';
+import { type Sheet, toSheetRow, unreadable } from '@server/services/import/files/sheet';
+
+const TOO_LARGE = 'This workbook is too large once opened. Save the sheet that you need as CSV.';
+/** The place of a row, "12", or of a cell, "AB12". Whatever else follows is no place at all. */
+const PLACE = /\sr\s*=\s*["']([A-Z]*)(\d*)([^"']?)/g;
+
+function unpack(bytes: Buffer) {
+  let unpackedBytes = 0;
+  return unzipSync(bytes, {
+    filter({ name, size, originalSize }) {
+      if (!/\.(xml|rels)$/.test(name)) return false;
+      unpackedBytes += Math.max(size, originalSize);
+      if (unpackedBytes > WORKBOOK_MAX_UNPACKED_BYTES) throw unreadable(TOO_LARGE);
+      return true;
+    },
+  });
+}
+
+function cellsSpanned(xml: string) {
+  let [lastRow, lastCellRow, lastColumn] = [0, 0, 0];
+  for (const [, letters = '', digits, stray] of xml.matchAll(PLACE)) {
+    if (stray) return Infinity;
+    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+    lastColumn = Math.max(lastColumn, column);
+    lastRow = Math.max(lastRow, Number(digits));
+    if (letters) lastCellRow = lastRow;
+  }
+  return lastRow + lastCellRow * lastColumn;
+}
+
+function requireFewCells(parts: Unzipped) {
+  const cells = Object.values(parts)
+    .map((part) => strFromU8(part))
+    .filter((xml) => xml.includes('sheetData'))
+    .reduce((sum, xml) => sum + cellsSpanned(xml), 0);
+  if (cells > WORKBOOK_MAX_CELLS) throw unreadable(TOO_LARGE);
+}
+
+function cellText(cell: unknown) {
+  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
+  const text = String(cell ?? '');
+  // A number's three decimals must not pass for thousands.
+  return typeof cell === 'number' ? text.replace(/\.\d{3}$/, '$&0') : text;
+}
+
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  try {
+    const parts = unpack(bytes);
+    requireFewCells(parts);
+    // Packed again, so that the reader gets only what was measured, whatever sizes the file claims.
+    const sheets = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 })));
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.flatMap((cells, index) => toSheetRow(index + 1, cells.map(cellText)) ?? []),
+    }));
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw unreadable('This is not an Excel workbook, or it is damaged. Save it as XLSX or CSV.');
+  }
+}

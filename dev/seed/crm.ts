@@ -1,3 +1,4 @@
+import { LEADS } from '@dev/seed/crm-leads';
 import type { Demo } from '@dev/seed/demo';
 import { foldText } from '@domain/queries/search';
 
@@ -10,16 +11,10 @@ const CONTACTS = [
   ['okoye', 'Chidi Okoye', '', '8 Sion Hill, Bristol', 'callum'],
   ['brandt', 'Jürgen Brandt', 'Brandt Structures', '30 Queen Square, Bristol', 'priya'],
   ['ellery', 'Maya Ellery', 'Ellery Joinery', 'Unit 4, Station Yard, Wells', 'tomas'],
-] as const;
-
-const LEADS = [
-  ['Larkhall loft conversion', 'Website', 'new', 0, 'nora'],
-  ['Beacon Street dental clinic', 'Referral', 'new', 1, 'tomas'],
-  ['Widcombe garden room', 'Instagram', 'contacted', 3, 'nora'],
-  ['Old Dairy holiday lets', 'Referral', 'qualified', 9, 'priya'],
-  ['Totterdown terrace kitchen', 'Instagram', 'contacted', 16, 'tomas'],
-  ['Chew Valley boathouse', 'Press', 'qualified', 34, 'nora'],
-  ['Redland nursery', 'Website', 'lost', 58, 'callum'],
+  ['halloran', 'Niamh Halloran', 'Halloran Ceramics', '5 Catherine Hill, Frome', 'tomas'],
+  ['banerjee', 'Arjun Banerjee', '', '22 Sydney Buildings, Bath', 'priya'],
+  ['thorne', 'Gareth Thorne', 'Thorne Cider', 'Orchard Farm, Shepton Mallet', 'nora'],
+  ['novak', 'Eliška Nováková', '', '3 Cornwallis Crescent, Bristol', 'tomas'],
 ] as const;
 
 const DEALS = [
@@ -30,7 +25,23 @@ const DEALS = [
   ['kiln-yard', 'Kiln Yard Gallery', 'castellan', 38_000, 'won', -380, 'nora'],
   ['sion-hill', 'Sion Hill extension', 'okoye', 31_000, 'proposal', 21, 'callum'],
   ['saltmarsh-spa', 'Saltmarsh spa pavilion', 'adeyemi', 74_500, 'negotiation', 12, 'nora'],
+  ['halloran-shop', 'Catherine Hill pottery shop', 'halloran', 14_800, 'proposal', 9, 'tomas'],
+  [
+    'sydney-buildings',
+    'Sydney Buildings refurbishment',
+    'banerjee',
+    46_000,
+    'negotiation',
+    -8,
+    'priya',
+  ],
+  ['thorne-tasting', 'Thorne tasting room', 'thorne', 29_000, 'lost', -160, 'nora'],
+  ['cornwallis', 'Cornwallis Crescent interiors', 'novak', 18_500, 'won', -25, 'tomas'],
 ] as const;
+
+const DEAL_SOURCES = ['Referral', 'Press', 'Instagram', 'Referral', 'Website'];
+const DAYS_TO_CLOSE = 30;
+const DAYS_TO_CONVERT = 12;
 
 function reach(name: string, index: number) {
   const [first, second] = foldText(name).split(' ');
@@ -38,7 +49,7 @@ function reach(name: string, index: number) {
 }
 
 export async function seedCrm({ addAll, ago, day }: Demo) {
-  await addAll(
+  const contacts = await addAll(
     'contacts',
     CONTACTS.map(([id, name, company, address, ownerId], index) => ({
       id,
@@ -49,17 +60,29 @@ export async function seedCrm({ addAll, ago, day }: Demo) {
       createdAt: ago(390 - index * 30),
     })),
   );
-  await addAll(
-    'leads',
-    LEADS.map(([name, source, status, daysAgo, ownerId], index) => ({
+  await addAll('leads', [
+    ...LEADS.map(([name, enquirer, source, status, daysAgo, ownerId, notes = ''], index) => ({
       id: `lead-${index}`,
-      ...reach(name, 50 + index),
+      ...reach(enquirer, 50 + index),
+      name,
       source,
       status,
+      notes: `From ${enquirer}. ${notes}`,
       ownerId,
       createdAt: ago(daysAgo),
     })),
-  );
+    ...DEALS.map(([dealId, name, contactId, , , closesIn, ownerId], index) => ({
+      ...contacts.find(({ id }) => id === contactId),
+      id: `lead-${dealId}`,
+      name,
+      source: DEAL_SOURCES[index % DEAL_SOURCES.length],
+      status: 'converted' as const,
+      contactId,
+      dealId,
+      ownerId,
+      createdAt: ago(DAYS_TO_CONVERT + DAYS_TO_CLOSE - closesIn),
+    })),
+  ]);
   await addAll(
     'deals',
     DEALS.map(([id, title, contactId, pounds, stage, closesIn, ownerId]) => ({
@@ -70,7 +93,7 @@ export async function seedCrm({ addAll, ago, day }: Demo) {
       stage,
       expectedClose: day(closesIn),
       ownerId,
-      createdAt: ago(30 - closesIn),
+      createdAt: ago(DAYS_TO_CLOSE - closesIn),
     })),
   );
 }

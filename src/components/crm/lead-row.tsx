@@ -1,5 +1,5 @@
 import { RowCard } from '@/components/ui/row-card';
-import { LEAD_ACCENTS } from '@/constants/crm';
+import { CRM_ICONS, LEAD_ACCENTS } from '@/constants/crm';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
@@ -16,7 +16,7 @@ export function LeadRow({ lead, isSelected }: LeadRowProps) {
 
   return (
     <RowCard
-      icon="flash-outline"
+      icon={CRM_ICONS.leads}
       accent={LEAD_ACCENTS[lead.status]}
       eyebrow={sentenceCase(lead.status)}
       title={lead.name}

@@ -4,7 +4,8 @@ import { FormChips, FormText } from '@/components/ui/form-fields';
 import { useRecordForm } from '@/hooks/records/use-record-form';
 import { optionsOf } from '@/utils/options';
 import { COLLECTIONS } from '@domain/collections';
-import { type Lead, LEAD_STATUSES, leadFields } from '@domain/schemas/crm';
+import { choosableStatuses } from '@domain/rules/crm';
+import { type Lead, leadFields } from '@domain/schemas/crm';
 
 type LeadFormProps = { lead?: Lead };
 
@@ -28,7 +29,7 @@ function LeadForm({ lead }: LeadFormProps) {
         control={control}
         name="status"
         label="Status"
-        options={optionsOf(LEAD_STATUSES)}
+        options={optionsOf(choosableStatuses(lead))}
       />
       <FormText control={control} name="notes" label="Notes" kind="long" />
     </RecordFormScreen>

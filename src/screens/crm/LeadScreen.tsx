@@ -1,49 +1,54 @@
-import { Screen } from '@/components/layout/screen';
-import { Ownership } from '@/components/records/ownership';
+import { CrmDetail } from '@/components/crm/crm-detail';
+import { FactList } from '@/components/crm/fact-list';
+import { LinkedRecords } from '@/components/crm/linked-records';
+import { ReachButtons } from '@/components/crm/reach-buttons';
+import { StagePicker } from '@/components/crm/stage-picker';
 import { RecordGate } from '@/components/records/record-gate';
-import { WaitingChanges } from '@/components/records/waiting-changes';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { GroupRow, RowGroup } from '@/components/ui/row-group';
-import { useDeleteRecord } from '@/hooks/records/use-delete-record';
+import { useLinkedRecords } from '@/hooks/crm/use-linked-records';
+import { useSaveRecord } from '@/hooks/records/use-save-record';
 import { useGo } from '@/hooks/use-go';
-import { sentenceCase } from '@domain/rules/words';
+import { useRecord } from '@/hooks/use-records';
+import { choosableStatuses } from '@domain/rules/crm';
 import type { Lead } from '@domain/schemas/crm';
 
 type LeadDetailProps = { lead: Lead };
 
 function LeadDetail({ lead }: LeadDetailProps) {
   const go = useGo();
-  const deleting = useDeleteRecord('leads', lead, { onDeleted: () => go.back('crm') });
+  const { save, owner, needsApproval } = useSaveRecord('leads', lead);
+  const contact = useRecord('contacts', lead.contactId);
+  const deal = useRecord('deals', lead.dealId);
+  const { projects } = useLinkedRecords({ dealId: lead.dealId });
 
   return (
-    <Screen
-      eyebrow="Lead"
-      title={lead.name}
-      backTo="crm"
-      actions={
-        <IconButton
-          icon="create-outline"
-          label="Edit"
-          onPress={() => go.to(`crm/leads/${lead.id}/edit`)}
+    <CrmDetail list="leads" record={lead}>
+      <ReachButtons email={lead.email} phone={lead.phone} />
+      <StagePicker
+        label="Status"
+        values={choosableStatuses(lead)}
+        value={lead.status}
+        approverName={needsApproval ? owner?.name : undefined}
+        onChoose={(status) => save({ status })}
+      />
+      {!deal && (
+        <Button
+          icon="git-branch-outline"
+          label="Convert"
+          onPress={() => go.to(`crm/leads/${lead.id}/convert`)}
         />
-      }
-    >
-      <WaitingChanges recordId={lead.id} />
-      <RowGroup>
-        <GroupRow icon="flag-outline" label="Status" title={sentenceCase(lead.status)} />
-        {lead.email ? <GroupRow icon="mail-outline" label="Email" title={lead.email} /> : null}
-        {lead.phone ? <GroupRow icon="call-outline" label="Phone" title={lead.phone} /> : null}
-        {lead.source ? (
-          <GroupRow icon="compass-outline" label="Source" title={lead.source} />
-        ) : null}
-        {lead.notes ? (
-          <GroupRow icon="document-text-outline" label="Notes" title={lead.notes} />
-        ) : null}
-      </RowGroup>
-      <Ownership collection="leads" record={lead} />
-      <Button look="danger" label="Delete lead" onPress={deleting.run} isBusy={deleting.isBusy} />
-    </Screen>
+      )}
+      <LinkedRecords contact={contact} deals={deal && [deal]} projects={projects} />
+      <FactList
+        createdAt={lead.createdAt}
+        facts={[
+          ['mail-outline', 'Email', lead.email],
+          ['call-outline', 'Phone', lead.phone],
+          ['compass-outline', 'Source', lead.source],
+          ['document-text-outline', 'Notes', lead.notes],
+        ]}
+      />
+    </CrmDetail>
   );
 }
 

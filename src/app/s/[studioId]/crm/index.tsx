@@ -1,12 +1,1 @@
-import { SplitIndex } from '@/components/layout/split-view';
-import { CrmListScreen } from '@/screens/crm/CrmListScreen';
-
-export default function CrmRoute() {
-  return (
-    <SplitIndex
-      list={<CrmListScreen />}
-      icon="people-outline"
-      hint="Choose a record to see it here."
-    />
-  );
-}
+export { CrmIndexScreen as default } from '@/screens/crm/CrmIndexScreen';

@@ -1,0 +1,1 @@
+export { CrmIndexScreen as default } from '@/screens/crm/CrmIndexScreen';

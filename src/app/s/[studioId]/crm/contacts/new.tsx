@@ -1,0 +1,5 @@
+import { ContactFormScreen } from '@/screens/crm/ContactFormScreen';
+
+export default function NewContactRoute() {
+  return <ContactFormScreen />;
+}

@@ -1,0 +1,45 @@
+import { Pressable } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { type Accent, ACCENT_FILLS, ACCENT_OUTLINES } from '@/constants/theme';
+import { classNames } from '@/utils/class-names';
+import { pressOnSpace } from '@/utils/press-on-space';
+
+type FigureTileProps = {
+  kind: 'radio' | 'checkbox';
+  label: string;
+  figure: string;
+  accent: Accent;
+  isOn: boolean;
+  onPress: () => void;
+  className?: string;
+};
+
+/** A count or a sum that, when chosen, narrows a list to what it counts. */
+export function FigureTile({
+  kind,
+  label,
+  figure,
+  accent,
+  isOn,
+  onPress,
+  className,
+}: FigureTileProps) {
+  return (
+    <Pressable
+      role={kind}
+      aria-checked={isOn}
+      {...pressOnSpace(() => onPress())}
+      className={classNames(
+        'rounded-2xl border px-3 py-2.5 active:opacity-70',
+        isOn ? `${ACCENT_FILLS[accent]} ${ACCENT_OUTLINES[accent]}` : 'border-hairline',
+        className,
+      )}
+    >
+      <Text variant="eyebrow" tone={accent}>
+        {label}
+      </Text>
+      <Text variant="headline">{figure}</Text>
+    </Pressable>
+  );
+}

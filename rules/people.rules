@@ -6,7 +6,7 @@ match /users/{userId} {
 
 match /users/{userId}/pushTokens/{deviceId} {
   allow read, delete: if isUser(userId);
-  allow create, update: if isUser(userId) && createsOnly(['token'])
+  allow create, update: if isUser(userId) && (createsOnly(['token']) || changesOnly(['token']))
     && exists(/databases/$(database)/documents/users/$(userId))
     && isText(request.resource.data.token, 4096) && request.resource.data.token != '';
 }

@@ -46,7 +46,7 @@ export function createMailInbox() {
 
   const web = express()
     .get('/mails.json', (_request, response) => response.json(mails))
-    .get('/', (_request, response) => response.send(inboxPage(mails)));
+    .get('/', async (_request, response) => response.send(await inboxPage(mails)));
 
   return { smtp, web };
 }

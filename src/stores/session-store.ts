@@ -1,11 +1,13 @@
 import { create } from 'zustand';
 
+import { signInWithProof, type SocialSignIn } from '@/services/auth/social-sign-in';
 import { type Account, signOutOfAccount, watchAccount } from '@/services/auth/watch-account';
 import { watchDocument } from '@/services/copy/watch-document';
 import { loadValue, removeValues, saveValue } from '@/services/device/saved-values';
 import { describeError } from '@/services/firebase/describe-error';
-import { reportServerReachable } from '@/stores/connection-store';
+import { isOnline, reportServerReachable } from '@/stores/connection-store';
 import { formDrafts } from '@/stores/form-drafts';
+import { turnPushOff, usePushStore } from '@/stores/push-store';
 import { closeStudio, forgetStudio } from '@/stores/studio-sync';
 import { type UserProfile, userSchema } from '@domain/schemas/studio';
 
@@ -23,6 +25,10 @@ type SessionState = SavedSession & {
   /** After signing out by choice, the next sign-in starts at Home and not where they left. */
   hasLeft: boolean;
   profileError: string | null;
+  /** The name that a provider gave at sign-in, for a profile that is yet to be made. */
+  offeredName: string;
+  /** A studio that the user is leaving or deleting, so that losing it is not shown as a lock-out. */
+  departingStudioId: string | null;
 };
 
 const NO_SESSION = { account: null, profile: undefined, lastStudioId: null, profileError: null };
@@ -31,6 +37,8 @@ export const useSessionStore = create<SessionState>(() => ({
   ...NO_SESSION,
   isRestoring: true,
   hasLeft: false,
+  offeredName: '',
+  departingStudioId: null,
 }));
 
 function updateSession(change: Partial<SessionState>) {
@@ -61,6 +69,7 @@ async function endSession() {
   useSessionStore.setState({ ...NO_SESSION, isRestoring: false });
   closeStudio();
   formDrafts.clear();
+  usePushStore.setState({ status: 'unknown' });
   reportServerReachable(true);
   await removeValues('');
 }
@@ -70,7 +79,7 @@ async function followAccount(account: Account | null) {
   if (!account || (earlier && earlier.id !== account.id)) await endSession();
   if (!account) return;
 
-  updateSession({ account, isRestoring: false, hasLeft: false });
+  updateSession({ account, isRestoring: false });
   stopProfile ??= watchProfile(account.id);
 }
 
@@ -88,10 +97,33 @@ export function retryProfile() {
 }
 
 export function rememberStudio(lastStudioId: string) {
-  updateSession({ lastStudioId });
+  updateSession({ lastStudioId, departingStudioId: null });
 }
 
-export function signOut() {
-  useSessionStore.setState({ hasLeft: true });
-  return signOutOfAccount();
+/** Runs a request that ends the user's own membership, and then wipes the studio from the device. */
+export async function departFrom(userId: string, studioId: string, request: () => Promise<void>) {
+  useSessionStore.setState({ departingStudioId: studioId });
+  await request().catch((error: unknown) => {
+    useSessionStore.setState({ departingStudioId: null });
+    throw error;
+  });
+  await forgetStudio(userId, studioId);
+}
+
+export async function signInWithProvider(provider: SocialSignIn) {
+  const proof = await provider.getCredential();
+  if (!proof) return;
+  useSessionStore.setState({ offeredName: proof.name ?? '' });
+  await signInWithProof(proof.credential);
+}
+
+export async function signOut() {
+  const { account } = useSessionStore.getState();
+  if (account && isOnline()) {
+    await turnPushOff(account.id).catch((error: unknown) =>
+      console.warn('Could not stop push for this device', error),
+    );
+  }
+  useSessionStore.setState({ hasLeft: true, offeredName: '' });
+  await signOutOfAccount();
 }

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogHost } from '@/components/layout/dialog-host';
 import { ToastHost } from '@/components/layout/toast-host';
 import { COLORS } from '@/constants/theme';
+import { useIncomingPush } from '@/hooks/notifications/use-incoming-push';
 
 const THEME = {
   ...DarkTheme,
@@ -12,6 +13,8 @@ const THEME = {
 };
 
 export function AppRoot() {
+  useIncomingPush();
+
   return (
     <GestureHandlerRootView>
       <ThemeProvider value={THEME}>

@@ -1,19 +1,8 @@
-import { usePagedRecords } from '@/hooks/use-paged-records';
-import { useStudio } from '@/hooks/use-studio';
+import { useNotifications } from '@/hooks/notifications/use-notifications';
 
 /** A badge stops at "9+", so ten are enough to read. */
 const COUNT_LIMIT = 10;
 
 export function useUnreadCount() {
-  const { me } = useStudio();
-  return usePagedRecords(
-    'notifications',
-    {
-      where: [
-        ['userId', '==', me.id],
-        ['read', '==', false],
-      ],
-    },
-    COUNT_LIMIT,
-  ).records.length;
+  return useNotifications('unread', COUNT_LIMIT).records.length;
 }

@@ -1,55 +1,52 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { View } from 'react-native';
 
+import { SocialButtons } from '@/components/auth/social-buttons';
 import { CentredPage } from '@/components/layout/centred-page';
 import { Button } from '@/components/ui/button';
 import { FormText } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
-import { useTask } from '@/hooks/use-task';
+import { useFormTask } from '@/hooks/auth/use-form-task';
+import { useGuestRoutes } from '@/hooks/auth/use-guest-routes';
 import { appServices } from '@/services/app-services';
 import { signInWithEmail } from '@/services/auth/email-sign-in';
-import { describeError } from '@/services/firebase/describe-error';
-import { emailField } from '@domain/schemas/fields';
-
-const credentialsSchema = z.object({
-  email: emailField,
-  password: z.string().min(1, 'Enter your password'),
-});
+import { signInFields } from '@domain/schemas/credentials';
 
 export function SignInScreen() {
   const { quickLogins } = appServices();
-  const [error, setError] = useState<string | null>(null);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(credentialsSchema),
+  const goTo = useGuestRoutes();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signInFields),
     defaultValues: { email: '', password: '' },
   });
-  const signingIn = useTask(signInWithEmail, (failure) => setError(describeError(failure)));
+  const signingIn = useFormTask(signInWithEmail);
   const submit = handleSubmit((credentials) => signingIn.run(credentials));
 
   return (
-    <CentredPage
-      title="Welcome back"
-      message="Your studio and its assistant are ready."
-      below={
-        quickLogins && (
-          <RowGroup>
-            {quickLogins.map((login) => (
-              <GroupRow
-                key={login.email}
-                icon="person-circle-outline"
-                title={login.label}
-                caption={login.caption}
-                onPress={() => signingIn.run(login)}
-              />
-            ))}
-          </RowGroup>
-        )
-      }
-    >
-      <FormText control={control} name="email" label="Email" kind="email" autoComplete="email" />
+    <CentredPage title="Welcome back" message="Your studio and its assistant are ready.">
+      {quickLogins && (
+        <RowGroup>
+          {quickLogins.map((login) => (
+            <GroupRow
+              key={login.email}
+              icon="person-circle-outline"
+              title={login.label}
+              caption={login.caption}
+              onPress={() => signingIn.run(login)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <FormText
+        control={control}
+        name="email"
+        label="Email"
+        kind="email"
+        autoComplete="email"
+        onSubmitEditing={() => setFocus('password')}
+      />
       <FormText
         control={control}
         name="password"
@@ -58,8 +55,13 @@ export function SignInScreen() {
         autoComplete="current-password"
         onSubmitEditing={() => submit()}
       />
-      {error && !signingIn.isBusy ? <Notice message={error} /> : null}
+      {signingIn.error ? <Notice message={signingIn.error} /> : null}
       <Button label="Sign in" onPress={submit} isBusy={signingIn.isBusy} />
+      <View className="-mx-4 -my-2 flex-row flex-wrap justify-around">
+        <Button look="text" label="Forgot password?" onPress={() => goTo('/reset-password')} />
+        <Button look="text" label="Create account" onPress={() => goTo('/sign-up')} />
+      </View>
+      <SocialButtons />
     </CentredPage>
   );
 }

@@ -1,5 +1,5 @@
 import { type Href, Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useSessionStore } from '@/stores/session-store';
 
@@ -12,6 +12,10 @@ type GuestGuardProps = { children: ReactNode };
 export function GuestGuard({ children }: GuestGuardProps) {
   const isSignedIn = useSessionStore((state) => state.account !== null);
   const { next } = useLocalSearchParams();
+
+  // The sign-out is over, so a link that is opened from here on is followed again.
+  useEffect(() => useSessionStore.setState({ hasLeft: false }), []);
+
   if (!isSignedIn) return children;
   return <Redirect href={(typeof next === 'string' && OWN_PATH.test(next) ? next : '/') as Href} />;
 }

@@ -1,24 +1,23 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { VerifyEmailScreen } from '@/screens/auth/VerifyEmailScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { SignedInGuard } from '@/screens/guards/SignedInGuard';
 import { StartingScreen } from '@/screens/system/StartingScreen';
 import { retryProfile, useSessionStore } from '@/stores/session-store';
 
-function ToSignIn() {
-  const hasLeft = useSessionStore((state) => state.hasLeft);
-  // Held, since the address changes as soon as the redirect begins.
-  const [next] = useState(useUnstableGlobalHref());
-  return (
-    <Redirect href={{ pathname: '/sign-in', params: hasLeft || next === '/' ? {} : { next } }} />
-  );
-}
-
 type SessionGuardProps = { children: ReactNode };
 
-/** Shows its children once the user and their profile are known. Otherwise, sign-in leads back here. */
+/** Shows its children to a verified user with a profile. The missing steps keep the address, so a link survives them. */
 export function SessionGuard({ children }: SessionGuardProps) {
-  const { isRestoring, account, profile, profileError } = useSessionStore();
-  if (!isRestoring && !account) return <ToSignIn />;
-  if (profile === undefined) return <StartingScreen error={profileError} retry={retryProfile} />;
-  return children;
+  const { profile, profileError, offeredName } = useSessionStore();
+  return (
+    <SignedInGuard>
+      {(account) => {
+        if (!account.isVerified) return <VerifyEmailScreen email={account.email} />;
+        if (profile === null) return <WelcomeScreen offeredName={offeredName || account.name} />;
+        return profile ? children : <StartingScreen error={profileError} retry={retryProfile} />;
+      }}
+    </SignedInGuard>
+  );
 }

@@ -1,12 +1,15 @@
-import { useIsFocused } from 'expo-router';
+import { Redirect, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
 import { useRecord } from '@/hooks/use-records';
 import { StudioContext } from '@/hooks/use-studio';
 import { DeadEndScreen } from '@/screens/system/DeadEndScreen';
 import { StartingScreen } from '@/screens/system/StartingScreen';
+import { removeValues, studioKeyPrefix } from '@/services/device/saved-values';
 import { useCopyStore } from '@/stores/copy-store';
+import { resumePush } from '@/stores/push-store';
 import { rememberStudio, useSessionStore } from '@/stores/session-store';
 import { openStudio, retrySync } from '@/stores/studio-sync';
 import { dayIn } from '@domain/rules/dates';
@@ -16,12 +19,15 @@ type StudioGuardProps = { studioId: string; children: ReactNode };
 /** Opens the studio in the address, and shows its children to its active members. */
 export function StudioGuard({ studioId, children }: StudioGuardProps) {
   const userId = useSessionStore((state) => state.account?.id);
+  const isDeparting = useSessionStore((state) => state.departingStudioId === studioId);
   const studio = useCopyStore((state) => state.studio);
   const isDenied = useCopyStore((state) => state.isDenied && state.studioId === studioId);
   const error = useCopyStore((state) => state.error);
   const me = useRecord('members', userId);
   const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
   const nowMs = useNow();
+  const role = studio?.id === studioId ? me?.role : undefined;
 
   useEffect(() => {
     if (!userId || !isFocused) return;
@@ -29,7 +35,18 @@ export function StudioGuard({ studioId, children }: StudioGuardProps) {
     rememberStudio(studioId);
   }, [userId, studioId, isFocused]);
 
-  if (isDenied) return <DeadEndScreen reason="noAccess" />;
+  // The demotion may have come while the app was closed, so every start as a member does this.
+  useEffect(() => {
+    if (userId && role === 'member')
+      void removeValues(`${studioKeyPrefix(userId, studioId)}live/owner/`);
+  }, [userId, studioId, role]);
+
+  useEffect(() => {
+    if (userId && role && isOnline) void resumePush(userId);
+  }, [userId, role, isOnline]);
+
+  if (isDenied)
+    return isDeparting ? <Redirect href="/studios" /> : <DeadEndScreen reason="noAccess" />;
   if (studio?.id !== studioId || !me?.active)
     return <StartingScreen error={error} retry={retrySync} />;
 

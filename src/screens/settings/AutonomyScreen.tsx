@@ -3,22 +3,11 @@ import { ChoiceRow } from '@/components/ui/choice-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
+import { AUTONOMY_TEXTS } from '@/constants/autonomy';
 import { useStudio } from '@/hooks/use-studio';
 import { useTask } from '@/hooks/use-task';
 import { call } from '@/stores/server-calls';
 import { type Autonomy, AUTONOMY_LEVELS } from '@domain/schemas/studio';
-
-const LEVELS: Record<Autonomy, { title: string; caption: string }> = {
-  ask_all: { title: 'Ask always', caption: 'Every change waits for approval.' },
-  ask_sensitive: {
-    title: 'Ask for external or irreversible actions',
-    caption: 'A change to one record runs at once. Deletes and bulk changes ask first.',
-  },
-  auto_internal: {
-    title: 'Auto for internal actions',
-    caption: 'Whatever can be undone runs at once, deletes and bulk changes too.',
-  },
-};
 
 export function AutonomyScreen() {
   const { studio } = useStudio();
@@ -32,7 +21,7 @@ export function AutonomyScreen() {
             <ChoiceRow
               key={level}
               kind="radio"
-              {...LEVELS[level]}
+              {...AUTONOMY_TEXTS[level]}
               isOn={studio.autonomy === level}
               isDisabled={saving.isBusy}
               onChange={() => saving.run(level)}

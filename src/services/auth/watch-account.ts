@@ -1,14 +1,22 @@
-import { onIdTokenChanged, signOut } from 'firebase/auth';
+import { onIdTokenChanged, signOut, type User } from 'firebase/auth';
 
 import { firebase } from '@/services/firebase/client';
 
-export type Account = { id: string; email: string; isVerified: boolean };
+export type Account = ReturnType<typeof toAccount>;
+
+function toAccount({ uid, email, emailVerified, displayName, providerData }: User) {
+  return {
+    id: uid,
+    email: email ?? '',
+    isVerified: emailVerified,
+    name: displayName ?? '',
+    providerIds: providerData.map(({ providerId }) => providerId),
+  };
+}
 
 /** Follows the ID token, which also changes when the address is verified. */
 export function watchAccount(onChange: (account: Account | null) => void) {
-  return onIdTokenChanged(firebase().auth, (user) =>
-    onChange(user && { id: user.uid, email: user.email ?? '', isVerified: user.emailVerified }),
-  );
+  return onIdTokenChanged(firebase().auth, (user) => onChange(user && toAccount(user)));
 }
 
 export function accountKnown() {

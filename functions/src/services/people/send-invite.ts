@@ -5,7 +5,7 @@ import { INVITES_PER_SENDER_PER_DAY, MEMBERS_PER_STUDIO_MAX } from '@domain/limi
 import { inviteExpiry } from '@domain/rules/membership';
 import type { InviteFields } from '@domain/schemas/invite';
 import type { Member } from '@domain/schemas/studio';
-import { digestId } from '@server/services/people/addresses';
+import { addressRef, digestId } from '@server/services/people/addresses';
 import { inviteMail } from '@server/services/people/invite-mail';
 import { collectionRef, created } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
@@ -36,7 +36,7 @@ export async function sendInvite(context: StudioContext, { email, role }: Invite
   const member = members.find((other) => other.active && other.email.toLowerCase() === email);
   if (member) throw new Refusal('already-exists', `${member.name} is already in the studio.`);
   requireRoom(members);
-  await spendAllowance(context, INVITE_ALLOWANCE);
+  await spendAllowance(context, INVITE_ALLOWANCE, addressRef(me.email));
 
   await inviteRef(studio.id, email).set({
     email,

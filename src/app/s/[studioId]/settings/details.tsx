@@ -1,0 +1,1 @@
+export { StudioDetailsScreen as default } from '@/screens/settings/StudioDetailsScreen';

@@ -1,0 +1,1 @@
+export { LeaveStudioScreen as default } from '@/screens/settings/LeaveStudioScreen';

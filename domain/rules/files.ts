@@ -22,3 +22,8 @@ export function releasedFiles({ state, inversePayload }: Pick<Action, 'state' | 
     return paths.length > 0 ? [{ collection, id, paths }] : [];
   });
 }
+
+/** Whatever else a colleague uploads might run as a page, so it is downloaded instead. */
+export function isShownInBrowser(mime: string) {
+  return /^(image\/(jpeg|png|webp|gif)|(video|audio)\/[\w-]+|application\/pdf)$/.test(mime);
+}

@@ -17,3 +17,12 @@ export async function uploadFile(
   const { name, mime, sizeBytes } = await requireMediaStore().upload(file, path, onProgress);
   return { path, name, mime, sizeBytes };
 }
+
+/** Removes an upload that no record came to hold. If that fails, only storage is wasted. */
+export function discardUpload(path: string) {
+  const mediaStore = requireMediaStore();
+  mediaStore
+    .getUrl(path)
+    .then((url) => mediaStore.remove(url))
+    .catch((error: unknown) => console.warn(`Could not remove ${path}`, error));
+}

@@ -3,6 +3,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
 } from 'expo-image-picker';
 
 import type { LocalFile } from '@/services/media/media-store';
@@ -52,6 +53,8 @@ export async function pickPhotos(source: 'library' | 'camera', maxCount = 1) {
         quality: 0.9,
         allowsMultipleSelection: maxCount > 1,
         selectionLimit: maxCount,
+        // JPEG and not HEIC, which a colleague's browser could not show.
+        preferredAssetRepresentationMode: Representation.Compatible,
       }));
 
   return (assets ?? []).map(({ uri, fileName, mimeType, fileSize }) =>

@@ -1,9 +1,12 @@
 // Rules cannot loop, so each list is unrolled. A request may evaluate only 1,000 expressions.
 
 match /studios/{studioId}/projects/{id} {
+  // Twelve phases would not fit the limit through the shared helpers.
   function isPhase(phase) {
-    return phase.size() == 4 && isId(phase.id) && isName(phase.name)
-      && isWhole(phase.percent, 0, 100) && phase.share >= 0 && phase.share <= 100;
+    return phase.size() == 4 && phase.id.matches('[\\w-]{1,200}')
+      && phase.name.matches('(?s)[^\\s\\p{Z}].{0,119}')
+      && phase.percent is int && phase.percent >= 0 && phase.percent <= 100
+      && phase.share >= 0 && phase.share <= 100;
   }
   function arePhases(phases, count) {
     return phases is list && count <= 12
@@ -50,13 +53,13 @@ match /studios/{studioId}/notes/{id} {
     return photo in kept || isOwnFile(photo, studioId);
   }
   function arePhotos(photos, count, kept) {
-    return photos is list && count <= 6
+    return photos is list && count <= 5
       && (count < 1 || isPhoto(photos[0], kept)) && (count < 2 || isPhoto(photos[1], kept))
       && (count < 3 || isPhoto(photos[2], kept)) && (count < 4 || isPhoto(photos[3], kept))
-      && (count < 5 || isPhoto(photos[4], kept)) && (count < 6 || isPhoto(photos[5], kept));
+      && (count < 5 || isPhoto(photos[4], kept));
   }
   function isNote(data) {
-    return isId(data.projectId) && isDay(data.day) && isText(data.text, 10000) && data.text.trim() != ''
+    return isId(data.projectId) && isDay(data.day) && isText(data.text, 10000) && data.text.matches('(?s).*[^\\s\\x0B\\p{Z}\\x{FEFF}].*')
       && arePhotos(data.photos, data.photos.size(), resource == null ? [] : resource.data.photos);
   }
   allow read: if isMember(studioId);

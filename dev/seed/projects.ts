@@ -1,12 +1,7 @@
+import { seedDeadlines } from '@dev/seed/deadlines';
 import type { Demo } from '@dev/seed/demo';
-
-const PHASES = [
-  ['Schematic Design', 15],
-  ['Design Development', 20],
-  ['Construction Documents', 40],
-  ['Procurement', 5],
-  ['Construction', 20],
-] as const;
+import { seedProjectFiles } from '@dev/seed/project-files';
+import { templatePhases } from '@domain/rules/project-templates';
 
 const PROJECTS = [
   ['tanner-row', 'Tanner Row House', 'whitlock', 'active', [100, 100, 100, 100, 35], 330, 'nora'],
@@ -16,27 +11,40 @@ const PROJECTS = [
   ['kiln-yard', 'Kiln Yard Gallery', 'castellan', 'done', [100, 100, 100, 100, 100], 380, 'nora'],
 ] as const;
 
-export async function seedProjects({ addAll, ago, day }: Demo) {
-  await addAll(
-    'projects',
-    PROJECTS.map(([id, name, clientId, status, percents, daysAgo, ownerId]) => ({
+const SITES = {
+  'tanner-row': '14 Tanner Row, Bath',
+  saltmarsh: '2 The Quay, Lymington',
+  'moreau-bakery': '61 Corn Street, Bristol',
+  'mill-lane': 'Mill Lane, Bruton',
+  'kiln-yard': 'Kiln Yard, Frome',
+};
+
+export async function seedProjects(demo: Demo) {
+  const { addAll, ago } = demo;
+  await addAll('projects', [
+    ...PROJECTS.map(([id, name, clientId, status, percents, daysAgo, ownerId]) => ({
       id,
       name,
       clientId,
       status,
       ownerId,
       dealId: id,
+      siteAddress: SITES[id],
       createdAt: ago(daysAgo),
-      phases: PHASES.map(([phase, share], index) => ({
-        id: `phase-${index}`,
-        name: phase,
-        share,
+      phases: templatePhases('aia').map((phase, index) => ({
+        ...phase,
         percent: percents[index] ?? 0,
       })),
     })),
-  );
-  await addAll('deadlines', [
-    { title: 'Planning submission', projectId: 'mill-lane', dueAt: day(4), ownerId: 'priya' },
-    { title: 'Joinery details', projectId: 'tanner-row', dueAt: day(-2) },
+    {
+      id: 'paragon-flat',
+      name: 'Paragon Flat',
+      status: 'archived',
+      ownerId: 'callum',
+      siteAddress: '5 The Paragon, Bath',
+      createdAt: ago(395),
+      phases: templatePhases('interior').map((phase) => ({ ...phase, percent: 100 })),
+    },
   ]);
+  await Promise.all([seedDeadlines(demo), seedProjectFiles(demo)]);
 }

@@ -1,4 +1,5 @@
 import { compareText, searchRecords } from '@domain/queries/search';
+import { sortedOnce } from '@domain/queries/sorted-once';
 import { addDays, type Day, type DayRange, isOverdue } from '@domain/rules/dates';
 import type { Deadline } from '@domain/schemas/projects';
 
@@ -19,26 +20,26 @@ function compareDeadlines(a: Deadline, b: Deadline) {
   return compareText(a.title, b.title);
 }
 
+const soonestFirst = sortedOnce(compareDeadlines);
+
 /** Soonest first. */
 export function findDeadlines(
   deadlines: readonly Deadline[],
   { search = '', projectId, ownerId, done, due: { from, to } = {} }: DeadlineFilter,
 ) {
-  return searchRecords(deadlines, search)
-    .filter(
-      (deadline) =>
-        (projectId === undefined || deadline.projectId === projectId) &&
-        (!ownerId || deadline.ownerId === ownerId) &&
-        (done === undefined || deadline.done === done) &&
-        (!from || deadline.dueAt >= from) &&
-        (!to || deadline.dueAt <= to),
-    )
-    .sort(compareDeadlines);
+  return searchRecords(soonestFirst(deadlines), search).filter(
+    (deadline) =>
+      (projectId === undefined || deadline.projectId === projectId) &&
+      (!ownerId || deadline.ownerId === ownerId) &&
+      (done === undefined || deadline.done === done) &&
+      (!from || deadline.dueAt >= from) &&
+      (!to || deadline.dueAt <= to),
+  );
 }
 
 /** Longest overdue first. */
 export function findOverdue(deadlines: readonly Deadline[], today: Day) {
-  return deadlines.filter((deadline) => isOverdue(deadline, today)).sort(compareDeadlines);
+  return soonestFirst(deadlines).filter((deadline) => isOverdue(deadline, today));
 }
 
 /** What is open and due from today to this day next week. */
@@ -49,20 +50,9 @@ export function findUpcoming(deadlines: readonly Deadline[], today: Day) {
   });
 }
 
-// A collection is replaced whenever it changes, so one pass over it serves every row of a list.
-const nextByProject = new WeakMap<readonly Deadline[], Map<string | null, Deadline>>();
-
 /** A project's earliest open deadline, which may be overdue. */
 export function nextDeadlineOf(deadlines: readonly Deadline[], projectId: string) {
-  let next = nextByProject.get(deadlines);
-  if (!next) {
-    next = new Map();
-    for (const deadline of deadlines) {
-      const earliest = next.get(deadline.projectId);
-      if (!deadline.done && (!earliest || compareDeadlines(deadline, earliest) < 0))
-        next.set(deadline.projectId, deadline);
-    }
-    nextByProject.set(deadlines, next);
-  }
-  return next.get(projectId);
+  return soonestFirst(deadlines).find(
+    (deadline) => !deadline.done && deadline.projectId === projectId,
+  );
 }

@@ -1,4 +1,5 @@
 import { compareText, searchRecords } from '@domain/queries/search';
+import { sortedOnce } from '@domain/queries/sorted-once';
 import { type Project, PROJECT_STATUSES, type ProjectStatus } from '@domain/schemas/projects';
 
 export type ProjectFilter = {
@@ -11,6 +12,7 @@ export type ProjectFilter = {
 };
 
 const rankOf = (project: Project) => PROJECT_STATUSES.indexOf(project.status);
+const inOrder = sortedOnce<Project>((a, b) => rankOf(a) - rankOf(b) || compareText(a.name, b.name));
 
 function hasStatus(project: Project, status: ProjectFilter['status']) {
   return status === 'current'
@@ -23,13 +25,11 @@ export function findProjects(
   projects: readonly Project[],
   { search = '', status, ownerId, clientId, dealId }: ProjectFilter,
 ) {
-  return searchRecords(projects, search)
-    .filter(
-      (project) =>
-        hasStatus(project, status) &&
-        (!ownerId || project.ownerId === ownerId) &&
-        (!clientId || project.clientId === clientId) &&
-        (!dealId || project.dealId === dealId),
-    )
-    .sort((a, b) => rankOf(a) - rankOf(b) || compareText(a.name, b.name));
+  return searchRecords(inOrder(projects), search).filter(
+    (project) =>
+      hasStatus(project, status) &&
+      (!ownerId || project.ownerId === ownerId) &&
+      (!clientId || project.clientId === clientId) &&
+      (!dealId || project.dealId === dealId),
+  );
 }

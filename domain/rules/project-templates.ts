@@ -75,3 +75,9 @@ export function templatePhases(name: TemplateName): Phase[] {
     share: shares?.[index] ?? 0,
   }));
 }
+
+/** The template that is customary where a studio works. */
+export function usualTemplate(timeZone: string): TemplateName {
+  if (timeZone.startsWith('America/')) return 'aia';
+  return timeZone === 'Europe/Berlin' ? 'hoaiBuildings' : 'riba';
+}

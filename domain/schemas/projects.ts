@@ -41,10 +41,15 @@ export const projectFields = z.object({
   dealId: idField.nullable(),
   status: z.enum(PROJECT_STATUSES),
   siteAddress: textField(ADDRESS_MAX_CHARS),
-  phases: phaseList.refine(
-    (phases) => totalShare(phases) <= 100,
-    'The fee shares add up to more than 100%',
-  ),
+  phases: phaseList.superRefine((phases, context) => {
+    // On the last share, which a form shows beside the total.
+    if (totalShare(phases) > 100)
+      context.addIssue({
+        code: 'custom',
+        path: [phases.length - 1, 'share'],
+        message: 'The shares add up to over 100%',
+      });
+  }),
 });
 export const projectSchema = projectFields.extend({ ...ownedRecordShape, phases: phaseList });
 export type ProjectFields = z.infer<typeof projectFields>;
@@ -58,6 +63,7 @@ export const deadlineFields = z.object({
   done: z.boolean(),
 });
 export const deadlineSchema = deadlineFields.extend(ownedRecordShape);
+export const assignedDeadlineFields = deadlineFields.extend({ ownerId: idField });
 export type DeadlineFields = z.infer<typeof deadlineFields>;
 export type Deadline = z.infer<typeof deadlineSchema>;
 
@@ -70,14 +76,14 @@ export const documentSchema = documentFields.extend(ownedRecordShape);
 export type DocumentFields = z.infer<typeof documentFields>;
 export type ProjectDocument = z.infer<typeof documentSchema>;
 
+export const TOO_MANY_PHOTOS = `A note holds at most ${NOTE_PHOTOS_MAX} photos`;
+
 export const noteFields = z.object({
   projectId: idField,
   /** The day of the visit, which may be before the note was written. */
   day: dayField,
   text: textField(NOTES_MAX_CHARS).min(1, 'Write what you saw or agreed'),
-  photos: z
-    .array(storedFileSchema)
-    .max(NOTE_PHOTOS_MAX, `A note holds at most ${NOTE_PHOTOS_MAX} photos`),
+  photos: z.array(storedFileSchema).max(NOTE_PHOTOS_MAX, TOO_MANY_PHOTOS),
 });
 export const noteSchema = noteFields.extend(ownedRecordShape);
 export type NoteFields = z.infer<typeof noteFields>;

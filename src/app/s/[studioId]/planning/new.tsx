@@ -1,0 +1,5 @@
+import { NewDeadlineScreen } from '@/screens/planning/NewDeadlineScreen';
+
+export default function NewDeadlineRoute() {
+  return <NewDeadlineScreen />;
+}

@@ -1,0 +1,6 @@
+import { useRouteId } from '@/hooks/use-route-id';
+import { ProjectScreen } from '@/screens/projects/ProjectScreen';
+
+export default function ProjectRoute() {
+  return <ProjectScreen id={useRouteId()} />;
+}

@@ -1,34 +1,24 @@
-import { Screen } from '@/components/layout/screen';
-import { IconButton } from '@/components/ui/icon-button';
-import { RowCard } from '@/components/ui/row-card';
-import { usePendingActions } from '@/hooks/actions/use-pending-actions';
-import { useGo } from '@/hooks/use-go';
-import { useStudio } from '@/hooks/use-studio';
-import { countOf, firstName } from '@domain/rules/words';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { HomeHeader } from '@/components/home/home-header';
+import { HomeOverview } from '@/components/home/home-overview';
+import { ScreenBody } from '@/components/layout/screen';
+import { SearchResults } from '@/components/search/search-results';
+import { SearchField } from '@/components/ui/search-field';
 
 export function HomeScreen() {
-  const { me, studio } = useStudio();
-  const { mine } = usePendingActions();
-  const go = useGo();
+  const [search, setSearch] = useState('');
 
   return (
-    <Screen
-      eyebrow={studio.name}
-      title={`Hello, ${firstName(me.name)}`}
-      actions={
-        <IconButton
-          icon="settings-outline"
-          label="Open settings"
-          onPress={() => go.to('settings')}
-        />
-      }
-    >
-      <RowCard
-        icon="hand-left-outline"
-        accent="gold"
-        title={countOf(mine.length, 'pending approval')}
-        onPress={() => go.to('approvals')}
-      />
-    </Screen>
+    <View className="flex-1 bg-page">
+      <ScreenBody>
+        <View className="gap-4 pt-2">
+          <HomeHeader />
+          <SearchField label="Search the studio" value={search} onChange={setSearch} />
+        </View>
+        {search.trim() ? <SearchResults search={search} /> : <HomeOverview />}
+      </ScreenBody>
+    </View>
   );
 }

@@ -1,1 +1,22 @@
-export const marketingCalls = {};
+import { z } from 'zod';
+
+import { defineCall } from '@domain/contracts/define-call';
+import { idField, storedFileSchema } from '@domain/schemas/fields';
+import { pieceFields } from '@domain/schemas/marketing';
+import { styleFields } from '@domain/schemas/style-profile';
+
+const pieceRef = z.object({ pieceId: idField });
+
+export const marketingCalls = {
+  setStyleProfile: defineCall()('owner', styleFields),
+  /** Takes one of the caller's uploads, or null to remove the logo. */
+  setStudioLogo: defineCall()(
+    'owner',
+    z.object({ uploadPath: storedFileSchema.shape.path.nullable() }),
+  ),
+  draftCaption: defineCall<{ caption: string }>()('member', pieceFields),
+  requestPieceApproval: defineCall()('member', pieceRef),
+  /** `proof` is `proofOf` what the approver saw. Anything else is refused. */
+  approvePiece: defineCall()('owner', pieceRef.extend({ proof: z.string() })),
+  markPiecePublished: defineCall()('member', pieceRef),
+};

@@ -1,0 +1,5 @@
+import { PieceFormScreen } from '@/screens/marketing/PieceFormScreen';
+
+export default function NewPieceRoute() {
+  return <PieceFormScreen />;
+}

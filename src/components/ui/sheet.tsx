@@ -45,6 +45,8 @@ export function Sheet({ title, onClose, isTall, children }: SheetProps) {
           <View style={styles.column}>
             <BottomSheet
               accessible={false}
+              accessibilityRole="none"
+              accessibilityLabel=""
               enablePanDownToClose
               enableContentPanningGesture={false}
               enableDynamicSizing={!isTall}

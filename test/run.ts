@@ -3,8 +3,7 @@ import { buildWebApp, runNode, runWithBackend, serveWebApp } from '@test/support
 
 const [suite = 'all', ...args] = process.argv.slice(2);
 const suites = suite === 'all' ? ['rules', 'functions', 'e2e'] : [suite];
-const built =
-  suites.includes('e2e') && !process.env.LINTEL_REUSE_BUILD && buildWebApp().catch(exitWith);
+const built = suites.includes('e2e') && buildWebApp().catch(exitWith);
 
 runWithBackend(`test-${suite}`, async (ports) => {
   if (suite === 'serve') {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getAuth } from 'firebase-admin/auth';
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { type CollectionName, type RecordOf, specOf } from '@domain/collections';
 import { FORMAT_VERSION } from '@domain/schemas/fields';
@@ -12,10 +12,6 @@ import { collectionRef, created, studioRef } from '@server/services/store/record
 const BATCH_SIZE = 400;
 
 export type Person = { id: string; name: string; email: string; password: string };
-
-function toStored({ id: _id, createdAt, ...fields }: { id: string; createdAt: number }) {
-  return { ...fields, ...created(createdAt) };
-}
 
 /** A verified account with a profile and no studio. */
 export async function addPerson(person: Person) {
@@ -33,6 +29,14 @@ export async function addStudio(
   defaultOwnerId: string,
 ) {
   const times = () => ({ createdAt: Date.now(), updatedAt: Date.now() });
+  // Given an `updatedAt`, the studio and all its records look as if last written then.
+  const written = fields.updatedAt ? { updatedAt: Timestamp.fromMillis(fields.updatedAt) } : {};
+  const toStored = ({ id: _id, createdAt, ...rest }: { id: string; createdAt: number }) => ({
+    ...rest,
+    ...created(createdAt),
+    ...written,
+  });
+
   const studio = studioSchema.parse({
     currency: 'GBP',
     timeZone: 'Europe/London',

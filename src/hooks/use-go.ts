@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { type Href, router, useNavigation } from 'expo-router';
 import { createContext, use } from 'react';
 
 import { useStudio } from '@/hooks/use-studio';
@@ -14,7 +14,10 @@ export function useGo() {
   const replacesDetail = use(ReplacesDetailContext);
   const href = (route: string) => studioPath(studioId, route) as Href;
 
-  const replace = (route: string) => router.replace(href(route));
+  // A slow save may end after the user has moved on, and must not then close the screen that they are on.
+  const navigation = useNavigation();
+  const leave = (move: () => void) => void (navigation.isFocused() && move());
+  const replace = (route: string) => leave(() => router.replace(href(route)));
   const to = (route: string) => (replacesDetail ? replace(route) : router.push(href(route)));
 
   return {
@@ -22,7 +25,8 @@ export function useGo() {
     replace,
     toRecord: (collection: CollectionName, id: string) => to(recordRoute(collection, id) ?? ''),
     /** `fallbackRoute` is for a screen that was opened by a link and has nothing behind it. */
-    back: (fallbackRoute: string) => (router.canGoBack() ? router.back() : replace(fallbackRoute)),
+    back: (fallbackRoute: string) =>
+      router.canGoBack() ? leave(router.back) : replace(fallbackRoute),
     /** A section sits straight on Home, so that Back leads there and screens do not pile up. */
     toSection(route: string) {
       router.dismissTo(href(''));

@@ -1,16 +1,16 @@
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
+import { deleteDoc, doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 import { afterAll } from 'vitest';
 
 import { portsFrom } from '@dev/ports';
 
 setLogLevel('silent');
 
-// A project of its own, so that what these tests write starts no function.
+// A project for each test file, so that what it writes starts no function and meets no other test.
 const environment = await initializeTestEnvironment({
-  projectId: 'demo-lintel-rules',
+  projectId: `demo-rules-${crypto.randomUUID().slice(0, 8)}`,
   firestore: {
     host: '127.0.0.1',
     port: portsFrom(Number(process.env.LINTEL_PORT)).firestore,
@@ -45,11 +45,15 @@ export const touched = () => ({ updatedAt: serverTimestamp() });
 export const stamped = () => ({ createdAt: serverTimestamp(), ...touched() });
 export const ownedBy = (user) => ({ ownerId: user, createdBy: user, ...stamped() });
 
-/** Writes `{path: data}` as the server would, around the rules. */
+/** Writes `{path: data}` as the server would, around the rules. Null deletes. */
 export function plant(documents) {
   return environment.withSecurityRulesDisabled(async (context) => {
     const db = context.firestore();
-    await Promise.all(Object.entries(documents).map(([path, data]) => setDoc(doc(db, path), data)));
+    await Promise.all(
+      Object.entries(documents).map(([path, data]) =>
+        data ? setDoc(doc(db, path), data) : deleteDoc(doc(db, path)),
+      ),
+    );
   });
 }
 

@@ -33,6 +33,8 @@ export async function runNode(args: string[], cwd = '.', env = {}) {
 
 /** Builds the dev entry in production mode. */
 export async function buildWebApp() {
+  if (process.env.LINTEL_REUSE_BUILD) return;
+
   const args = [
     require.resolve('expo/bin/cli'),
     'export',

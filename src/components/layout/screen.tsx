@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { MIC_CLEARANCE_PX } from '@/constants/layout';
 import { useGo } from '@/hooks/use-go';
+
+/** Where Back leads on a screen that names no place of its own. */
+export const DefaultBackContext = createContext<string | undefined>(undefined);
 
 type ScreenProps = {
   title: string;
@@ -30,7 +33,9 @@ export function Screen({
   children,
 }: ScreenProps) {
   const go = useGo();
-  const hasBack = backTo !== undefined;
+  const defaultBackTo = use(DefaultBackContext);
+  const backRoute = backTo ?? defaultBackTo;
+  const hasBack = backRoute !== undefined;
 
   return (
     <View className="flex-1 bg-page">
@@ -42,7 +47,7 @@ export function Screen({
             icon="chevron-back"
             label="Back"
             tone="lavender"
-            onPress={() => go.back(backTo)}
+            onPress={() => go.back(backRoute)}
           />
         )}
         <View className="flex-1">

@@ -1,10 +1,12 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { DefaultBackContext } from '@/components/layout/screen';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
+import { PARENT_SECTIONS, SECTIONS } from '@/constants/sections';
 import { ReplacesDetailContext } from '@/hooks/use-go';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useStudioRoute } from '@/hooks/use-studio-route';
@@ -39,7 +41,15 @@ type SplitIndexProps = { list: ReactNode; icon: IconName; hint: string };
 /** A section's first screen: the list itself or, with the list beside it, a hint. */
 export function SplitIndex({ list, icon, hint }: SplitIndexProps) {
   const isWide = useIsWide();
-  if (!isWide) return list;
+  const [section] = useState(useStudioRoute()[0] ?? '');
+  if (!isWide) {
+    const isTab = SECTIONS.some((known) => known.route === section && known.isTab);
+    return (
+      <DefaultBackContext value={isTab ? undefined : (PARENT_SECTIONS[section] ?? '')}>
+        {list}
+      </DefaultBackContext>
+    );
+  }
   return (
     <View className="flex-1 items-center justify-center gap-3 bg-page p-5">
       <IconTile icon={icon} accent="soft" />

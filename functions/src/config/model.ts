@@ -1,6 +1,8 @@
-import type { Environment } from '@server/config/environment';
+import { createChatModel } from '@server/adapters/chat-model';
+import { type Environment, readEngine } from '@server/config/environment';
 import type { ModelPorts } from '@server/ports/model';
 
-export function configureModel(_environment: Environment): ModelPorts {
-  return {};
+export function configureModel(environment: Environment): ModelPorts {
+  const engine = readEngine(environment, 'CHAT');
+  return engine ? { chatModel: createChatModel(engine) } : {};
 }

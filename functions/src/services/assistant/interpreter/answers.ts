@@ -1,0 +1,65 @@
+import { foldText } from '@domain/queries/search';
+import { moodOf } from '@server/services/assistant/interpreter/reading/mood';
+import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import type { Memory, Request } from '@server/services/assistant/memory';
+
+type Question = NonNullable<Memory['question']>;
+
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
+
+export function isYes(terms: Term[]) {
+  return (
+    terms.some((term) => is(term, 'yes')) &&
+    terms.every(
+      (term) => is(term, 'yes', 'polite', 'thanks', 'comma', 'stop') && !is(term, 'questionMark'),
+    )
+  );
+}
+
+export function isNo(terms: Term[]) {
+  const isRefusal = (term: Term) => is(term, 'not', 'retract') || term.words === 'cancel';
+  return (
+    terms.some(isRefusal) &&
+    terms.every((term) => isRefusal(term) || is(term, 'auxiliary', ...GLUE))
+  );
+}
+
+/** By its label, by words that only one label has, or by its place: "the second one". */
+function pickOption({ options }: Question, { text }: Request, terms: Term[]) {
+  const words = terms
+    .filter((term) => !is(term, ...GLUE) && term.words !== 'one')
+    .map((term) => foldText(term.text));
+  const fitting = options.filter(
+    ({ label }) => words.length > 0 && words.every((word) => foldText(label).includes(word)),
+  );
+
+  return (
+    options.find(({ label }) => foldText(label) === foldText(text.trim())) ??
+    (words.length === 1 ? options[ORDINALS.indexOf(words[0] ?? '')] : undefined) ??
+    (fitting.length === 1 ? fitting[0] : undefined)
+  );
+}
+
+/** The earlier request with this answer put in. Undefined where the message is something new. */
+export function completeRequest(
+  question: Question,
+  answer: Request,
+  terms: Term[],
+): Request | undefined {
+  const { text, pins, span } = question;
+  if (span) {
+    const option = pickOption(question, answer, terms);
+    return option && { text, pins: [...pins, { type: option.type, id: option.id, ...span }] };
+  }
+
+  const isSmallTalk = terms.every((term) => is(term, ...GLUE));
+  if (moodOf(terms) !== 'statement' || isSmallTalk) return undefined;
+  const start = `${text.replace(/[.?!\s]{1,10}$/, '')}: `;
+  const moved = answer.pins.map((pin) => ({
+    ...pin,
+    start: pin.start + start.length,
+    end: pin.end + start.length,
+  }));
+  return { text: start + answer.text, pins: [...pins, ...moved] };
+}

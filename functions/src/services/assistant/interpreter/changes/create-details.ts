@@ -1,0 +1,141 @@
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { isSaying, type Saying } from '@server/services/assistant/interpreter/meaning';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import type { Scene } from '@server/services/assistant/interpreter/scene';
+import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
+import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
+import { phraseAfter, takeText } from '@server/services/assistant/interpreter/slots/free-text';
+import { takeLink } from '@server/services/assistant/interpreter/slots/links';
+import { takeSource } from '@server/services/assistant/interpreter/slots/source';
+import { STATES_OF } from '@server/services/assistant/interpreter/slots/states';
+import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import type { RecordType } from '@server/services/assistant/memory';
+import type { FieldsInput } from '@server/services/assistant/tools/record-fields';
+
+type DetailReader = (clause: Clause, scene: Scene) => FieldsInput | Saying;
+
+/** Takes a value with the words that announce it: "her email is", "worth", "due on". */
+function takeLabelled(clause: Clause, value: Term | undefined, ...labels: Cue[]) {
+  if (!value) return undefined;
+  const label = clause.before(value, 'be', 'colon', 'preposition', 'article');
+  const owner = label && clause.before(label);
+  if (is(label, ...labels)) clause.use(label, is(owner, 'it', 'them') ? owner : undefined);
+  clause.use(value);
+  return value;
+}
+
+/** A record that the new one is for. A name that goes on in other words is part of a new name. */
+export function findLinkTerm(
+  clause: Clause,
+  type: 'contacts' | 'projects' | 'members',
+  ...leads: string[]
+) {
+  return clause.all('name').findLast((term) => {
+    const before = clause.before(term, 'article', 'be');
+    const after = clause.after(term);
+    const isAnnounced =
+      says(before, ...leads) ||
+      is(before, type === 'members' ? 'owner' : type) ||
+      (type !== 'members' && is(before, 'comma'));
+    const isWhole =
+      !after ||
+      !clause.isFree(after) ||
+      is(after, 'called', 'due', 'value', 'when', 'quote', 'projects', 'owner', 'bound', ...GLUE);
+    return (
+      bestOf(term.names, [type]).length > 0 && isAnnounced && isWhole && !is(after, 'possessive')
+    );
+  });
+}
+
+function readLink(field: 'client' | 'project', ...leads: string[]): DetailReader {
+  return (clause, scene) => {
+    const type = field === 'client' ? 'contacts' : 'projects';
+    const term = takeLabelled(clause, findLinkTerm(clause, type, ...leads), type);
+    if (term && is(clause.after(term), type)) clause.use(clause.after(term));
+
+    const link = takeLink(clause, scene, type, term);
+    if (link || type === 'contacts') return isSaying(link) ? link : { [field]: link?.id };
+
+    const pronoun = clause
+      .all('it')
+      .find((one) => says(clause.before(one), ...leads) && !says(one, 'him', 'her'));
+    const [focus, ...others] = scene.memory.focus;
+    if (!pronoun || focus?.type !== type || others.length > 0) return {};
+    clause.use(pronoun, clause.find(type));
+    return { [field]: focus.id };
+  };
+}
+
+function takeState<S extends Cue>(clause: Clause, states: readonly S[]) {
+  const term = clause
+    .all(...states)
+    .find(
+      (one) =>
+        !one.isProper &&
+        !is(one, 'called') &&
+        !is(clause.after(one), 'unknown') &&
+        states.some((state) => state.replace('_', ' ') === one.words),
+    );
+  clause.use(term, ...(term ? clause.all('status') : []));
+  return states.find((state) => is(term, state));
+}
+
+const readReach: DetailReader = (clause) => ({
+  email: takeLabelled(clause, clause.find('emailValue'), 'email')?.text,
+  phone: takeLabelled(clause, clause.find('phoneValue'), 'phone')?.text,
+});
+
+const readCompany: DetailReader = (clause) => {
+  const label =
+    clause.find('company') ??
+    clause
+      .all('preposition')
+      .find((term) => says(term, 'at', 'from', 'of') && clause.after(term)?.isProper);
+  if (!label) return {};
+  const who = clause.before(label);
+  clause.use(label, is(who, 'it', 'wh') ? who : undefined);
+  return { company: takeText(clause, phraseAfter(clause, label)) };
+};
+
+const readDay: DetailReader = (clause) => {
+  const term = takeLabelled(
+    clause,
+    clause.all('when').findLast(({ when }) => when?.isDay),
+    'due',
+  );
+  clause.takeAll('clockTime');
+  return { date: term?.when?.ahead.to };
+};
+
+const readValue: DetailReader = (clause, { studio }) => {
+  const isAnnounced = (term: Term) =>
+    is(clause.before(term, 'colon', 'be'), 'value', 'preposition', 'comma') &&
+    !clause.after(term)?.isProper;
+  const term = clause.find('money') ?? clause.all('number').find(isAnnounced);
+  const value = takeAmount(clause, studio.currency, term);
+  if (value !== undefined) takeLabelled(clause, term, 'value');
+  return { value };
+};
+
+const READERS: Record<RecordType, DetailReader[]> = {
+  leads: [
+    readReach,
+    (clause) => ({ status: takeState(clause, STATES_OF.leads) }),
+    (clause, scene) => ({ source: takeSource(clause, scene, clause.has('called', 'quote')) }),
+  ],
+  contacts: [readReach, readCompany],
+  deals: [
+    readValue,
+    readDay,
+    (clause) => ({ stage: takeState(clause, STATES_OF.deals) }),
+    readLink('client', 'for', 'with', 'to'),
+  ],
+  projects: [readLink('client', 'for', 'with')],
+  deadlines: [readDay, readLink('project', 'for', 'to', 'on', 'under', 'in', 'at', 'against')],
+};
+
+/** Takes all that the clause says of a new record, apart from its name. */
+export function takeDetails(clause: Clause, scene: Scene, type: RecordType): FieldsInput | Saying {
+  const details = READERS[type].map((read) => read(clause, scene));
+  return details.find(isSaying) ?? Object.assign({}, ...details);
+}

@@ -1,0 +1,72 @@
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { namesOf } from '@server/services/assistant/interpreter/slots/links';
+import { STATES } from '@server/services/assistant/interpreter/slots/states';
+import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory';
+
+/** `anchor` is the word that the new record's name most likely follows. */
+export type Creation = { type: RecordType; anchor: Term; isSeveral: boolean };
+
+const PLAIN_VERBS = ['add', 'adding', 'create', 'creating'];
+const DATING_VERBS = ['add', 'schedule', 'book', 'pencil'];
+
+function namesNewRecord(clause: Clause, kind: Term) {
+  const lead = clause.before(kind, 'new', 'money', 'channel', 'quote', 'filler', ...STATES);
+  const isIndefinite = says(lead, 'a', 'an', 'another') || is(clause.before(kind), 'new');
+  if (clause.mood === 'statement') {
+    const isAnnounced =
+      is(clause.before(kind, 'channel'), 'new') ||
+      (is(clause.after(kind), 'colon') && !clause.before(kind, ...GLUE));
+    return isAnnounced && (!is(kind, 'plural') || is(clause.after(kind), 'colon'));
+  }
+
+  const preposition = clause.before(kind, 'article', 'my', 'filler', 'new');
+  const joinsList = is(kind, 'plural')
+    ? says(preposition, 'to', 'in', 'into', 'on', 'as')
+    : says(preposition, 'as');
+  const followsVerb =
+    says(clause.verb, ...PLAIN_VERBS, 'log') &&
+    clause.before(kind, 'article', 'number') === clause.verb;
+  const isDescribed =
+    says(clause.after(clause.verb as Term, 'particle', 'preposition'), 'a', 'an') &&
+    !is(kind, 'plural') &&
+    clause.terms
+      .slice(clause.terms.indexOf(clause.verb as Term) + 2, clause.terms.indexOf(kind))
+      .every((term) => !is(term, 'preposition'));
+  return isIndefinite || joinsList || followsVerb || isDescribed;
+}
+
+/** "Add a lead", "new contact:", "put X down as a lead", "remind me to", "book X for Friday". */
+export function takeCreation(clause: Clause): Creation | undefined {
+  const { verb } = clause;
+  if (verb && clause.orders('remind')) return { type: 'deadlines', anchor: verb, isSeveral: false };
+  if (
+    verb &&
+    !clause.orders('create') &&
+    !(says(verb, 'give', 'assign') && clause.has('deadlines'))
+  )
+    return undefined;
+
+  const kind = clause.all(...RECORD_TYPES).find((term) => namesNewRecord(clause, term));
+  const type = RECORD_TYPES.find((one) => is(kind, one));
+  if (kind && type) {
+    const adjective = clause.before(kind, 'channel', 'money');
+    clause.use(verb, kind, is(adjective, 'new', 'number') ? adjective : undefined);
+    if (is(kind, 'plural'))
+      clause.use(
+        clause.all('number').find((term) => term.start < kind.start && !is(term, 'money')),
+      );
+    const isSeveral = is(kind, 'plural') && !says(kind, 'pipeline', 'address book');
+    return { type, anchor: kind, isSeveral };
+  }
+
+  const isDated =
+    says(verb, ...DATING_VERBS) && clause.has('when') && !clause.has('number', 'span', 'duration');
+  const isKnown = namesOf(clause, 'deadlines').some(({ names }) =>
+    names?.some(({ fit }) => fit === 'whole'),
+  );
+  return verb && isDated && !isKnown
+    ? { type: 'deadlines', anchor: verb, isSeveral: false }
+    : undefined;
+}

@@ -1,0 +1,119 @@
+import { specOf } from '@domain/collections';
+import { foldText } from '@domain/queries/search';
+import {
+  findLinkTerm,
+  takeDetails,
+} from '@server/services/assistant/interpreter/changes/create-details';
+import {
+  type Creation,
+  takeCreation,
+} from '@server/services/assistant/interpreter/changes/create-trigger';
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { findNamed } from '@server/services/assistant/interpreter/reading/name-index';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import {
+  capitalised,
+  firstRun,
+  namePart,
+  takeText,
+  trimmed,
+} from '@server/services/assistant/interpreter/slots/free-text';
+import { takeLink } from '@server/services/assistant/interpreter/slots/links';
+import { allOf } from '@server/services/assistant/wording/markdown';
+
+/** A task's title is a little sentence, so only a condition ends it. */
+function titlePart(run: Term[]) {
+  const end = run.findIndex((term) => says(term, 'if', 'unless', 'once', 'as soon as'));
+  return trimmed(end < 0 ? run : run.slice(0, end));
+}
+
+function findName(clause: Clause, { type, anchor }: Creation) {
+  const quote = clause.find('quote');
+  const called = clause
+    .all('called', 'title')
+    .find((term) => !term.isProper && !is(clause.before(term), 'wh', 'it', 'them'));
+  const isLabel = called && (type !== 'deadlines' || is(called, 'called'));
+  if (isLabel) clause.use(called);
+  if (quote) return [quote];
+
+  const cut = type === 'deadlines' ? titlePart : namePart;
+  const isNamedFirst = is(
+    clause.before(anchor, 'article', 'new', 'my', 'filler', 'qualified', 'contacted'),
+    'preposition',
+    'be',
+  );
+  const places = [
+    clause.following(isLabel ? called : anchor),
+    clause.following(clause.verb ?? anchor),
+  ];
+  if (isNamedFirst && !isLabel)
+    places.unshift(
+      clause.verb
+        ? clause.following(clause.verb)
+        : clause.leftovers().filter(({ start }) => start < anchor.start),
+    );
+  return places.map((terms) => cut(firstRun(clause, terms))).find((run) => run.length > 0) ?? [];
+}
+
+/** "A, B and C", where the clause speaks of several. */
+function takeNames(clause: Clause, creation: Creation, run: Term[]): string[] {
+  const and = creation.isSeveral ? run.findIndex((term) => term.text === 'and') : -1;
+  const own = and < 0 ? run : run.slice(0, and);
+  const name = takeText(clause, own);
+
+  const last = own.at(-1);
+  const goesOn = creation.isSeveral && last && is(clause.after(last), 'and', 'comma');
+  const rest = goesOn ? namePart(firstRun(clause, clause.following(last))) : [];
+  return [name, ...(rest[0]?.isProper ? takeNames(clause, creation, rest) : [])].filter(Boolean);
+}
+
+export const create: Pattern = (clause, scene) => {
+  const creation = takeCreation(clause);
+  if (!creation) return undefined;
+  const { type } = creation;
+  const { noun } = specOf(type);
+
+  const details = takeDetails(clause, scene, type);
+  const owner = takeLink(
+    clause,
+    scene,
+    'members',
+    findLinkTerm(
+      clause,
+      'members',
+      'for',
+      'give',
+      'assign',
+      ...(clause.has('owner') ? ['to', 'by'] : []),
+    ),
+  );
+  if (isSaying(details)) return details;
+  if (isSaying(owner)) return owner;
+  if (owner) clause.takeAll('owner');
+
+  const run = findName(clause, creation);
+  const isPlainlyNamed =
+    clause.mood === 'order' ||
+    run[0]?.isProper ||
+    clause.terms.some((term) => is(term, 'called', 'colon'));
+  const names = takeNames(clause, creation, run).map((name) =>
+    type === 'deadlines' && !is(run[0], 'quote') ? capitalised(name) : name,
+  );
+  if (names.length === 0) return clause.verb && askForMore(`What is the ${noun} called?`);
+  if (type === 'deadlines' && !details.date)
+    return askForMore('On which day is it due?', ['Today', 'Tomorrow', 'Next Monday']);
+
+  const isTaken = (name: string) => names.some((one) => foldText(one) === foldText(name));
+  const isRepeat =
+    type !== 'deadlines' &&
+    findNamed(scene, (one) => one.type === type && isTaken(one.name)).length > 0;
+  const records = names.map((name) => ({ ...details, name }));
+  return {
+    kind: 'change',
+    calls: [{ tool: 'createRecords', input: { type, records, owner: owner?.id } }],
+    summary: `add ${isRepeat ? 'a second' : 'a'} ${noun} called ${allOf(names.map((name) => `“${name}”`))}`,
+    targets: names.map((id) => ({ type, id, isPlanned: true })),
+    care: isRepeat || !isPlainlyNamed ? 'confirm' : 'strict',
+  };
+};

@@ -1,0 +1,138 @@
+import {
+  type Edit,
+  type EditReader,
+  takeFormer,
+} from '@server/services/assistant/interpreter/changes/edit';
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { isSaying } from '@server/services/assistant/interpreter/meaning';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import {
+  phraseAfter,
+  restAfter,
+  takeText,
+  trimmed,
+} from '@server/services/assistant/interpreter/slots/free-text';
+import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
+import { takeSource } from '@server/services/assistant/interpreter/slots/source';
+import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory';
+import type { FieldsInput } from '@server/services/assistant/tools/record-fields';
+
+const TYPES_WITH = {
+  name: RECORD_TYPES,
+  email: ['contacts', 'leads'],
+  phone: ['contacts', 'leads'],
+  source: ['leads'],
+  company: ['contacts'],
+  address: ['contacts', 'projects'],
+  client: ['projects', 'deals'],
+  project: ['deadlines'],
+} as const satisfies Partial<Record<keyof FieldsInput, readonly RecordType[]>>;
+
+function setTo(field: keyof typeof TYPES_WITH, value: string, shown = value): Edit {
+  const words = value ? `so that its ${field} is “${shown}”` : `so that it has no ${field}`;
+  return { types: TYPES_WITH[field], applyTo: () => ({ fields: { [field]: value }, words }) };
+}
+
+function readReach(field: 'email' | 'phone'): EditReader {
+  return (clause) => {
+    takeFormer(clause, `${field}Value`);
+    const value = clause.take(`${field}Value`);
+    const label = clause.find(field);
+    if (!value || (!label && clause.mood === 'statement')) return undefined;
+
+    clause.use(label && clause.all('new').find((term) => clause.after(term) === label));
+    clause.takeAll(field, 'moved');
+    return setTo(field, value.text);
+  };
+}
+
+/** The "to" or "is" after which the new text stands. */
+function pivotAfter(clause: Clause, label: Term) {
+  return clause.following(label).find((term) => says(term, 'to', 'as', 'is') || is(term, 'colon'));
+}
+
+const readNewName: EditReader = (clause) => {
+  const called = clause.all('called').find((term) => says(clause.before(term), 'now'));
+  const label = is(clause.verb, 'rename') ? clause.verb : clause.find('title');
+  const pivot = called ?? (label && pivotAfter(clause, label));
+  const name = pivot && takeText(clause, phraseAfter(clause, pivot));
+  if (!name) return undefined;
+
+  clause.use(label, pivot);
+  return setTo('name', name);
+};
+
+function readText(field: 'company' | 'address'): EditReader {
+  return (clause) => {
+    const label = clause.find(field);
+    const pivot = label && (/^(works|lives)/.test(label.words) ? label : pivotAfter(clause, label));
+    const run =
+      pivot &&
+      (field === 'address' ? trimmed(restAfter(clause, pivot)) : phraseAfter(clause, pivot));
+    // "Her address is wrong" gives no address.
+    const isValue =
+      run?.some((term) => term.isProper || is(term, 'number')) || clause.mood === 'order';
+    if (!run?.length || !isValue || run.some((term) => is(term, ...DOUBT_CUES) && !term.isProper))
+      return undefined;
+
+    clause.use(
+      label,
+      clause.all('new').find((term) => clause.after(term) === label),
+    );
+    return setTo(field, takeText(clause, run));
+  };
+}
+
+const readSource: EditReader = (clause, scene) => {
+  const label = clause.find('source');
+  const pivot = label && !clause.has('channel') ? pivotAfter(clause, label) : undefined;
+  if (pivot && clause.mood !== 'order') return undefined;
+
+  const source = pivot
+    ? takeText(clause, phraseAfter(clause, pivot))
+    : label && takeSource(clause, scene);
+  if (!source) return undefined;
+  clause.use(label);
+  return setTo('source', source);
+};
+
+/** "Remove her phone number" empties a field, and deletes nobody. */
+export const readClearing: EditReader = (clause) => {
+  const fields = ['email', 'phone', 'source', 'company', 'address'] as const;
+  const field = is(clause.verb, 'remove') && fields.find((one) => clause.takeAll(one));
+  return field ? setTo(field, '') : undefined;
+};
+
+const readLink: EditReader = (clause, scene) => {
+  const label = clause
+    .all('contacts')
+    .find((term) => !is(term, 'plural') && !is(clause.after(term), 'name'));
+  const client =
+    label || says(clause.verb, 'link') ? namesOf(clause, 'contacts').at(-1) : undefined;
+  const project = namesOf(clause, 'projects').find((term) =>
+    says(clause.before(term, 'article'), 'to', 'under', 'into'),
+  );
+  const isClient = client !== undefined && clause.all('name', 'it').length > 1;
+  if (!isClient && !(project && clause.mood === 'order' && namesOf(clause, 'deadlines').length > 0))
+    return undefined;
+
+  const field = isClient ? 'client' : 'project';
+  const link = isClient
+    ? takeLink(clause, scene, 'contacts', client)
+    : takeLink(clause, scene, 'projects', project);
+  clause.use(isClient ? label : clause.find('projects'));
+  if (isSaying(link)) return { types: TYPES_WITH[field], applyTo: () => link };
+  return link && setTo(field, link.id, link.name);
+};
+
+export const DETAIL_READERS = [
+  readNewName,
+  readClearing,
+  readReach('email'),
+  readReach('phone'),
+  readText('company'),
+  readText('address'),
+  readSource,
+  readLink,
+];

@@ -1,0 +1,140 @@
+import {
+  type EditReader,
+  takeTimeOfNews,
+} from '@server/services/assistant/interpreter/changes/edit';
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { STATES, STATES_OF } from '@server/services/assistant/interpreter/slots/states';
+import type { Subject } from '@server/services/assistant/interpreter/slots/subject';
+import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory';
+import type { FieldsInput } from '@server/services/assistant/tools/record-fields';
+import { sayStatus } from '@server/services/assistant/wording/record-lines';
+
+const ENDINGS = [
+  'done',
+  'all done',
+  'done and dusted',
+  'complete',
+  'completed',
+  'finished',
+  'wrapped up',
+];
+const EVENTS: Cue[] = ['won', 'lost', 'done', 'contacted', 'qualified', 'converted', 'archived'];
+
+/** The state that is asked for, as against those that describe: "mark the *new* leads as *lost*". */
+function findTarget(clause: Clause) {
+  const end = clause.find('except')?.start ?? Infinity;
+  const states = clause.all(...STATES).filter((term) => term.start < end);
+  const asked = states.filter((term) => {
+    const describesKind =
+      is(term, 'plural') ||
+      (is(clause.after(term), ...RECORD_TYPES, 'name') && is(term, 'new', 'open'));
+    const isNoun =
+      is(term, 'proposal') &&
+      states.length > 1 &&
+      is(clause.before(term), 'name', 'article', 'possessive', 'filler');
+    return (
+      !describesKind &&
+      !isNoun &&
+      !is(clause.after(term), 'plural') &&
+      !says(clause.before(term), 'from')
+    );
+  });
+  return asked.find((term) => says(clause.before(term, 'article'), 'as', 'to')) ?? asked.at(-1);
+}
+
+/** "The report is in", "the pack went out". */
+function findArrival(clause: Clause) {
+  return clause.terms.find(
+    (term) =>
+      says(term, 'in', 'out') &&
+      (is(clause.before(term, 'filler'), 'be', 'moved') || says(clause.before(term), 'came')) &&
+      clause
+        .following(term)
+        .every(
+          (other) =>
+            is(other, 'when', ...GLUE) &&
+            !is(other, 'preposition') &&
+            !says(other, 'next week') &&
+            !is(other, 'month'),
+        ),
+  );
+}
+
+/** Whether a statement reports that the state has been reached. */
+function isNews(clause: Clause, target: Term) {
+  const hasCopula = clause.has('be', 'was', 'moved') || says(clause.before(target), 'as', 'to');
+  if (is(target, 'new', 'open') || says(target, 'win', 'wins', 'lose', 'hold'))
+    return says(target, 'win') && hasCopula;
+  if (is(target, 'setState'))
+    return says(target, 'complete') && is(clause.before(target, 'filler'), 'be', 'name');
+  if (is(target, 'contacted') && !says(target, 'contacted'))
+    return !is(clause.before(target, ...GLUE), 'name', 'it', 'them');
+  return hasCopula || !is(target, 'proposal') || is(clause.before(target), 'colon');
+}
+
+function fieldsOf(type: RecordType, state: string) {
+  if (type === 'deadlines') return { done: state === 'done' };
+  return (type === 'deals' ? { stage: state } : { status: state }) as FieldsInput;
+}
+
+/** "I've finished at Mill Lane" and "Mill Lane was submitted" do not end a whole project. */
+function isLooselyPut(clause: Clause, target: Term, { type, term, care }: Subject<RecordType>) {
+  const before = term && clause.before(term, 'article');
+  if (is(before, 'preposition') && !says(before, 'with', 'of') && !is(target, 'contacted'))
+    return true;
+  return (
+    type === 'projects' && is(target, 'done') && (!says(target, ...ENDINGS) || care !== 'loose')
+  );
+}
+
+export const readStateEdit: EditReader = (clause, scene) => {
+  const isStatement = clause.mood === 'statement';
+  const named = findTarget(clause);
+  const arrival = isStatement && !named ? findArrival(clause) : undefined;
+  const target =
+    (is(clause.verb, 'setState') &&
+    !is(clause.before(named ?? (clause.verb as Term)), 'preposition')
+      ? clause.verb
+      : named) ?? arrival;
+  if (!target || (isStatement && !isNews(clause, target))) return undefined;
+
+  const cues: readonly Cue[] = arrival
+    ? ['done']
+    : is(clause.verb, 'open') && is(target, 'done')
+      ? ['open']
+      : target.cues;
+  const stateFor = (type: RecordType) => STATES_OF[type].find((state) => cues.includes(state));
+  clause.use(target, arrival && clause.before(arrival, 'filler'));
+  clause.takeAll('moved');
+  if (is(target, ...EVENTS)) clause.takeAll('was');
+
+  return {
+    types: arrival ? ['deadlines'] : RECORD_TYPES.filter(stateFor),
+    applyTo(subject) {
+      const state = stateFor(subject.type) ?? '';
+      if (subject.care !== 'bulk') {
+        takeTimeOfNews(clause, scene);
+        const describing = clause
+          .all(...STATES)
+          .filter(
+            (term) =>
+              is(term, state as Cue, 'new', 'proposal') || says(clause.before(term), 'from'),
+          );
+        clause.use(
+          ...describing,
+          ...clause.all('overdue').filter((term) => is(clause.after(term), 'name')),
+        );
+      }
+
+      const lead = scene.leads.find(({ id }) => subject.ids.includes(id));
+      const stepsBack = state === 'contacted' && lead !== undefined && lead.status !== 'new';
+      return {
+        fields: fieldsOf(subject.type, state),
+        words: `to ${sayStatus(state)}`,
+        isUnsure: isStatement && (stepsBack || isLooselyPut(clause, target, subject)),
+      };
+    },
+  };
+};

@@ -1,0 +1,55 @@
+import { formatMoney, toMajorText, toMinor } from '@domain/rules/money';
+import { type EditReader, takeFormer } from '@server/services/assistant/interpreter/changes/edit';
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { say } from '@server/services/assistant/interpreter/meaning';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
+
+/** 1 or -1 where the number is a step ("up by 10", "knock 500 off"), and 0 where it is the result. */
+export function takeDirection(clause: Clause, number: Term) {
+  const isResult = says(clause.before(number), 'to', 'at', 'up to', 'worth', 'now');
+  const has = (cue: 'more' | 'less') => clause.terms.some((term) => is(term, cue));
+  clause.takeAll('more', 'less', 'moved');
+  clause.use(clause.all('below').find((term) => says(term, 'up to')));
+  if (isResult && !is(clause.after(number), 'more', 'less')) return 0;
+  return has('less') ? -1 : Number(has('more'));
+}
+
+export const readValueEdit: EditReader = (clause, { deals, studio }) => {
+  takeFormer(clause, 'number');
+  const term = clause.find('money') ?? clause.find('number');
+  const isLabelled = clause.has('value');
+  const isNews =
+    isLabelled ||
+    clause.has('moved') ||
+    clause.terms.some((other) => says(other, 'now') || is(other, 'won'));
+  if (!term || (clause.mood === 'statement' && !isNews)) return undefined;
+  if (is(clause.before(term), 'above', 'below') && !says(clause.before(term), 'up to'))
+    return undefined;
+
+  clause.use(term);
+  clause.takeAll('value');
+  const direction = takeDirection(clause, term);
+  return {
+    types: ['deals'],
+    applyTo({ ids }) {
+      const { value: current = 0, currency = studio.currency } =
+        deals.find(({ id }) => id === ids[0]) ?? {};
+      const amount = takeAmount(clause, currency, term);
+      if (amount === undefined)
+        return say(`That deal is in ${currency}, so give the amount in ${currency}.`);
+      if (direction && ids.length > 1) return say('I can raise or lower one deal at a time.');
+
+      const minor = direction
+        ? current + direction * toMinor(amount, currency)
+        : toMinor(amount, currency);
+      return {
+        fields: { value: Number(toMajorText(minor, currency)) },
+        words: `to ${formatMoney(minor, currency)}`,
+        isUnsure:
+          (!direction && says(clause.before(term), 'by')) ||
+          !(isLabelled || is(term, 'money') || amount > 100),
+      };
+    },
+  };
+};

@@ -1,0 +1,110 @@
+import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
+import { takeInvoiceFilter } from '@server/services/assistant/interpreter/slots/invoice-filter';
+import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
+import { takeWork } from '@server/services/assistant/interpreter/slots/work';
+
+export const chaseInvoices: Pattern = (clause) => {
+  const sendsReminder =
+    is(clause.verb, 'send', 'mail') &&
+    clause.terms.some((term) => /^(reminder|chaser)/.test(term.words));
+  if (!(is(clause.verb, 'chase') || sendsReminder) || !clause.has('invoices', 'owed', 'paid'))
+    return undefined;
+
+  const input = takeInvoiceFilter(clause);
+  clause.use(clause.verb);
+  clause.takeAll(
+    'overdue',
+    'owed',
+    'paid',
+    'open',
+    'all',
+    'deadlines',
+    'letter',
+    'wh',
+    'it',
+    'them',
+    'about',
+  );
+  const calls = [{ tool: 'chaseInvoices' as const, input }];
+  return {
+    kind: 'change',
+    calls,
+    summary: 'draft reminders for the overdue invoices',
+    targets: [],
+    care: 'strict',
+  };
+};
+
+export const recordPayment: Pattern = (clause, { studio, today }) => {
+  const isTold = clause.terms.some((term) => says(term, 'paid', 'settled', 'received'));
+  const isOfMoney = clause.has('paid') || (isTold && clause.has('money'));
+  if (!isOfMoney || !(clause.verb ? clause.orders('set', 'create') : isTold)) return undefined;
+  if (clause.has('deadlines', 'all') || clause.terms.some((term) => says(term, 'invoices')))
+    return undefined;
+  // "We paid Ann" is money going out.
+  if (clause.all('paid').some((term) => is(clause.before(term, 'have', 'filler'), 'we')))
+    return undefined;
+
+  const filter = takeInvoiceFilter(clause);
+  const amount = takeAmount(clause, studio.currency, clause.find('number'));
+  const dated = clause.all('when').find(({ when }) => when?.isDay && when.behind.to <= today);
+  clause.use(
+    dated,
+    ...clause.terms.filter((term) =>
+      says(
+        term,
+        'received',
+        'full',
+        'us',
+        'came',
+        'his',
+        'her',
+        'their',
+        'towards',
+        ...(amount ? ['part', 'partial'] : []),
+      ),
+    ),
+  );
+  clause.takeAll('paid', 'was', 'overdue');
+
+  const isDefinite = Object.values(filter).some(Boolean);
+  return {
+    kind: 'change',
+    calls: [
+      { tool: 'recordPayment', input: { ...filter, amount, paidOn: dated?.when?.behind.to } },
+    ],
+    summary: `record ${amount ? `a payment of ${amount.toLocaleString('en')}` : 'that invoice as paid in full'}`,
+    targets: [],
+    care: isDefinite ? 'strict' : 'confirm',
+  };
+};
+
+export const draftInvoice: Pattern = (clause, scene) => {
+  const noun = clause.all('invoices').find((term) => term !== clause.verb && is(term, 'bill'));
+  const isOwnNoun =
+    noun &&
+    clause.terms.every(
+      (term) => term.start > noun.start || !is(term, 'deadlines', 'paid', 'notes'),
+    );
+  const isDrafting =
+    isOwnNoun && !says(clause.verb, 'set', 'open', 'put') && clause.orders('create');
+  if (!isDrafting && !(clause.orders('bill') && clause.has('number', 'phases', 'hours')))
+    return undefined;
+
+  clause.takeAll('invoices', 'draft', 'new', 'fees');
+  const fromHours = clause.takeAll('hours');
+  const amount = takeAmount(clause, scene.studio.currency, clause.find('number'));
+  const work =
+    takeWork(clause, scene) ??
+    (clause.has('unknown') ? missingSubject(clause) : askForMore('For which project?'));
+  if (isSaying(work)) return work;
+
+  const { subject, ...place } = work;
+  const change = changeOf(subject, `draft an invoice for ${subject.label}`, {
+    tool: 'draftInvoice',
+    input: { ...place, fromHours, amount },
+  });
+  return change.care === 'loose' ? { ...change, care: 'strict' } : change;
+};

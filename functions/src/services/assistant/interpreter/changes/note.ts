@@ -1,0 +1,60 @@
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { headOf } from '@server/services/assistant/interpreter/reading/mood';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { restAfter, takeText } from '@server/services/assistant/interpreter/slots/free-text';
+import {
+  changeOf,
+  missingSubject,
+  takeSubject,
+} from '@server/services/assistant/interpreter/slots/subject';
+
+/** The mark or word after which the note's own text begins. */
+function findOpener(clause: Clause, label: Term) {
+  return clause.following(label).find((term) => {
+    const isPronoun = is(clause.before(term), 'preposition');
+    return (
+      is(term, 'colon', 'comma') ||
+      says(term, 'saying', 'say') ||
+      (says(term, 'that') && !isPronoun)
+    );
+  });
+}
+
+export const note: Pattern = (clause, scene) => {
+  const head = headOf(clause.terms);
+  const label =
+    clause.find('notes') ?? (says(head, 'jot', 'jot down', 'note down') ? head : undefined);
+  const isAsked = clause.orders('create', 'note', 'set') || (head === label && clause.has('colon'));
+  if (!label || !isAsked) return undefined;
+
+  const opener = findOpener(clause, label);
+  const run = opener
+    ? restAfter(clause, opener)
+    : clause.all('quote').filter((term) => !is(term, 'name'));
+  const outside = clause.terms.filter((term) => !run.includes(term) && term !== opener);
+  // "Add a lead called X, with a note: …" adds a lead.
+  if (outside.some((term) => term.start < label.start && is(term, 'called', 'deadlines')))
+    return undefined;
+  clause.use(label, opener);
+
+  // In "note that Ann prefers mornings", the text itself names its record.
+  const namesRecord = outside.some((term) => is(term, 'name', 'it', 'unknown'));
+  const about = namesRecord ? undefined : run.find((term) => is(term, 'name'));
+  const text = clause.textOf(run);
+  takeText(
+    clause,
+    run.filter((term) => term !== about),
+  );
+
+  const subject =
+    takeSubject(clause, scene, ['projects', 'leads', 'contacts']) ?? missingSubject(clause);
+  if (isSaying(subject)) return subject;
+  if (!text) return askForMore('What should the note say?');
+
+  const calls = subject.ids.map((record) => ({
+    tool: 'addNote' as const,
+    input: { type: subject.type, record, text },
+  }));
+  return changeOf(subject, `add that note to ${subject.label}`, ...calls);
+};

@@ -1,0 +1,32 @@
+import { specOf } from '@domain/collections';
+import { isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { is } from '@server/services/assistant/interpreter/reading/term';
+import { takeTargets } from '@server/services/assistant/interpreter/slots/bulk';
+import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
+import { RECORD_TYPES } from '@server/services/assistant/memory';
+
+export const remove: Pattern = (clause, scene) => {
+  if (!clause.orders('remove')) return undefined;
+  const namesKind = clause.has(...RECORD_TYPES);
+  const nameCount = clause.all('name').length;
+  const subject = takeTargets(clause, scene, RECORD_TYPES);
+  if (!subject) return missingSubject(clause);
+  if (isSaying(subject)) return subject;
+
+  const { type, ids, label, matches, term, care } = subject;
+  const isWeak = matches.some(
+    ({ fit, spelling }) => spelling !== 'exact' || (fit === 'part' && !namesKind),
+  );
+  // "Remove the hold on X" and "remove Ann from X" take something off a record that is to stay.
+  const isIndirect =
+    (term && is(clause.before(term, 'article', type), 'preposition')) ||
+    clause.has('status') ||
+    (type !== 'deadlines' && matches.length > 0 && nameCount > matches.length);
+  const asksFirst = care === 'confirm' || isWeak || isIndirect || is(clause.verb, 'vague');
+
+  const summary = `delete ${matches.length === 1 ? `the ${specOf(type).noun} ` : ''}${label}`;
+  return {
+    ...changeOf(subject, summary, { tool: 'deleteRecords', input: { type, records: ids } }),
+    care: asksFirst ? 'confirm' : care === 'bulk' ? care : 'strict',
+  };
+};

@@ -1,0 +1,44 @@
+import { formatDuration } from '@domain/rules/duration';
+import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { firstRun, takeText } from '@server/services/assistant/interpreter/slots/free-text';
+import { namesOf } from '@server/services/assistant/interpreter/slots/links';
+import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
+import { takeWork } from '@server/services/assistant/interpreter/slots/work';
+import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
+
+export const logTime: Pattern = (clause, scene) => {
+  const duration = clause.take('duration');
+  const isTold = clause.takeAll('worked') || !clause.has('be', 'have', 'was', 'due');
+  if (duration?.number === undefined || !(clause.verb ? clause.orders('create') : isTold))
+    return undefined;
+  if (clause.has('deadlines', 'leads', 'deals')) return undefined;
+
+  const billable = !clause.takeAll('unbillable');
+  clause.takeAll('billable', 'hours');
+  const dated = clause.all('when').find(({ when }) => when?.isDay && when.behind.to <= scene.today);
+  clause.use(dated);
+
+  const work = takeWork(clause, scene);
+  if (!work)
+    return (
+      clause.verb &&
+      (clause.has('unknown') ? missingSubject(clause) : askForMore('On which project?'))
+    );
+  if (isSaying(work)) return work;
+
+  // What is left says what the time went on, unless it is a doubt, a day to come or someone else.
+  const run = firstRun(clause, clause.following(duration));
+  const isNote = !run.some(
+    (term) =>
+      is(term, 'when', 'duration', ...DOUBT_CUES) || namesOf(clause, 'members').includes(term),
+  );
+  const note = isNote ? takeText(clause, run) : '';
+
+  const { subject, ...place } = work;
+  const input = { ...place, minutes: duration.number, day: dated?.when?.behind.to, billable, note };
+  return changeOf(subject, `log ${formatDuration(input.minutes)} on ${subject.label} for you`, {
+    tool: 'logTime',
+    input,
+  });
+};

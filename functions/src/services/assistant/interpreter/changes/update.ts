@@ -1,0 +1,63 @@
+import type { Applied } from '@server/services/assistant/interpreter/changes/edit';
+import { readDateEdit } from '@server/services/assistant/interpreter/changes/edit-date';
+import {
+  DETAIL_READERS,
+  readClearing,
+} from '@server/services/assistant/interpreter/changes/edit-details';
+import { readStateEdit } from '@server/services/assistant/interpreter/changes/edit-state';
+import { readValueEdit } from '@server/services/assistant/interpreter/changes/edit-value';
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { headOf } from '@server/services/assistant/interpreter/reading/mood';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { takeTargets } from '@server/services/assistant/interpreter/slots/bulk';
+import { namesOf } from '@server/services/assistant/interpreter/slots/links';
+import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
+import { RECORD_TYPES } from '@server/services/assistant/memory';
+import { allOf } from '@server/services/assistant/wording/markdown';
+
+const READERS = [...DETAIL_READERS, readDateEdit, readValueEdit, readStateEdit];
+
+/** "Milo finished the survey" is the same news whoever did it. */
+function takeDoer(clause: Clause) {
+  const [doer] = namesOf(clause, 'members');
+  if (doer && doer === headOf(clause.terms) && !is(clause.after(doer), 'possessive'))
+    clause.use(doer);
+  clause.use(
+    clause
+      .all('set')
+      .find((term) => says(term, 'put') && is(clause.before(term, 'filler'), 'be', 'have')),
+  );
+}
+
+/** Any number of new values for the same records, ordered or told as news. */
+export const update: Pattern = (clause, scene) => {
+  const isOrder = clause.orders('set', 'setState', 'shift', 'rename', 'remove');
+  if (!isOrder && clause.mood === 'order') return undefined;
+  if (!isOrder) takeDoer(clause);
+
+  const readers = is(clause.verb, 'remove') && !is(clause.verb, 'set') ? [readClearing] : READERS;
+  const edits = readers.flatMap((read) => read(clause, scene) ?? []);
+  if (edits.length === 0) return undefined;
+
+  const types = RECORD_TYPES.filter((type) => edits.every((edit) => edit.types.includes(type)));
+  const subject = takeTargets(clause, scene, types);
+  if (!subject) return isOrder ? missingSubject(clause) : undefined;
+  if (isSaying(subject)) return subject;
+  if (!isOrder && !subject.term && subject.care !== 'confirm') return undefined;
+
+  const results = edits.map((edit) => edit.applyTo(subject));
+  const refusal = results.find(isSaying);
+  if (refusal) return refusal;
+
+  const applied = results as Applied[];
+  const input = {
+    type: subject.type,
+    records: subject.ids,
+    fields: Object.assign({}, ...applied.map(({ fields }) => fields)),
+    shiftDays: applied.find(({ shiftDays }) => shiftDays)?.shiftDays,
+  };
+  const summary = `change ${subject.label} ${allOf(applied.map(({ words }) => words))}`;
+  const change = changeOf(subject, summary, { tool: 'updateRecords', input });
+  return applied.some(({ isUnsure }) => isUnsure) ? { ...change, care: 'confirm' } : change;
+};

@@ -1,0 +1,48 @@
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import type { Scene } from '@server/services/assistant/interpreter/scene';
+import type { Memory, Ref } from '@server/services/assistant/memory';
+import type { ToolCall } from '@server/services/assistant/tools/all-tools';
+
+export type Query = { kind: 'query'; calls: ToolCall[] };
+
+export type Change = {
+  kind: 'change';
+  calls: ToolCall[];
+  /** Plain text that follows "Shall I". */
+  summary: string;
+  targets: Ref[];
+  /**
+   * How much has to be understood. `loose` bears unknown words around the request; `strict` none in
+   * its clause; `bulk` none in the message. `confirm` is always asked first.
+   */
+  care: 'loose' | 'strict' | 'bulk' | 'confirm';
+};
+
+export type Saying = {
+  kind: 'saying';
+  text: string;
+  choices?: string[];
+  question?: Pick<NonNullable<Memory['question']>, 'span' | 'options'>;
+};
+
+export type Meaning = Query | Change | Saying;
+
+/** Undefined where the clause is not of the pattern's kind. */
+export type Pattern = (clause: Clause, scene: Scene) => Meaning | undefined;
+
+export function query(...calls: ToolCall[]): Query {
+  return { kind: 'query', calls };
+}
+
+export function say(text: string, choices?: string[]): Saying {
+  return { kind: 'saying', text, choices };
+}
+
+/** The answer is added to the end of the request, which is then read again. */
+export function askForMore(text: string, choices?: string[]): Saying {
+  return { ...say(text, choices), question: { span: null, options: [] } };
+}
+
+export function isSaying(value: object | undefined): value is Saying {
+  return value !== undefined && 'kind' in value && value.kind === 'saying';
+}

@@ -1,0 +1,149 @@
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { type Pattern, query } from '@server/services/assistant/interpreter/meaning';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import type { Scene } from '@server/services/assistant/interpreter/scene';
+import {
+  OPEN_STAGES,
+  takeContactFilter,
+  takeDeadlineFilter,
+  takeDealFilter,
+  takeLeadFilter,
+  takeProjectFilter,
+} from '@server/services/assistant/interpreter/slots/filters';
+import { namesOf } from '@server/services/assistant/interpreter/slots/links';
+import type { Cue } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory';
+import { selectDeadlines } from '@server/services/assistant/records/selections';
+import type { ToolCall } from '@server/services/assistant/tools/all-tools';
+
+/** Words that tell the type of record where no noun does: "what's late?", "what have we won?". */
+const HINTS: [RecordType, Cue[]][] = [
+  ['leads', ['contacted', 'qualified', 'converted', 'channel', 'source']],
+  ['deals', ['won', 'negotiation', 'proposal', 'lost']],
+  ['deadlines', ['due', 'overdue', 'upcoming', 'agenda', 'next', 'open', 'done']],
+  ['projects', ['active', 'on_hold', 'archived']],
+  ['contacts', ['phoneValue', 'emailValue']],
+];
+
+function takeShow<S extends Cue = never>(clause: Clause, ...shows: S[]) {
+  const show = [...shows, 'count' as const].find((cue) => clause.has(cue));
+  clause.takeAll(...shows, 'count', 'total');
+  return show;
+}
+
+export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCall> = {
+  leads(clause, scene) {
+    const filter = takeLeadFilter(clause, scene);
+    const isSplit =
+      clause.takeAll('breakdown') ||
+      (clause.has('status') && !filter.statuses && clause.terms.some((term) => says(term, 'by')));
+    const splitBy = clause.takeAll('source') ? 'source' : isSplit ? 'status' : undefined;
+    const show = takeShow(
+      clause,
+      ...(clause.terms.some((term) => is(term, 'plural')) ? [] : (['newest', 'oldest'] as const)),
+    );
+    clause.takeAll('report');
+    return { tool: 'findLeads', input: { ...filter, splitBy, show } };
+  },
+
+  contacts(clause, scene) {
+    const search = clause.take('phoneValue', 'emailValue')?.text;
+    const detail = (['email', 'phone'] as const).find((one) => clause.takeAll(one));
+    const isLacking = detail && clause.takeAll('not');
+    const having =
+      !isLacking && clause.terms.some((term) => says(term, 'have', 'has', 'with'))
+        ? detail
+        : undefined;
+    const input = {
+      ...takeContactFilter(clause, scene),
+      search,
+      having,
+      lacking: isLacking ? detail : undefined,
+    };
+    return { tool: 'findContacts', input: { ...input, show: takeShow(clause) } };
+  },
+
+  deals(clause, scene) {
+    const filter = takeDealFilter(clause, scene);
+    const isSplit =
+      clause.takeAll('breakdown') ||
+      (clause.has('phases') && clause.terms.some((term) => says(term, 'by')));
+    const asksWorth =
+      clause.has('total', 'value') && !clause.has('all', 'count', 'largest', 'smallest', 'average');
+    const show = takeShow(clause, 'largest', 'smallest', 'average');
+    clause.takeAll('value', 'owed');
+
+    const isUnfiltered = Object.values(filter).every((given) => given === undefined);
+    const stages = asksWorth && isUnfiltered ? OPEN_STAGES : filter.stages;
+    return { tool: 'findDeals', input: { ...filter, stages, show: isSplit ? 'stages' : show } };
+  },
+
+  projects: (clause, scene) => ({
+    tool: 'findProjects',
+    input: { ...takeProjectFilter(clause, scene), show: takeShow(clause) },
+  }),
+
+  deadlines(clause, scene) {
+    // "What do I have to finish?" asks for what is open.
+    clause.use(
+      ...clause
+        .all('done')
+        .filter(
+          (term) =>
+            (is(term, 'setState') && !is(clause.before(term), 'be')) ||
+            is(clause.before(term, 'show', 'be'), 'hedge'),
+        ),
+    );
+    const filter = takeDeadlineFilter(clause, scene);
+    const own = { ...filter, owner: scene.me.id };
+    const isOwn =
+      !filter.owner && clause.has('my') && selectDeadlines(scene.deadlines, own, scene).length > 0;
+
+    const isOfOne = !clause.terms.some((term) => is(term, 'plural'));
+    const single =
+      isOfOne && (clause.takeAll('next') ? 'next' : clause.takeAll('newest') && 'last');
+    const state =
+      filter.state ?? (clause.has('all') && !filter.from && !filter.to ? 'any' : undefined);
+    return {
+      tool: 'findDeadlines',
+      input: { ...(isOwn ? own : filter), state, show: single || takeShow(clause) },
+    };
+  },
+};
+
+function typesAskedFor(clause: Clause): RecordType[] {
+  const nouns = clause.all(...RECORD_TYPES);
+  const hinted = HINTS.find(([, cues]) => clause.has(...cues))?.[0];
+  const [first, ...others] = nouns.flatMap((noun) =>
+    hinted && is(noun, hinted) ? hinted : (RECORD_TYPES.find((type) => is(noun, type)) ?? []),
+  );
+
+  if (first && clause.has('and') && others.length > 0) return [...new Set([first, ...others])];
+  // "Which projects have something overdue?" is answered by the deadlines, which name their projects.
+  if (first === 'projects' && (others.includes('deadlines') || clause.has('overdue', 'due')))
+    return ['deadlines'];
+  const isOfTime = clause.has('when') && !clause.has('unknown');
+  const type = first ?? hinted ?? (isOfTime ? 'deadlines' : undefined);
+  return type ? [type] : [];
+}
+
+export const lists: Pattern = (clause, scene) => {
+  const types = typesAskedFor(clause);
+  // "When is the survey due?" is about that record.
+  if (types.length === 0 || types.some((type) => namesOf(clause, type).length > 0))
+    return undefined;
+  // So is "is Mill Lane finished?".
+  if (
+    !clause.has(...RECORD_TYPES) &&
+    clause.has('name') &&
+    clause.has('done') &&
+    !clause.has('not')
+  )
+    return undefined;
+
+  const calls = types.map((type) => LISTS[type](clause, scene));
+  clause.takeAll(...RECORD_TYPES);
+  return clause.has('name') && !clause.terms.some((term) => is(term, 'plural'))
+    ? undefined
+    : query(...calls);
+};

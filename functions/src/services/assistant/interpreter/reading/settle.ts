@@ -1,0 +1,58 @@
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { RECORD_TYPES } from '@server/services/assistant/memory';
+
+const BEFORE_MONTH = [
+  'in',
+  'during',
+  'since',
+  'by',
+  'until',
+  'before',
+  'after',
+  'this',
+  'next',
+  'last',
+];
+const BOUNDS = ['before', 'after', 'until', 'till', 'since'];
+
+type Neighbours = { before?: Term; after?: Term; afterNext?: Term };
+
+/** Whether a word of the vocabulary or the calendar stands for a record here: "Email April", "Mark's". */
+function isNameHere(term: Term, { before, after }: Neighbours) {
+  const { names = [] } = term;
+  if (names.length === 0 || is(term, 'number', 'plural', ...RECORD_TYPES)) return false;
+
+  if (names.some(({ type }) => type === 'contacts' || type === 'members')) {
+    if (is(after, 'possessive') && !is(term, 'wh', 'it', ...GLUE)) return true;
+    if (term.when) return !says(before, ...BEFORE_MONTH) && (term.isProper || !is(term, 'hedge'));
+    if (is(before, 'mail', 'tell', 'contacts') && !is(term, ...GLUE)) return true;
+  }
+  if (term.when || is(term, 'channel', ...GLUE)) return false;
+  if (term.isProper) return true;
+  const isCalled = names.some(({ type, fit }) => fit === 'whole' && type !== 'phases');
+  return isCalled && !is(term, ...DOUBT_CUES) && is(before, 'article', 'set', 'remove');
+}
+
+function settle(term: Term, neighbours: Neighbours): Term {
+  const { before, after, afterNext } = neighbours;
+  if (is(term, 'name', 'quote')) return term;
+  if (isNameHere(term, neighbours)) return { ...term, cues: ['name'] };
+  if (term.when && says(before, ...BEFORE_MONTH, 'for'))
+    return { ...term, cues: ['when', ...term.cues.filter((cue) => cue === 'month')] };
+  if (is(term, 'month') && is(after, 'possessive', 'unknown') && !is(before, 'preposition'))
+    return { ...term, cues: ['unknown'] };
+
+  if (says(term, ...BOUNDS) && (after?.when || (says(after, 'the') && afterNext?.when)))
+    return { ...term, cues: ['bound'] };
+  if (says(term, 'as') && is(after, 'we', 'it', 'them')) return { ...term, cues: ['reason'] };
+  if (says(term, 'when') && after && !is(after, 'auxiliary', 'be', 'stop') && !is(before, 'show'))
+    return { ...term, cues: ['condition'] };
+  return term;
+}
+
+export function settleByNeighbours(terms: Term[]) {
+  return terms.map((term, at) =>
+    settle(term, { before: terms[at - 1], after: terms[at + 1], afterNext: terms[at + 2] }),
+  );
+}

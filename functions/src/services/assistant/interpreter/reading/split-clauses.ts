@@ -1,0 +1,194 @@
+import { headOf, isVerb, moodOf } from '@server/services/assistant/interpreter/reading/mood';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { STATES } from '@server/services/assistant/interpreter/slots/states';
+import {
+  type Cue,
+  DOUBT_CUES,
+  GLUE,
+  SEPARATORS,
+} from '@server/services/assistant/interpreter/vocabulary/cues';
+import { RECORD_TYPES } from '@server/services/assistant/memory';
+
+const LOOK_AHEAD_TERMS = 30;
+const VALUES: Cue[] = [
+  ...STATES,
+  'when',
+  'span',
+  'percent',
+  'number',
+  'duration',
+  'emailValue',
+  'phoneValue',
+];
+const DETAILS: Cue[] = [
+  'email',
+  'phone',
+  'source',
+  'company',
+  'value',
+  'due',
+  'called',
+  'title',
+  'notes',
+  'channel',
+  'status',
+  'emailValue',
+  'phoneValue',
+  'money',
+];
+
+const has = (terms: Term[], ...cues: readonly Cue[]) => terms.some((term) => is(term, ...cues));
+
+function fromHead(terms: Term[]) {
+  const head = headOf(terms);
+  return head ? terms.slice(terms.indexOf(head)) : [];
+}
+
+function untilSeparator(terms: Term[]) {
+  const end = terms.findIndex((term) => is(term, ...SEPARATORS));
+  return end < 0 ? terms : terms.slice(0, end);
+}
+
+/** "Email April" is an order; "email is…" and "email a@b.example" are details of a record. */
+function startsOrder([first, second]: Term[]) {
+  if (!isVerb(first) || !second || is(second, ...SEPARATORS)) return is(first, 'undo');
+  if (is(first, 'email')) return is(second, 'name', 'it', 'them', 'article');
+  return !(is(first, ...STATES) && is(second, 'plural'));
+}
+
+function startsClause(next: Term[]) {
+  const segment = untilSeparator(next);
+  const [first] = segment;
+  if (startsOrder(next) || is(first, 'wh', 'auxiliary', 'we', 'not', 'retract', 'brief'))
+    return true;
+  if (is(first, 'show') && !is(first, 'title')) return true;
+  if (says(first, 'they', 'he', 'she')) return true;
+  const verbs = segment.filter((term) => !says(term, "'s") || is(first, 'it'));
+  return is(first, 'name', 'article', 'it') && has(verbs, 'be', 'was', 'have', 'hearsay', 'hedge');
+}
+
+function isCreating(terms: Term[]) {
+  const [head, ...rest] = fromHead(terms);
+  const kindAt = rest.findIndex((term) => is(term, ...RECORD_TYPES));
+  const isOfRecord =
+    kindAt < 0 || has(rest.slice(0, kindAt), 'name') || says(rest[kindAt - 1], 'the');
+  return !isOfRecord && (is(head, 'create', 'new') || is(rest[kindAt - 1], 'new'));
+}
+
+/** Mails, notes, tasks and prompts go on in the user's own words, which are not requests. */
+function opensFreeText(terms: Term[]) {
+  const [head, ...rest] = fromHead(terms);
+  if (is(head, 'mail', 'tell', 'remind', 'note', 'notes')) return true;
+  if (!isVerb(head)) return false;
+  return (
+    has(rest, 'notes', 'render', 'image', 'video', 'world3d') ||
+    (is(head, 'send') && has(rest, 'letter')) ||
+    (isCreating(terms) &&
+      has(rest, 'deadlines') &&
+      rest.some((term, at) => says(term, 'to') && !is(rest[at + 1], 'name', 'article')))
+  );
+}
+
+/** Free text ends only where plain reported words are followed by an order or question about records. */
+function endsFreeText(current: Term[], separator: Term, next: Term[]) {
+  const isRequest = startsOrder(next) || is(next[0], 'wh', 'show');
+  const last = current.findLast((term) => !is(term, ...SEPARATORS));
+  if (!isRequest || is(separator, 'colon', 'comma')) return false;
+  if (is(last, 'quote')) return true;
+
+  const said = fromHead(current).slice(1);
+  const opener = said.findIndex((term) => says(term, 'that', 'saying', 'about', 'say', 'know'));
+  const isReported =
+    opener >= 0 &&
+    !said
+      .slice(opener + 1)
+      .some((term) => is(term, 'polite', 'hedge', 'condition') || says(term, 'to', 'you', 'can'));
+  const isDatedTask = is(last, 'when') && has(current, 'remind', 'deadlines');
+  const isAboutRecords =
+    has(untilSeparator(next), 'name', 'overdue', 'due', ...RECORD_TYPES) ||
+    (isDatedTask && is(next[0], 'assign'));
+  return !has(said, 'colon') && (isReported || isDatedTask) && isAboutRecords;
+}
+
+/** "Mark A as won and B as lost" leaves its second verb out. */
+function isParallel(current: Term[], next: Term[]) {
+  const isComplete = (terms: Term[]) =>
+    has(terms, 'name') &&
+    terms.some(
+      (term, at) => is(term, ...VALUES) || (is(term, 'name', 'me') && says(terms[at - 1], 'to')),
+    );
+  return moodOf(current) !== 'question' && isComplete(current) && isComplete(untilSeparator(next));
+}
+
+function endsAt(current: Term[], separator: Term, rest: Term[]) {
+  const next = fromHead(rest);
+  if (next.length === 0) return false;
+  if (fromHead([...current, separator]).length === 0) return is(separator, 'stop');
+  if (opensFreeText(current)) return endsFreeText(current, separator, next);
+  if (is(separator, 'reason')) return true;
+
+  const segment = untilSeparator(next);
+  if (isCreating(current) && moodOf([...current, separator]) !== 'question') {
+    const isDetail = !startsOrder(next) && !is(next[0], 'wh', 'name') && has(segment, ...DETAILS);
+    return !isDetail && !is(separator, 'colon') && (is(separator, 'stop') || startsClause(next));
+  }
+  if (is(separator, 'stop')) return true;
+  if (has(current, 'all', 'plural') && moodOf(current) === 'order' && !startsOrder(next))
+    return is(next[0], 'wh', 'show', 'we', 'them');
+
+  const isAside =
+    is(separator, 'comma') &&
+    !has(segment, 'name', ...VALUES) &&
+    has(current, 'name') &&
+    has(segment, 'unknown') &&
+    segment.every((term) => !term.isProper || is(term, ...GLUE));
+  return startsClause(next) || isParallel(current, next) || isAside;
+}
+
+/** Speech has no commas: "we won it please mark it". */
+function runsOn(current: Term[], [term, second, third]: Term[]) {
+  const isOrder = is(term, 'polite')
+    ? isVerb(second) && is(third, 'it', 'them')
+    : isVerb(term) && is(second, 'it', 'them');
+  return (
+    isOrder &&
+    has(current, 'name') &&
+    moodOf(current) === 'statement' &&
+    !has(current, ...DOUBT_CUES) &&
+    !is(current.at(-1), 'preposition', 'we', 'auxiliary', 'polite')
+  );
+}
+
+/** One row of terms for each request or remark. A separator stays with the clause before it. */
+export function splitClauses(terms: Term[]) {
+  const clauses: Term[][] = [];
+  let current: Term[] = [];
+
+  for (const [at, term] of terms.entries()) {
+    const rest = terms.slice(at + 1, at + LOOK_AHEAD_TERMS);
+    if (is(term, ...SEPARATORS) && endsAt(current, term, rest)) {
+      const next = fromHead(rest);
+      const lendsVerb =
+        moodOf(current) === 'order' &&
+        is(term, 'and', 'comma') &&
+        !startsClause(next) &&
+        isParallel(current, next);
+      clauses.push([...current, term]);
+      // "Could you" and "I want to" reach over the whole sentence.
+      const manner = is(term, 'stop', 'reason')
+        ? []
+        : current.filter((one) => is(one, 'polite', 'intent'));
+      current = lendsVerb
+        ? [...manner, ...fromHead(current).slice(0, 1)]
+        : startsOrder(next)
+          ? manner
+          : [];
+    } else if (runsOn(current, [term, ...rest])) {
+      clauses.push(current);
+      current = [term];
+    } else {
+      current.push(term);
+    }
+  }
+  return [...clauses, current].filter((clause) => clause.length > 0);
+}

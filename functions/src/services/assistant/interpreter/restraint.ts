@@ -1,0 +1,98 @@
+import type { Change } from '@server/services/assistant/interpreter/meaning';
+import type { Reading } from '@server/services/assistant/interpreter/read-clause';
+import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { type Cue, DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
+
+// Whether a change that a pattern has found was really asked for, judged on the whole message.
+
+const LOOSE_MAX_UNKNOWN_WORDS = 3;
+
+const leaves = ({ unread }: Reading, ...cues: Cue[]) => unread.some((term) => is(term, ...cues));
+
+/** "…actually, don't", "…never mind", "…but don't record it yet". */
+function takesBack(later: Reading, { clause }: Reading) {
+  const { terms } = later.clause;
+  if (terms.some((term) => is(term, 'retract'))) return true;
+  if (!leaves(later, 'not')) return false;
+
+  const verb = later.unread.find(isVerb);
+  if (!verb)
+    return (
+      later.unread.every((term) => is(term, 'not', 'hedge', 'auxiliary', 'it', 'when')) &&
+      !terms.some((term) => is(term, 'name'))
+    );
+  const isOfAnother = terms.some(
+    (term) => is(term, 'name') && !clause.terms.some((own) => own.words === term.words),
+  );
+  return !isOfAnother && (!clause.verb || is(verb, ...clause.verb.cues));
+}
+
+/** "Don't call and delete it", "I'll ring, then finish it", "she said: delete it". */
+function governs(earlier: Reading, { clause }: Reading) {
+  const { terms, mood } = earlier.clause;
+  const separator = terms.at(-1);
+  if (is(separator, 'reason')) return true;
+  if (is(separator, 'stop') || says(separator, 'so') || says(clause.terms[0], 'so')) return false;
+
+  const head = headOf(terms);
+  if (mood === 'question' && (is(head, 'hedge') || says(head, 'how', 'why'))) return true;
+  if (is(separator, 'and')) return leaves(earlier, ...DOUBT_CUES) || is(head, 'auxiliary');
+  if (
+    is(earlier.unread.at(-1), 'hearsay') ||
+    (is(separator, 'colon') && leaves(earlier, ...DOUBT_CUES))
+  )
+    return true;
+
+  const goesOn =
+    says(separator, 'then') || says(clause.terms[0], 'then') || is(clause.verb, 'setState');
+  return (
+    leaves(earlier, 'hedge') &&
+    (goesOn || !terms.some((term) => is(term, 'we', 'it', 'them', 'name')))
+  );
+}
+
+/** A negation, a condition, a plan or hearsay: then the change is not even offered. */
+export function isVetoed(readings: Reading[], at: number) {
+  const reading = readings[at] as Reading;
+  const earlier = readings[at - 1];
+  const told = readings.filter(({ clause }) => clause.mood !== 'question');
+  const isNews = reading.clause.mood === 'statement';
+  const isChecked = readings
+    .slice(at + 1)
+    .some(({ clause, meaning }) => !meaning && clause.has('questionMark') && !clause.verb);
+
+  return (
+    leaves(reading, ...DOUBT_CUES) ||
+    told.some((other) => leaves(other, 'condition', 'bound')) ||
+    (isNews && (isChecked || told.some((other) => leaves(other, 'hedge', 'hearsay')))) ||
+    (earlier !== undefined && governs(earlier, reading)) ||
+    readings.slice(at + 1).some((later) => takesBack(later, reading))
+  );
+}
+
+/** Unknown words before the verb or after the last value are taken for padding, unless they touch a name. */
+function isPadding({ clause, unread }: Reading) {
+  const read = clause.terms.filter((term) => !clause.isFree(term));
+  const start = Math.min(...read.map((term) => term.start));
+  const end = Math.max(...read.map((term) => term.end));
+
+  return (
+    unread.length <= LOOSE_MAX_UNKNOWN_WORDS &&
+    unread.every((term) => {
+      const isOutside = term.end <= start || term.start >= end;
+      const touchesName = is(clause.before(term, 'possessive'), 'name') || term.isProper;
+      return is(term, 'unknown') && isOutside && !touchesName;
+    })
+  );
+}
+
+/** Whether enough was understood to act without asking. */
+export function isSure(readings: Reading[], reading: Reading, { care }: Change) {
+  if (care === 'bulk') return readings.every(({ unread }) => unread.length === 0);
+  if (care === 'confirm') return false;
+  return (
+    reading.unread.length === 0 ||
+    (care === 'loose' && reading.clause.mood === 'order' && isPadding(reading))
+  );
+}

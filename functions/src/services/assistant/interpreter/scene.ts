@@ -1,0 +1,20 @@
+import type { RecordOf } from '@domain/collections';
+import type { Day } from '@domain/rules/dates';
+import type { Member, Studio } from '@domain/schemas/studio';
+import { type Memory, RECORD_TYPES } from '@server/services/assistant/memory';
+
+export const NAMED_COLLECTIONS = [...RECORD_TYPES, 'documents'] as const;
+
+export type NamedRecords = {
+  [N in (typeof NAMED_COLLECTIONS)[number]]: readonly RecordOf<N>[];
+};
+
+/** All that the interpreter knows. It reads nothing else, and writes nothing. */
+export type Scene = NamedRecords & {
+  studio: Pick<Studio, 'name' | 'timeZone' | 'currency'>;
+  me: Member;
+  members: readonly Member[];
+  today: Day;
+  memory: Memory;
+  hasAttachments: boolean;
+};

@@ -1,0 +1,134 @@
+import { UPCOMING_DAYS } from '@domain/queries/deadlines';
+import { isOpenDeal } from '@domain/queries/deals';
+import { addDays, type DayRange } from '@domain/rules/dates';
+import { DEAL_STAGES, LEAD_STATUSES, type LeadStatus } from '@domain/schemas/crm';
+import { PROJECT_STATUSES } from '@domain/schemas/projects';
+import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import type { Scene } from '@server/services/assistant/interpreter/scene';
+import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
+import { namesOf } from '@server/services/assistant/interpreter/slots/links';
+import { takeSource } from '@server/services/assistant/interpreter/slots/source';
+import type { Cue } from '@server/services/assistant/interpreter/vocabulary/cues';
+import type { Ref } from '@server/services/assistant/memory';
+
+// Each reader takes the words that narrow a list, and gives them as its tool's input.
+
+const OPEN_LEADS: LeadStatus[] = ['new', 'contacted', 'qualified'];
+export const OPEN_STAGES = DEAL_STAGES.filter((stage) => isOpenDeal({ stage }));
+
+/** A name that fits several records stays in the clause, as something not understood. */
+export function takeId(clause: Clause, type: Ref['type']) {
+  const [term] = namesOf(clause, type);
+  const [match, ...others] = bestOf(term?.names, [type]);
+  if (others.length > 0) return undefined;
+  clause.use(term);
+  return match?.id;
+}
+
+export function takePeriod(clause: Clause, side: 'ahead' | 'behind'): Partial<DayRange> {
+  const term = clause.take('when');
+  if (!term?.when) return {};
+
+  const { from, to } = term.when[side];
+  const last = clause.take('when')?.when?.[side];
+  const bound = clause.before(term, 'article');
+  clause.takeAll('bound');
+  if (last) return { from, to: last.to };
+  if (says(bound, 'before')) return { to: addDays(term.when.isDay ? to : from, -1) };
+  if (says(bound, 'after')) return { from: addDays(to, 1) };
+  if (says(bound, 'since')) return { from };
+  return says(bound, 'by', 'until', 'till') ? { to } : { from, to };
+}
+
+/** People say "my leads" of the studio's. For a change it is read the narrow way. */
+function takeOwner(clause: Clause, { me }: Scene) {
+  const isMine = clause.takeAll('mine') || (clause.mood === 'order' && clause.has('my'));
+  const owner = isMine ? me.id : takeId(clause, 'members');
+  if (owner) clause.takeAll('owner');
+  return owner;
+}
+
+function takeStates<S extends Cue>(clause: Clause, all: readonly S[], open: readonly S[]) {
+  const named = all.filter((state) => clause.has(state));
+  const states = named.length === 0 && clause.has('open', 'active') ? [...open] : named;
+  if (states.length === 0) return undefined;
+
+  const first = clause.find(...all, 'open', 'active');
+  const negation = clause.all('not', 'except').find((term) => first && term.start < first.start);
+  clause.use(negation);
+  clause.takeAll(...all, 'open', 'active', 'or');
+  return negation ? all.filter((state) => !states.includes(state)) : states;
+}
+
+export function takeLeadFilter(clause: Clause, scene: Scene) {
+  const period = takePeriod(clause, 'behind');
+  // "New leads this week" are those that came in, whatever has become of them.
+  if (period.from && clause.mood !== 'order') clause.takeAll('new');
+
+  const isUntouched = clause.has('contacted') && clause.has('not');
+  const statuses = takeStates(clause, LEAD_STATUSES, OPEN_LEADS);
+  return {
+    ...period,
+    statuses: isUntouched ? ['new' as const] : statuses,
+    owner: takeOwner(clause, scene),
+    source: takeSource(clause, scene),
+  };
+}
+
+function takeLimit(clause: Clause, side: 'above' | 'below') {
+  const amount = clause.all('number').find((term) => is(clause.before(term), side));
+  if (amount?.number === undefined) return undefined;
+
+  const word = clause.before(amount);
+  clause.use(amount, word);
+  clause.takeAll('value');
+  const margin = says(word, 'at least') ? -0.01 : says(word, 'at most', 'up to') ? 0.01 : 0;
+  return amount.number + margin;
+}
+
+export function takeDealFilter(clause: Clause, scene: Scene) {
+  const stages = takeStates(clause, DEAL_STAGES, OPEN_STAGES);
+  return {
+    stages,
+    ...(clause.takeAll('due') ? takePeriod(clause, 'ahead') : {}),
+    above: takeLimit(clause, 'above'),
+    below: takeLimit(clause, 'below'),
+    owner: takeOwner(clause, scene),
+    contact: takeId(clause, 'contacts'),
+  };
+}
+
+export function takeProjectFilter(clause: Clause, scene: Scene) {
+  const [status, ...others] = takeStates(clause, PROJECT_STATUSES, ['active']) ?? [];
+  return {
+    statuses: status && [status, ...others],
+    owner: takeOwner(clause, scene),
+    client: takeId(clause, 'contacts'),
+  };
+}
+
+export function takeContactFilter(clause: Clause, scene: Scene) {
+  return { owner: takeOwner(clause, scene) };
+}
+
+export function takeDeadlineFilter(clause: Clause, scene: Scene) {
+  const { today } = scene;
+  const isOverdue = clause.takeAll('overdue');
+  const [state] = takeStates(clause, ['open', 'done'] as const, ['open']) ?? [];
+  const soon = {
+    from: today,
+    to: clause.terms.some((term) => says(term, 'soon')) ? addDays(today, UPCOMING_DAYS) : undefined,
+  };
+  const isUpcoming = clause.takeAll('upcoming') && !clause.has('when') && !isOverdue;
+  clause.takeAll('due');
+
+  const project = takeId(clause, 'projects');
+  if (project) clause.takeAll('projects');
+  return {
+    state: isOverdue ? ('overdue' as const) : state,
+    ...(isUpcoming ? soon : takePeriod(clause, 'ahead')),
+    owner: takeOwner(clause, scene),
+    project,
+  };
+}

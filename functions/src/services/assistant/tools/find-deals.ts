@@ -1,0 +1,94 @@
+import { z } from 'zod';
+
+import { groupBy } from '@domain/rules/group-by';
+import { formatMoney, formatTotals, toMinor, totalByCurrency } from '@domain/rules/money';
+import { sumOf } from '@domain/rules/sum';
+import { countOf, joinFacts, sentenceCase } from '@domain/rules/words';
+import { type Deal, DEAL_STAGES } from '@domain/schemas/crm';
+import { idOf } from '@server/services/assistant/records/look-up';
+import { selectDeals } from '@server/services/assistant/records/selections';
+import { defineTool, periodInput } from '@server/services/assistant/tools/tool';
+import type { Turn } from '@server/services/assistant/turn';
+import { listing, singledOut } from '@server/services/assistant/wording/listing';
+import { bullets, eitherOf, paragraphs } from '@server/services/assistant/wording/markdown';
+import { dealLine, memberName, sayPeriod } from '@server/services/assistant/wording/record-lines';
+
+function sayTotals({ studio }: Turn, deals: Pick<Deal, 'value' | 'currency'>[]) {
+  return formatTotals(
+    totalByCurrency(deals, ({ value }) => value),
+    studio.currency,
+  );
+}
+
+function sayAverage(turn: Turn, deals: Deal[]) {
+  const means = groupBy(deals, ({ currency }) => currency).map((group) => ({
+    currency: group[0].currency,
+    value: Math.round(sumOf(group, ({ value }) => value) / group.length),
+  }));
+  return `The average is ${sayTotals(turn, means)}.`;
+}
+
+function sayStages(turn: Turn, deals: Deal[]) {
+  return bullets(
+    groupBy(deals, ({ stage }) => stage),
+    (group) =>
+      joinFacts(
+        sentenceCase(group[0].stage),
+        countOf(group.length, 'deal'),
+        sayTotals(turn, group),
+      ),
+  );
+}
+
+export const findDeals = defineTool({
+  description:
+    'Count, list or total deals. The pipeline is the stages proposal and negotiation. from and to bound the expected close.',
+  access: 'members',
+  effect: 'reads',
+  input: z.object({
+    show: z.enum(['list', 'count', 'largest', 'smallest', 'average', 'stages']).optional(),
+    stages: z.array(z.enum(DEAL_STAGES)).optional(),
+    contact: z.string().optional(),
+    owner: z.string().optional(),
+    above: z.number().optional(),
+    below: z.number().optional(),
+    ...periodInput,
+  }),
+  async run(turn, { show = 'list', ...filter }) {
+    const { stages = [], above, below } = filter;
+    const owner = await idOf(turn, 'members', filter.owner);
+    const contact = await idOf(turn, 'contacts', filter.contact);
+    const deals = selectDeals(await turn.records.of('deals'), { ...filter, owner, contact });
+
+    const { currency } = turn.studio;
+    const money = (amount: number) => formatMoney(toMinor(amount, currency), currency);
+    const period = sayPeriod(filter, turn.today);
+    const list = {
+      type: 'deals' as const,
+      records: deals,
+      qualifiers: [
+        eitherOf(stages).replace(/^(proposal|negotiation)/, 'in $1'),
+        contact && 'with that contact',
+        owner && `owned by ${memberName(turn, owner)}`,
+        above !== undefined && `above ${money(above)}`,
+        below !== undefined && `below ${money(below)}`,
+        period && `closing ${period}`,
+        deals.length > 0 && `worth ${sayTotals(turn, deals)} in total`,
+      ],
+      onlyCounts: show !== 'list',
+      lineOf: dealLine.bind(null, turn),
+    };
+
+    const byValue = deals.toSorted((a, b) => b.value - a.value);
+    const single = show === 'largest' ? byValue[0] : show === 'smallest' && byValue.at(-1);
+    if (single) return singledOut(list, show, single);
+
+    const result = listing(turn, list);
+    const text = paragraphs(
+      result.text,
+      show === 'average' && deals.length > 0 && sayAverage(turn, deals),
+      show === 'stages' && sayStages(turn, deals),
+    );
+    return { ...result, text };
+  },
+});

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { PROJECT_STATUSES } from '@domain/schemas/projects';
+import { idOf } from '@server/services/assistant/records/look-up';
+import { selectProjects } from '@server/services/assistant/records/selections';
+import { defineTool } from '@server/services/assistant/tools/tool';
+import { listing } from '@server/services/assistant/wording/listing';
+import { eitherOf } from '@server/services/assistant/wording/markdown';
+import {
+  memberName,
+  projectLine,
+  sayStatus,
+} from '@server/services/assistant/wording/record-lines';
+
+export const findProjects = defineTool({
+  description: 'Count or list projects with their progress.',
+  access: 'members',
+  effect: 'reads',
+  input: z.object({
+    show: z.enum(['list', 'count']).optional(),
+    statuses: z.array(z.enum(PROJECT_STATUSES)).optional(),
+    client: z.string().optional(),
+    owner: z.string().optional(),
+  }),
+  async run(turn, { show, statuses = [], ...filter }) {
+    const owner = await idOf(turn, 'members', filter.owner);
+    const client = await idOf(turn, 'contacts', filter.client);
+    const states = eitherOf(statuses.map(sayStatus));
+    const followsNoun = /hold|done/.test(states);
+
+    return listing(turn, {
+      type: 'projects',
+      records: selectProjects(await turn.records.of('projects'), { statuses, owner, client }),
+      adjective: followsNoun ? undefined : states,
+      qualifiers: [
+        followsNoun && states,
+        client && 'for that client',
+        owner && `owned by ${memberName(turn, owner)}`,
+      ],
+      onlyCounts: show === 'count',
+      lineOf: (project) => projectLine(turn, project),
+    });
+  },
+});

@@ -9,7 +9,7 @@ import { PERIOD_UNITS } from '@domain/rules/periods';
 import { billingDetailsFields, feeFields, ratesFields } from '@domain/schemas/billing';
 import { currencyField, emailField, idField, textField } from '@domain/schemas/fields';
 import { bookDayField, signedAmountField } from '@domain/schemas/finance-fields';
-import { draftFields, paymentFields } from '@domain/schemas/invoice';
+import { creditReasonField, draftFields, paymentFields } from '@domain/schemas/invoice';
 import { timeEntryFields } from '@domain/schemas/time-entry';
 
 type FileInCall = { name: string; mime: string; base64: string };
@@ -17,7 +17,7 @@ type FileInCall = { name: string; mime: string; base64: string };
 const invoiceRef = z.object({ invoiceId: idField });
 
 /** The month, quarter or year that holds `day`. */
-export const periodChoice = z.object({ unit: z.enum(PERIOD_UNITS), day: bookDayField });
+const periodChoice = z.object({ unit: z.enum(PERIOD_UNITS), day: bookDayField });
 export type PeriodChoice = z.infer<typeof periodChoice>;
 
 export const financeCalls = {
@@ -30,6 +30,10 @@ export const financeCalls = {
   saveRates: defineCall()('owner', ratesFields),
   saveBillingDetails: defineCall()('owner', billingDetailsFields),
   invoicePdf: defineCall<FileInCall>()('owner', invoiceRef),
+  invoicesCsv: defineCall<FileInCall>()('owner', periodChoice),
+  paymentsCsv: defineCall<FileInCall>()('owner', periodChoice),
+  /** Refuses, with the reason, where the studio cannot mail its clients. */
+  checkInvoiceMail: defineCall()('owner', z.object({})),
 };
 
 export const invoiceMailFields = z.object({
@@ -60,7 +64,7 @@ export const financeActions = {
   'invoice.delete': invoiceRef,
   'invoice.issue': invoiceRef,
   'invoice.credit': invoiceRef.extend({
-    reason: draftFields.shape.note.min(1, 'Say why it is credited'),
+    reason: creditReasonField,
     /** Before tax, for each of the invoice's lines. All that is left, unless given. */
     amounts: z.array(signedAmountField).max(INVOICE_MAX_LINES).optional(),
   }),

@@ -1,6 +1,9 @@
+import { formatDay } from '@domain/rules/dates';
+import { formatDuration } from '@domain/rules/duration';
+import type { Project } from '@domain/schemas/projects';
 import { groupBy } from '@domain/rules/group-by';
 import { sumOf } from '@domain/rules/sum';
-import type { TimeEntry } from '@domain/schemas/time-entry';
+import type { TimeEntry, TimeEntryFields } from '@domain/schemas/time-entry';
 
 /** One person's time on one phase. */
 export type HoursRow = {
@@ -30,4 +33,21 @@ export function summariseHours(entries: readonly TimeEntry[]): HoursRow[] {
     minutes: totalMinutes(group),
     unbilledMinutes: totalMinutes(group.filter(isUnbilled)),
   }));
+}
+
+/** The phase that new time most likely belongs to: the first that is not finished. */
+export function phaseUnderWay(project: Project | undefined) {
+  return project?.phases.find((phase) => phase.percent < 100)?.id ?? null;
+}
+
+/** An entry in words, by label. */
+export function entryFacts(entry: TimeEntryFields, project: Project | undefined) {
+  return {
+    Project: project?.name,
+    Phase: project?.phases.find(({ id }) => id === entry.phaseId)?.name,
+    Date: formatDay(entry.day),
+    Time: formatDuration(entry.minutes),
+    Billable: entry.billable ? 'Yes' : 'No',
+    Note: entry.note,
+  };
 }

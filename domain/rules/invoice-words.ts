@@ -1,15 +1,30 @@
 import { formatDuration } from '@domain/rules/duration';
-import { balanceOf } from '@domain/rules/invoice-state';
+import { balanceOf, type InvoiceState } from '@domain/rules/invoice-state';
 import { formatMoney } from '@domain/rules/money';
 import type { Party } from '@domain/schemas/finance-fields';
 import { type InvoiceFields, type InvoiceLine, PER_HOUR } from '@domain/schemas/invoice';
 
 export type TotalRow = { label: string; minor: number; isStrong?: boolean };
 
+export const STATE_LABELS: Record<InvoiceState, string> = {
+  draft: 'Draft',
+  sent: 'Issued',
+  overdue: 'Overdue',
+  paid: 'Paid',
+  credited: 'Credited',
+  refund_due: 'Refund due',
+  credit_note: 'Credit note',
+};
+
 /** "invoice INV-0024", "credit note CN-0001" or "draft invoice". */
 export function invoiceName({ number, corrects }: InvoiceFields) {
   if (!number) return 'draft invoice';
   return `${corrects ? 'credit note' : 'invoice'} ${number}`;
+}
+
+/** "payment of £500.00" or "refund of £20.00". */
+export function paymentName({ amount, currency }: { amount: number; currency: string }) {
+  return `${amount < 0 ? 'refund' : 'payment'} of ${formatMoney(Math.abs(amount), currency)}`;
 }
 
 /** "2.5", or "0:50" for time. */

@@ -45,6 +45,11 @@ export function totalByCurrency<T extends { currency: string }>(
   return totals;
 }
 
+export function addTotals(all: readonly MoneyTotals[]) {
+  const amounts = all.flatMap((totals) => Object.entries(totals).map(([currency, minor]) => ({ currency, minor })));
+  return totalByCurrency(amounts, ({ minor }) => minor);
+}
+
 /** "£12,500.50 + €800.00", with the home currency first. With nothing, zero in the home currency. */
 export function formatTotals(totals: MoneyTotals, homeCurrency: string) {
   const amounts = Object.entries({ [homeCurrency]: 0, ...totals })

@@ -78,6 +78,8 @@ export const invoiceSchema = invoiceFields.extend(recordShape);
 export type InvoiceFields = z.infer<typeof invoiceFields>;
 export type Invoice = z.infer<typeof invoiceSchema>;
 
+export const creditReasonField = draftFields.shape.note.min(1, 'Say why it is credited');
+
 export const paymentFields = z.object({
   /** Negative for a refund. */
   amount: signedAmountField.refine((minor) => minor !== 0, 'Enter an amount above zero'),

@@ -4,7 +4,8 @@ import { saveBillingDetails, saveRates } from '@server/services/finance/billing'
 import { loadFeeReports, saveFee } from '@server/services/finance/fees';
 import { loadKpis } from '@server/services/finance/kpis/load-kpis';
 import { markOverdueInvoices } from '@server/services/finance/mark-overdue';
-import { downloadInvoicePdf } from '@server/services/finance/pdf/invoice-pdf';
+import { downloadInvoicePdf, downloadInvoicesCsv, downloadPaymentsCsv } from '@server/services/finance/downloads';
+import { requireMailer } from '@server/services/actions/send-mail';
 
 export const financeArea: Area<typeof financeCalls> = {
   calls: {
@@ -14,6 +15,7 @@ export const financeArea: Area<typeof financeCalls> = {
     saveRates,
     saveBillingDetails,
     invoicePdf: downloadInvoicePdf,
+ invoicesCsv: downloadInvoicesCsv, paymentsCsv: downloadPaymentsCsv, checkInvoiceMail: async (context) => void requireMailer(context),
   },
   daily: [markOverdueInvoices],
 };

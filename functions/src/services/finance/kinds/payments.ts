@@ -1,3 +1,4 @@
+import { paymentName } from '@domain/rules/invoice-words';
 import { Refusal } from '@domain/contracts/errors';
 import { formatDay } from '@domain/rules/dates';
 import { balanceOf } from '@domain/rules/invoice-state';
@@ -12,9 +13,8 @@ import { requireRecord } from '@server/services/store/records';
 
 function describe(verb: string, invoice: Invoice, payment: PaymentFields, paidAfter: number) {
   const money = (minor: number) => formatMoney(minor, invoice.currency);
-  const noun = payment.amount < 0 ? 'refund' : 'payment';
   return {
-    title: `${verb} a ${noun} of ${money(Math.abs(payment.amount))} on ${invoice.number}`,
+    title: `${verb} a ${paymentName({ ...invoice, ...payment })} on ${invoice.number}`,
     target: { collection: 'invoices' as const, id: invoice.id },
     preview: [
       ...factRows({

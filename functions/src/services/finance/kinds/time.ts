@@ -1,24 +1,11 @@
+import { entryFacts } from '@domain/queries/hours';
 import { Refusal } from '@domain/contracts/errors';
-import { formatDay } from '@domain/rules/dates';
 import { formatDuration } from '@domain/rules/duration';
-import type { Project } from '@domain/schemas/projects';
-import type { TimeEntryFields } from '@domain/schemas/time-entry';
 import { creation, deletion } from '@server/services/actions/changes';
 import type { Planner } from '@server/services/finance/kinds/planner';
 import { factRows } from '@server/services/finance/kinds/preview-rows';
 import { todayOf } from '@server/services/finance/today';
 import { findRecord, requireRecord } from '@server/services/store/records';
-
-function entryRows(entry: TimeEntryFields, project: Project) {
-  return factRows({
-    Project: project.name,
-    Phase: project.phases.find(({ id }) => id === entry.phaseId)?.name,
-    Date: formatDay(entry.day),
-    Time: formatDuration(entry.minutes),
-    Billable: entry.billable ? 'Yes' : 'No',
-    Note: entry.note,
-  });
-}
 
 export const planLogTime: Planner<'time.log'> = async (context, payload) => {
   const {
@@ -38,7 +25,7 @@ export const planLogTime: Planner<'time.log'> = async (context, payload) => {
     title: `Log ${formatDuration(minutes)} on ${project.name}`,
     target: { collection: 'timeEntries', id: context.actionId },
     changes: [creation(context, 'timeEntries', context.actionId, entry)],
-    preview: entryRows(entry, project),
+    preview: factRows(entryFacts(entry, project)),
   };
 };
 
@@ -54,6 +41,6 @@ export const planDeleteTime: Planner<'time.delete'> = async (context, { entryId 
     title: `Delete ${formatDuration(entry.minutes)} on ${project.name}`,
     target: { collection: 'timeEntries', id: entryId },
     changes: await deletion(context, 'timeEntries', entry),
-    preview: entryRows(entry, project),
+    preview: factRows(entryFacts(entry, project)),
   };
 };

@@ -1,7 +1,7 @@
 import type { PeriodChoice } from '@domain/contracts/finance';
 import type { DayRange } from '@domain/rules/dates';
 import { conversionPct, type Kpi, type KpiReport } from '@domain/rules/kpis';
-import { type MoneyTotals, totalByCurrency } from '@domain/rules/money';
+import { addTotals } from '@domain/rules/money';
 import { formatPeriod, monthsOf, periodOf, type PeriodUnit } from '@domain/rules/periods';
 import { sumOf } from '@domain/rules/sum';
 import {
@@ -16,13 +16,6 @@ import { todayOf } from '@server/services/finance/today';
 import { requireStudioOwner, type StudioContext } from '@server/services/studio/context';
 
 const CHART_MONTHS = 12;
-
-function addTotals(monthly: MoneyTotals[]) {
-  const amounts = monthly.flatMap((totals) =>
-    Object.entries(totals).map(([currency, minor]) => ({ currency, minor })),
-  );
-  return totalByCurrency(amounts, ({ minor }) => minor);
-}
 
 export async function loadKpis(
   context: StudioContext,

@@ -5,7 +5,7 @@ import { sentenceCase } from '@domain/rules/words';
 import type { Invoice } from '@domain/schemas/invoice';
 import { loadBilling } from '@server/services/finance/billing';
 import { renderInvoice } from '@server/services/finance/pdf/render-invoice';
-import { findRecord, requireRecord } from '@server/services/store/records';
+import { findRecord } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 
 const LOGO_MAX_PX = 640;
@@ -42,15 +42,4 @@ export async function invoicePdf(context: PdfContext, invoice: Invoice) {
   const { palette } = context.studio.styleProfile;
   const bytes = await renderInvoice({ invoice, seller, palette, projectName: project?.name, logo });
   return { name: invoicePdfName(invoice), mime: 'application/pdf', bytes };
-}
-
-export async function downloadInvoicePdf(
-  context: StudioContext,
-  { invoiceId }: { invoiceId: string },
-) {
-  const { bytes, ...file } = await invoicePdf(
-    context,
-    await requireRecord(context, 'invoices', invoiceId),
-  );
-  return { ...file, base64: bytes.toString('base64') };
 }

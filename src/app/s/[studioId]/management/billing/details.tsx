@@ -1,0 +1,5 @@
+import { BillingDetailsScreen } from '@/screens/finance/BillingDetailsScreen';
+
+export default function BillingDetailsRoute() {
+return <BillingDetailsScreen />;
+}

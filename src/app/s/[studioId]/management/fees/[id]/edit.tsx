@@ -1,0 +1,7 @@
+import { useRouteId } from '@/hooks/use-route-id';
+import { RecordGate } from '@/components/records/record-gate';
+import { FeeFormScreen } from '@/screens/finance/FeeFormScreen';
+
+export default function FeeFormRoute() {
+return <RecordGate collection="projects" id={useRouteId()}>{(project) => <FeeFormScreen project={project} />}</RecordGate>;
+}

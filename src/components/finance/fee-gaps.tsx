@@ -1,0 +1,41 @@
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useGo } from '@/hooks/use-go';
+import { useStudio } from '@/hooks/use-studio';
+import type { FeeReport } from '@domain/queries/fees';
+import { formatDuration } from '@domain/rules/duration';
+import { formatMoney } from '@domain/rules/money';
+import { sumOf } from '@domain/rules/sum';
+
+type FeeGapsProps = { report: FeeReport };
+
+/** What is missing for the figures to be whole, each with the way to put it right. */
+export function FeeGaps({ report: { projectId, fee, phases, unratedMinutes } }: FeeGapsProps) {
+  const { studio } = useStudio();
+  const go = useGo();
+  const feeRoute = `management/fees/${projectId}/edit`;
+  const shared = sumOf(phases, (phase) => phase.fee);
+
+  const gaps = [
+    fee.amount === 0 && { message: 'With a fee, each phase can be billed as it progresses.', label: 'Set the fee', route: feeRoute },
+    shared !== fee.amount && {
+      message: `The phases' shares add up to ${formatMoney(shared, fee.currency)}, not to the fee.`,
+      label: 'Open the project',
+      route: `projects/${projectId}`,
+    },
+    unratedMinutes > 0 && {
+      message: `${formatDuration(unratedMinutes)} of logged time has no hourly rate in ${fee.currency}, so it is not valued.`,
+      label: 'Set a rate',
+      route: fee.currency === studio.currency ? 'management/billing/rates' : feeRoute,
+    },
+  ];
+
+  return gaps.map(
+    (gap) =>
+      gap && (
+        <Notice key={gap.label} accent="gold" message={gap.message}>
+          <Button look="outline" label={gap.label} onPress={() => go.to(gap.route)} />
+        </Notice>
+      ),
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { FigureTile } from '@/components/finance/figure-tile';
+import { Text } from '@/components/ui/text';
+import type { KpiReport } from '@domain/rules/kpis';
+import { useStudio } from '@/hooks/use-studio';
+import { addTotals, formatTotals } from '@domain/rules/money';
+import { sumOf } from '@domain/rules/sum';
+import { countOf } from '@domain/rules/words';
+
+const TILES = [
+  { filter: 'unpaid', label: 'Owed to you', accent: 'gold' },
+  { filter: 'overdue', label: 'Of that, late', accent: 'red' },
+] as const;
+
+type OwedTilesProps = { unpaid?: KpiReport['unpaid']; onChoose: (filter: 'unpaid' | 'overdue') => void };
+
+export function OwedTiles({ unpaid, onChoose }: OwedTilesProps) {
+  const { currency } = useStudio().studio;
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {TILES.map(({ filter, ...tile }) => {
+        const bands = unpaid?.filter(({ id }) => filter === 'unpaid' || id !== 'current');
+        return (
+          <FigureTile key={filter} {...tile} value={bands ? formatTotals(addTotals(bands.map(({ owed }) => owed)), currency) : '—'} onPress={() => onChoose(filter)}>
+            <Text variant="caption">{bands ? countOf(sumOf(bands, ({ count }) => count), 'invoice') : 'Not counted yet'}</Text>
+          </FigureTile>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import { useLiveRecord } from '@/hooks/use-live-record';
+import { useStudio } from '@/hooks/use-studio';
+import { defaultBilling } from '@domain/rules/billing';
+import { type Billing, BILLING_ID } from '@domain/schemas/billing';
+
+export function useBilling() {
+  const { studio } = useStudio();
+  const { record, load } = useLiveRecord('billing', BILLING_ID);
+  const billing: Billing = record ?? defaultBilling(studio);
+  return { billing, savedAt: record?.updatedAt, load };
+}

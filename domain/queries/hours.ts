@@ -1,8 +1,8 @@
 import { formatDay } from '@domain/rules/dates';
 import { formatDuration } from '@domain/rules/duration';
-import type { Project } from '@domain/schemas/projects';
 import { groupBy } from '@domain/rules/group-by';
 import { sumOf } from '@domain/rules/sum';
+import type { Project } from '@domain/schemas/projects';
 import type { TimeEntry, TimeEntryFields } from '@domain/schemas/time-entry';
 
 /** One person's time on one phase. */

@@ -46,7 +46,9 @@ export function totalByCurrency<T extends { currency: string }>(
 }
 
 export function addTotals(all: readonly MoneyTotals[]) {
-  const amounts = all.flatMap((totals) => Object.entries(totals).map(([currency, minor]) => ({ currency, minor })));
+  const amounts = all.flatMap((totals) =>
+    Object.entries(totals).map(([currency, minor]) => ({ currency, minor })),
+  );
   return totalByCurrency(amounts, ({ minor }) => minor);
 }
 

@@ -4,7 +4,13 @@ import { amountTextField } from '@domain/schemas/amount-text';
 import { billingDetailsFields } from '@domain/schemas/billing';
 import { amountField } from '@domain/schemas/fields';
 import { hourlyRateField, taxPctField } from '@domain/schemas/finance-fields';
-import { amountsByIdText, chosenDay, durationText, numberText, optionalAmountText } from '@domain/schemas/finance-text';
+import {
+  amountsByIdText,
+  chosenDay,
+  durationText,
+  numberText,
+  optionalAmountText,
+} from '@domain/schemas/finance-text';
 import { timeEntryFields } from '@domain/schemas/time-entry';
 
 export const timeEntryForm = timeEntryFields.extend({
@@ -24,7 +30,10 @@ function rateText(currency: string) {
 }
 
 export function ratesForm(currency: string) {
-  return z.object({ standardRate: rateText(currency), rates: amountsByIdText(currency, hourlyRateField) });
+  return z.object({
+    standardRate: rateText(currency),
+    rates: amountsByIdText(currency, hourlyRateField),
+  });
 }
 
 export function feeForm(currency: string) {

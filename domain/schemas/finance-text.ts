@@ -37,6 +37,12 @@ export function toOptionalText(minor: number | null | undefined, currency: strin
 /** A row for each person or phase in, and the amounts that are filled in out, by id. */
 export function amountsByIdText(currency: string, field: z.ZodNumber) {
   return z
-    .array(z.object({ id: z.string(), amount: optionalAmountText(currency).pipe(field.nullable()) }))
-    .transform((rows) => Object.fromEntries(rows.flatMap(({ id, amount }) => (amount === null ? [] : [[id, amount] as const]))));
+    .array(
+      z.object({ id: z.string(), amount: optionalAmountText(currency).pipe(field.nullable()) }),
+    )
+    .transform((rows) =>
+      Object.fromEntries(
+        rows.flatMap(({ id, amount }) => (amount === null ? [] : [[id, amount] as const])),
+      ),
+    );
 }

@@ -9,8 +9,22 @@ import { formatMoney, toMajorText } from '@domain/rules/money';
 import { paymentProblem } from '@domain/rules/payments';
 import { amountTextField } from '@domain/schemas/amount-text';
 import { signedAmountField, taxPctField } from '@domain/schemas/finance-fields';
-import { AMOUNT_MESSAGE, chosenDay, durationText, numberText, optionalAmountText } from '@domain/schemas/finance-text';
-import { creditReasonField, draftFields, type InvoiceFields, type InvoiceLine, invoiceLineSchema, paymentFields, PER_HOUR } from '@domain/schemas/invoice';
+import {
+  AMOUNT_MESSAGE,
+  chosenDay,
+  durationText,
+  numberText,
+  optionalAmountText,
+} from '@domain/schemas/finance-text';
+import {
+  creditReasonField,
+  draftFields,
+  type InvoiceFields,
+  type InvoiceLine,
+  invoiceLineSchema,
+  paymentFields,
+  PER_HOUR,
+} from '@domain/schemas/invoice';
 
 /** "1,000" is a thousand to some and one to others. */
 const AMBIGUOUS_COMMA = /^\s*-?[1-9]\d{0,2},\d{3}\s*$/;
@@ -18,12 +32,22 @@ const AMBIGUOUS_COMMA = /^\s*-?[1-9]\d{0,2},\d{3}\s*$/;
 function lineForm(currency: string) {
   const { quantity } = invoiceLineSchema.shape;
   const line = invoiceLineSchema.extend({
-    unitPriceMinor: optionalAmountText(currency).pipe(z.number(AMOUNT_MESSAGE)).pipe(signedAmountField),
+    unitPriceMinor: optionalAmountText(currency)
+      .pipe(z.number(AMOUNT_MESSAGE))
+      .pipe(signedAmountField),
     taxPct: numberText.pipe(taxPctField),
   });
-  const countText = z.string().refine((text) => !AMBIGUOUS_COMMA.test(text), 'Leave out the comma, or use a point for decimals');
+  const countText = z
+    .string()
+    .refine(
+      (text) => !AMBIGUOUS_COMMA.test(text),
+      'Leave out the comma, or use a point for decimals',
+    );
   return z.discriminatedUnion('baseQuantity', [
-    line.extend({ baseQuantity: z.literal(1), quantity: countText.pipe(numberText).pipe(quantity) }),
+    line.extend({
+      baseQuantity: z.literal(1),
+      quantity: countText.pipe(numberText).pipe(quantity),
+    }),
     line.extend({ baseQuantity: z.literal(PER_HOUR), quantity: durationText.pipe(quantity) }),
   ]);
 }
@@ -76,11 +100,17 @@ export function creditForm(invoice: InvoiceFields) {
   const { currency } = invoice;
   return z.object({
     reason: creditReasonField,
-    amounts: z.array(optionalAmountText(currency).transform((minor) => minor ?? 0)).superRefine((amounts, context) =>
-      creditableByLine(invoice).forEach((left, index) => {
-        if (isCreditable(amounts[index] ?? 0, left)) return;
-        context.addIssue({ code: 'custom', path: [index], message: `Use an amount from 0 to ${formatMoney(left, currency)}` });
-      }),
-    ),
+    amounts: z
+      .array(optionalAmountText(currency).transform((minor) => minor ?? 0))
+      .superRefine((amounts, context) =>
+        creditableByLine(invoice).forEach((left, index) => {
+          if (isCreditable(amounts[index] ?? 0, left)) return;
+          context.addIssue({
+            code: 'custom',
+            path: [index],
+            message: `Use an amount from 0 to ${formatMoney(left, currency)}`,
+          });
+        }),
+      ),
   });
 }

@@ -13,4 +13,8 @@ export const INVOICE_LOOKS: Record<InvoiceState, { accent: Accent; icon: IconNam
 };
 
 /** The decimal keypad has no minus and no colon. */
-export const PUNCTUATION_KEYPAD = { keyboardType: 'numbers-and-punctuation', autoCapitalize: 'none', autoCorrect: false } as const;
+export const PUNCTUATION_KEYPAD = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;

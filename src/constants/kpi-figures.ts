@@ -13,7 +13,9 @@ export type Figure = {
   totals?: (kpi: Kpi) => MoneyTotals;
 };
 
-function moneyFigure(field: 'revenue' | 'collected'): Pick<Figure, 'measure' | 'format' | 'totals'> {
+function moneyFigure(
+  field: 'revenue' | 'collected',
+): Pick<Figure, 'measure' | 'format' | 'totals'> {
   return {
     measure: (kpi, currency) => kpi[field][currency] ?? 0,
     format: (minor, currency) => formatMoney(minor ?? 0, currency),
@@ -25,9 +27,25 @@ export const FIGURE_NAMES = ['revenue', 'collected', 'leads', 'conversion', 'hou
 export type FigureName = (typeof FIGURE_NAMES)[number];
 
 export const FIGURES: Record<FigureName, Figure> = {
-  revenue: { label: 'Revenue', accent: 'gold', meaning: 'Invoices issued, before tax and less credit notes.', ...moneyFigure('revenue') },
-  collected: { label: 'Collected', accent: 'teal', meaning: 'Payments received, with tax and less refunds.', ...moneyFigure('collected') },
-  leads: { label: 'Leads', accent: 'sky', meaning: 'Leads created.', measure: (kpi) => kpi.leads, format: String },
+  revenue: {
+    label: 'Revenue',
+    accent: 'gold',
+    meaning: 'Invoices issued, before tax and less credit notes.',
+    ...moneyFigure('revenue'),
+  },
+  collected: {
+    label: 'Collected',
+    accent: 'teal',
+    meaning: 'Payments received, with tax and less refunds.',
+    ...moneyFigure('collected'),
+  },
+  leads: {
+    label: 'Leads',
+    accent: 'sky',
+    meaning: 'Leads created.',
+    measure: (kpi) => kpi.leads,
+    format: String,
+  },
   conversion: {
     label: 'Conversion',
     accent: 'sky',

@@ -5,6 +5,8 @@ import { formatMoney } from '@domain/rules/money';
 export function feeWarning({ fee, overBy, phases }: FeeReport) {
   return [{ name: 'the whole project', overBy }, ...phases]
     .filter((part) => part.overBy > 0)
-    .map((part) => `Hours on ${part.name} are ${formatMoney(part.overBy, fee.currency)} over its fee.`)
+    .map(
+      (part) => `Hours on ${part.name} are ${formatMoney(part.overBy, fee.currency)} over its fee.`,
+    )
     .join('\n');
 }

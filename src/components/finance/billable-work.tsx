@@ -31,7 +31,12 @@ function Choices<Id>({ title, allLabel, emptyMessage, parts, format, onChoose }:
       ) : (
         <RowGroup>
           {(open.length > 1 ? [...open, all] : open).map(({ id, name, size }) => (
-            <GroupRow key={String(id)} title={name} trailing={<Text variant="label">{format(size)}</Text>} onPress={() => onChoose(id === undefined ? {} : { phaseId: id })} />
+            <GroupRow
+              key={String(id)}
+              title={name}
+              trailing={<Text variant="label">{format(size)}</Text>}
+              onPress={() => onChoose(id === undefined ? {} : { phaseId: id })}
+            />
           ))}
         </RowGroup>
       )}
@@ -43,7 +48,10 @@ type BillableWorkProps = { projectId: string };
 
 /** What a project could be invoiced for now. A tap drafts it. */
 export function BillableWork({ projectId }: BillableWorkProps) {
-  const { reports: [report], load } = useFeeReports([projectId]);
+  const {
+    reports: [report],
+    load,
+  } = useFeeReports([projectId]);
   const drafting = useDraftInvoice('replace');
   if (!report) return <Loaded load={load} skeletonRows={2} />;
   if (drafting.isBusy) return <Skeleton rows={2} />;
@@ -62,7 +70,9 @@ export function BillableWork({ projectId }: BillableWorkProps) {
         title="Bill hours"
         allLabel="All these hours"
         emptyMessage="There are no unbilled hours."
-        parts={[...report.phases, { ...report.outside, id: null, name: 'Outside any phase' }].map(({ id, name, unbilledMinutes }) => ({ id, name, size: unbilledMinutes }))}
+        parts={[...report.phases, { ...report.outside, id: null, name: 'Outside any phase' }].map(
+          ({ id, name, unbilledMinutes }) => ({ id, name, size: unbilledMinutes }),
+        )}
         format={formatDuration}
         onChoose={(choice) => drafting.run({ from: 'hours', projectId, ...choice })}
       />

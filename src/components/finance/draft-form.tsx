@@ -31,10 +31,21 @@ export function DraftForm({ title, eyebrow, currency, ...options }: DraftFormPro
     <FormScreen title={title} eyebrow={eyebrow} submitLabel="Save draft" editor={editor}>
       <Section title="Lines" accent="gold">
         {lines.map((line, index) => (
-          <LineFields key={line.id} control={control} line={line} index={index} onRemove={lines.length > 1 ? () => remove(index) : undefined} />
+          <LineFields
+            key={line.id}
+            control={control}
+            line={line}
+            index={index}
+            onRemove={lines.length > 1 ? () => remove(index) : undefined}
+          />
         ))}
         {lines.length < INVOICE_MAX_LINES && (
-          <Button look="text" icon="add" label="Add line" onPress={() => append(blankLine(getValues('lines.0.taxPct')))} />
+          <Button
+            look="text"
+            icon="add"
+            label="Add line"
+            onPress={() => append(blankLine(getValues('lines.0.taxPct')))}
+          />
         )}
         <DraftTotals control={control} currency={currency} />
       </Section>
@@ -43,13 +54,30 @@ export function DraftForm({ title, eyebrow, currency, ...options }: DraftFormPro
           <FormText control={control} name="buyer.name" label="Client" kind="name" />
           <FormText multiline control={control} name="buyer.address" label="Address" />
           <FormText control={control} name="buyer.email" label="Email" kind="email" />
-          <FormText control={control} name="buyer.taxId" label="Tax ID" autoCapitalize="characters" />
+          <FormText
+            control={control}
+            name="buyer.taxId"
+            label="Tax ID"
+            autoCapitalize="characters"
+          />
         </View>
       </Section>
       <Section title="Terms" accent="gold">
         <View className="gap-4">
-          <FormDate isOptional control={control} name="datedOn" label="Invoice date" hint="Leave it empty for the day on which you issue it." />
-          <FormDate isOptional control={control} name="dueAt" label="Due date" hint="Leave it empty for your usual payment terms." />
+          <FormDate
+            isOptional
+            control={control}
+            name="datedOn"
+            label="Invoice date"
+            hint="Leave it empty for the day on which you issue it."
+          />
+          <FormDate
+            isOptional
+            control={control}
+            name="dueAt"
+            label="Due date"
+            hint="Leave it empty for your usual payment terms."
+          />
           <FormText control={control} name="note" label="Note to the client" kind="long" />
         </View>
       </Section>

@@ -13,7 +13,10 @@ export function DraftTotals<Output>({ control, currency }: DraftTotalsProps<Outp
   const { netMinor, taxes, totalMinor } = invoiceTotals(lines);
   return (
     <Card>
-      <SumRows rows={totalRows({ net: netMinor, taxes, amount: totalMinor }, currency)} currency={currency} />
+      <SumRows
+        rows={totalRows({ net: netMinor, taxes, amount: totalMinor }, currency)}
+        currency={currency}
+      />
     </Card>
   );
 }

@@ -17,7 +17,11 @@ export function FeeGaps({ report: { projectId, fee, phases, unratedMinutes } }: 
   const shared = sumOf(phases, (phase) => phase.fee);
 
   const gaps = [
-    fee.amount === 0 && { message: 'With a fee, each phase can be billed as it progresses.', label: 'Set the fee', route: feeRoute },
+    fee.amount === 0 && {
+      message: 'With a fee, each phase can be billed as it progresses.',
+      label: 'Set the fee',
+      route: feeRoute,
+    },
     shared !== fee.amount && {
       message: `The phases' shares add up to ${formatMoney(shared, fee.currency)}, not to the fee.`,
       label: 'Open the project',

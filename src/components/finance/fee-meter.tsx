@@ -18,14 +18,22 @@ export function FeeMeter({ figures, fee, currency }: FeeMeterProps) {
   const bars = [
     { label: 'Earned', minor: figures.earned, accent: 'teal' },
     { label: 'Billed', minor: figures.billed, accent: 'gold' },
-    { label: joinFacts('Hours spent', formatDuration(figures.minutes)), minor: figures.spent, accent: figures.overBy > 0 ? 'red' : 'lavender' },
+    {
+      label: joinFacts('Hours spent', formatDuration(figures.minutes)),
+      minor: figures.spent,
+      accent: figures.overBy > 0 ? 'red' : 'lavender',
+    },
   ] as const;
 
   return bars.map(({ label, minor, accent }) => (
     <View key={label} className="gap-1">
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant="caption" className="flex-1">{label}</Text>
-        <Text variant="label" tone={accent === 'red' ? 'red' : 'ink'}>{formatMoney(minor, currency)}</Text>
+        <Text variant="caption" className="flex-1">
+          {label}
+        </Text>
+        <Text variant="label" tone={accent === 'red' ? 'red' : 'ink'}>
+          {formatMoney(minor, currency)}
+        </Text>
       </View>
       {fee > 0 && <ProgressBar label={label} percent={(minor / fee) * 100} accent={accent} />}
     </View>

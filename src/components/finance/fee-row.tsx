@@ -30,14 +30,26 @@ export function FeeRow({ report, isSelected }: FeeRowProps) {
       accent={accent}
       eyebrow={standing}
       title={report.projectName}
-      caption={fee.amount > 0 ? `${money(spent)} spent of ${money(fee.amount)}` : `${formatDuration(minutes)} logged`}
+      caption={
+        fee.amount > 0
+          ? `${money(spent)} spent of ${money(fee.amount)}`
+          : `${formatDuration(minutes)} logged`
+      }
       isSelected={isSelected}
       onPress={() => go.toRecord('fees', report.projectId)}
     >
       {fee.amount > 0 && (
         <View className="gap-2 pt-2">
-          <ProgressBar label="Share of the fee spent in hours" percent={(spent / fee.amount) * 100} accent={accent} />
-          {toBill > 0 && <Text variant="label" tone="gold">{money(toBill)} to bill</Text>}
+          <ProgressBar
+            label="Share of the fee spent in hours"
+            percent={(spent / fee.amount) * 100}
+            accent={accent}
+          />
+          {toBill > 0 && (
+            <Text variant="label" tone="gold">
+              {money(toBill)} to bill
+            </Text>
+          )}
         </View>
       )}
     </RowCard>

@@ -21,7 +21,9 @@ export function FeeSummary({ report }: FeeSummaryProps) {
       <Card role="group" aria-label="Whole fee">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="figure">{amount > 0 ? formatMoney(amount, currency) : 'No fee set'}</Text>
-          {report.toBill > 0 && <Tag accent="gold" label={`${formatMoney(report.toBill, currency)} to bill`} />}
+          {report.toBill > 0 && (
+            <Tag accent="gold" label={`${formatMoney(report.toBill, currency)} to bill`} />
+          )}
         </View>
         <FeeMeter figures={report} fee={amount} currency={currency} />
       </Card>

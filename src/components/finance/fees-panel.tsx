@@ -25,7 +25,11 @@ function FeeRows({ projectIds }: FeeRowsProps) {
   return (
     <Loaded load={load} skeletonRows={projectIds.length}>
       {reports.map((report) => (
-        <FeeRow key={report.projectId} report={report} isSelected={report.projectId === selectedId} />
+        <FeeRow
+          key={report.projectId}
+          report={report}
+          isSelected={report.projectId === selectedId}
+        />
       ))}
     </Loaded>
   );
@@ -45,18 +49,35 @@ export function FeesPanel() {
   return (
     <ScreenBody>
       <View className="gap-2">
-        <Chips scrolls label="Projects" options={optionsOf(PROJECT_STATUSES)} value={status} onChange={setStatus} />
+        <Chips
+          scrolls
+          label="Projects"
+          options={optionsOf(PROJECT_STATUSES)}
+          value={status}
+          onChange={setStatus}
+        />
         <Loaded load={load}>
           {projects.length === 0 && (
-            <EmptyState icon="wallet-outline" message="Each project's fee shows here, against the hours spent on it.">
+            <EmptyState
+              icon="wallet-outline"
+              message="Each project's fee shows here, against the hours spent on it."
+            >
               <Button label="Go to Projects" onPress={() => go.toSection('projects')} />
             </EmptyState>
           )}
-          {projects.length > 0 && ids.length === 0 && <EmptyState icon="wallet-outline" message="No project has this status." />}
+          {projects.length > 0 && ids.length === 0 && (
+            <EmptyState icon="wallet-outline" message="No project has this status." />
+          )}
           {pages.slice(0, shownPages).map((projectIds, page) => (
             <FeeRows key={page} projectIds={projectIds} />
           ))}
-          {pages.length > shownPages && <Button look="text" label="Show more projects" onPress={() => setShownPages(shownPages + 1)} />}
+          {pages.length > shownPages && (
+            <Button
+              look="text"
+              label="Show more projects"
+              onPress={() => setShownPages(shownPages + 1)}
+            />
+          )}
         </Loaded>
       </View>
     </ScreenBody>

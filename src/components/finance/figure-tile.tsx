@@ -14,7 +14,14 @@ type FigureTileProps = {
 };
 
 /** For a wrapping row: two fit side by side, and a long amount takes a line of its own. */
-export function FigureTile({ label, value, accent, isSelected, onPress, children }: FigureTileProps) {
+export function FigureTile({
+  label,
+  value,
+  accent,
+  isSelected,
+  onPress,
+  children,
+}: FigureTileProps) {
   return (
     <Pressable
       role="button"
@@ -22,7 +29,9 @@ export function FigureTile({ label, value, accent, isSelected, onPress, children
       onPress={() => onPress()}
       className={`min-w-[48%] max-w-full grow gap-0.5 rounded-2xl border p-4 active:opacity-70 ${isSelected ? `${ACCENT_OUTLINES[accent]} ${ACCENT_FILLS[accent]}` : 'border-hairline bg-card'}`}
     >
-      <Text variant="eyebrow" tone={accent}>{label}</Text>
+      <Text variant="eyebrow" tone={accent}>
+        {label}
+      </Text>
       <Text variant="headline">{value}</Text>
       {children}
     </Pressable>

@@ -13,18 +13,32 @@ import { invoiceName } from '@domain/rules/invoice-words';
 import { sentenceCase } from '@domain/rules/words';
 import type { Invoice } from '@domain/schemas/invoice';
 
-type InvoiceFrameProps = { invoice: Invoice; buttons: ReactNode; notice?: ReactNode; children: ReactNode };
+type InvoiceFrameProps = {
+  invoice: Invoice;
+  buttons: ReactNode;
+  notice?: ReactNode;
+  children: ReactNode;
+};
 
 /** What the screens of a draft and of an issued invoice share. */
 export function InvoiceFrame({ invoice, buttons, notice, children }: InvoiceFrameProps) {
-  const sharing = useTask(async () => shareFile(await call('invoicePdf', { invoiceId: invoice.id })));
+  const sharing = useTask(async () =>
+    shareFile(await call('invoicePdf', { invoiceId: invoice.id })),
+  );
 
   return (
     <Screen
       eyebrow={invoice.buyer.name}
       title={sentenceCase(invoiceName(invoice))}
       backTo="management"
-      actions={<IconButton icon="download-outline" label="Download or share PDF" isDisabled={sharing.isBusy} onPress={sharing.run} />}
+      actions={
+        <IconButton
+          icon="download-outline"
+          label="Download or share PDF"
+          isDisabled={sharing.isBusy}
+          onPress={sharing.run}
+        />
+      }
       footer={<View className="flex-row gap-3">{buttons}</View>}
     >
       {notice}

@@ -17,10 +17,18 @@ export function InvoiceLines({ invoice }: InvoiceLinesProps) {
     <Section title="Lines" accent="gold">
       <RowGroup>
         {lines.map((line, index) => (
-          <GroupRow key={index} title={line.description} caption={formatPricing(line, currency)} trailing={<Text>{formatMoney(lineNet(line), currency)}</Text>} />
+          <GroupRow
+            key={index}
+            title={line.description}
+            caption={formatPricing(line, currency)}
+            trailing={<Text>{formatMoney(lineNet(line), currency)}</Text>}
+          />
         ))}
         <View className="p-4">
-          <SumRows rows={[...totalRows(invoice, currency), ...settlementRows(invoice)]} currency={currency} />
+          <SumRows
+            rows={[...totalRows(invoice, currency), ...settlementRows(invoice)]}
+            currency={currency}
+          />
         </View>
         {note ? <GroupRow label={corrects ? 'Reason' : 'Note'} title={note} /> : null}
       </RowGroup>

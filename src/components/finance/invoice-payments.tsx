@@ -15,7 +15,10 @@ import type { Payment } from '@domain/schemas/invoice';
 type InvoicePaymentsProps = { invoiceId: string };
 
 export function InvoicePayments({ invoiceId }: InvoicePaymentsProps) {
-  const { records, hasMore, loadMore } = usePagedRecords('payments', { where: [['invoiceId', '==', invoiceId]], newestBy: 'paidOn' });
+  const { records, hasMore, loadMore } = usePagedRecords('payments', {
+    where: [['invoiceId', '==', invoiceId]],
+    newestBy: 'paidOn',
+  });
   const removing = useTask(async (payment: Payment) => {
     const isConfirmed = await askToConfirm({
       title: `Remove the ${paymentName(payment)}?`,
@@ -23,7 +26,8 @@ export function InvoicePayments({ invoiceId }: InvoicePaymentsProps) {
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) announceOutcome(await runAction('payment.remove', { paymentId: payment.id }), 'Removed');
+    if (isConfirmed)
+      announceOutcome(await runAction('payment.remove', { paymentId: payment.id }), 'Removed');
   });
   if (records.length === 0) return null;
 
@@ -36,7 +40,15 @@ export function InvoicePayments({ invoiceId }: InvoicePaymentsProps) {
             icon="cash-outline"
             title={sentenceCase(paymentName(payment))}
             caption={joinFacts(formatDay(payment.paidOn), payment.reference)}
-            trailing={<IconButton icon="trash-outline" tone="soft" label={`Remove the ${paymentName(payment)}`} isDisabled={removing.isBusy} onPress={() => removing.run(payment)} />}
+            trailing={
+              <IconButton
+                icon="trash-outline"
+                tone="soft"
+                label={`Remove the ${paymentName(payment)}`}
+                isDisabled={removing.isBusy}
+                onPress={() => removing.run(payment)}
+              />
+            }
           />
         ))}
       </RowGroup>

@@ -27,7 +27,9 @@ export function InvoiceRow({ invoice, shows = 'amount', isSelected }: InvoiceRow
       caption={joinFacts(
         invoice.buyer.name,
         invoiceTiming(invoice, today),
-        shows === 'net' ? `plus ${money(invoice.amount - invoice.net)} tax` : isPartPaid && `${money(balance)} left`,
+        shows === 'net'
+          ? `plus ${money(invoice.amount - invoice.net)} tax`
+          : isPartPaid && `${money(balance)} left`,
       )}
       isSelected={isSelected}
       onPress={() => go.toRecord('invoices', invoice.id)}

@@ -9,7 +9,11 @@ type InvoiceSectionProps = { title: string; field: 'projectId' | 'corrects.id'; 
 
 /** The invoices that point at a record, inside its page. Nothing where there are none. */
 export function InvoiceSection({ title, field, id }: InvoiceSectionProps) {
-  const { records, hasMore, loadMore } = usePagedRecords('invoices', { where: [[field, '==', id]] }, PAGE_SIZE);
+  const { records, hasMore, loadMore } = usePagedRecords(
+    'invoices',
+    { where: [[field, '==', id]] },
+    PAGE_SIZE,
+  );
   if (records.length === 0) return null;
 
   return (

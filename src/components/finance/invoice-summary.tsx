@@ -33,22 +33,50 @@ export function InvoiceSummary({ invoice }: InvoiceSummaryProps) {
       <Card role="group" aria-label="Summary">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Tag label={STATE_LABELS[state]} accent={accent} />
-          {balance > 0 && <Text variant="label" tone={accent}>{invoiceTiming(invoice, today)}</Text>}
+          {balance > 0 && (
+            <Text variant="label" tone={accent}>
+              {invoiceTiming(invoice, today)}
+            </Text>
+          )}
         </View>
         <View className="gap-0.5">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <Text variant="figure">{formatMoney(Math.abs(balance) || amount, currency)}</Text>
-            {balance > 0 && balance < amount && <Text tone="soft">left of {formatMoney(amount, currency)}</Text>}
+            {balance > 0 && balance < amount && (
+              <Text tone="soft">left of {formatMoney(amount, currency)}</Text>
+            )}
           </View>
           <Text variant="caption">
-            {joinFacts(date ? `Dated ${formatDay(date)}` : 'Dated and numbered when issued', dueAt && `Due ${formatDay(dueAt)}`)}
+            {joinFacts(
+              date ? `Dated ${formatDay(date)}` : 'Dated and numbered when issued',
+              dueAt && `Due ${formatDay(dueAt)}`,
+            )}
           </Text>
         </View>
       </Card>
       <RowGroup>
-        <GroupRow icon="person-outline" label="Bill to" title={buyer.name || 'Nobody yet'} caption={formatPartyDetails(buyer)} />
-        {project && <GroupRow icon="business-outline" label="Project" title={project.name} onPress={() => go.toRecord('fees', project.id)} />}
-        {corrects && <GroupRow icon="receipt-outline" label="Corrects" title={`Invoice ${corrects.number}`} onPress={() => go.toRecord('invoices', corrects.id)} />}
+        <GroupRow
+          icon="person-outline"
+          label="Bill to"
+          title={buyer.name || 'Nobody yet'}
+          caption={formatPartyDetails(buyer)}
+        />
+        {project && (
+          <GroupRow
+            icon="business-outline"
+            label="Project"
+            title={project.name}
+            onPress={() => go.toRecord('fees', project.id)}
+          />
+        )}
+        {corrects && (
+          <GroupRow
+            icon="receipt-outline"
+            label="Corrects"
+            title={`Invoice ${corrects.number}`}
+            onPress={() => go.toRecord('invoices', corrects.id)}
+          />
+        )}
       </RowGroup>
     </>
   );

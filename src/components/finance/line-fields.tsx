@@ -22,13 +22,43 @@ export function LineFields<Output>({ control, line, index, onRemove }: LineField
     <Card role="group" aria-label={`Line ${index + 1}`}>
       <View className="-my-2 -mr-2 min-h-11 flex-row items-center justify-between">
         <Text variant="eyebrow">Line {index + 1}</Text>
-        {onRemove && <IconButton icon="trash-outline" tone="soft" label={`Remove line ${index + 1}`} onPress={onRemove} />}
+        {onRemove && (
+          <IconButton
+            icon="trash-outline"
+            tone="soft"
+            label={`Remove line ${index + 1}`}
+            onPress={onRemove}
+          />
+        )}
       </View>
-      <FormText multiline control={control} name={`lines.${index}.description`} label="Description" />
+      <FormText
+        multiline
+        control={control}
+        name={`lines.${index}.description`}
+        label="Description"
+      />
       <View className="flex-row flex-wrap gap-2">
-        <FormText control={control} name={`lines.${index}.quantity`} label={isTime ? 'Time' : 'Quantity'} className="grow basis-[80px]" {...PUNCTUATION_KEYPAD} />
-        <FormText control={control} name={`lines.${index}.unitPriceMinor`} label={isTime ? 'Hourly rate' : 'Price'} className="grow basis-[120px]" {...PUNCTUATION_KEYPAD} />
-        <FormText control={control} name={`lines.${index}.taxPct`} label="Tax %" kind="number" className="grow basis-[80px]" />
+        <FormText
+          control={control}
+          name={`lines.${index}.quantity`}
+          label={isTime ? 'Time' : 'Quantity'}
+          className="grow basis-[80px]"
+          {...PUNCTUATION_KEYPAD}
+        />
+        <FormText
+          control={control}
+          name={`lines.${index}.unitPriceMinor`}
+          label={isTime ? 'Hourly rate' : 'Price'}
+          className="grow basis-[120px]"
+          {...PUNCTUATION_KEYPAD}
+        />
+        <FormText
+          control={control}
+          name={`lines.${index}.taxPct`}
+          label="Tax %"
+          kind="number"
+          className="grow basis-[80px]"
+        />
       </View>
     </Card>
   );

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { FigureTile } from '@/components/finance/figure-tile';
 import { Text } from '@/components/ui/text';
-import type { KpiReport } from '@domain/rules/kpis';
 import { useStudio } from '@/hooks/use-studio';
+import type { KpiReport } from '@domain/rules/kpis';
 import { addTotals, formatTotals } from '@domain/rules/money';
 import { sumOf } from '@domain/rules/sum';
 import { countOf } from '@domain/rules/words';
@@ -13,7 +13,10 @@ const TILES = [
   { filter: 'overdue', label: 'Of that, late', accent: 'red' },
 ] as const;
 
-type OwedTilesProps = { unpaid?: KpiReport['unpaid']; onChoose: (filter: 'unpaid' | 'overdue') => void };
+type OwedTilesProps = {
+  unpaid?: KpiReport['unpaid'];
+  onChoose: (filter: 'unpaid' | 'overdue') => void;
+};
 
 export function OwedTiles({ unpaid, onChoose }: OwedTilesProps) {
   const { currency } = useStudio().studio;
@@ -23,8 +26,20 @@ export function OwedTiles({ unpaid, onChoose }: OwedTilesProps) {
       {TILES.map(({ filter, ...tile }) => {
         const bands = unpaid?.filter(({ id }) => filter === 'unpaid' || id !== 'current');
         return (
-          <FigureTile key={filter} {...tile} value={bands ? formatTotals(addTotals(bands.map(({ owed }) => owed)), currency) : '—'} onPress={() => onChoose(filter)}>
-            <Text variant="caption">{bands ? countOf(sumOf(bands, ({ count }) => count), 'invoice') : 'Not counted yet'}</Text>
+          <FigureTile
+            key={filter}
+            {...tile}
+            value={bands ? formatTotals(addTotals(bands.map(({ owed }) => owed)), currency) : '—'}
+            onPress={() => onChoose(filter)}
+          >
+            <Text variant="caption">
+              {bands
+                ? countOf(
+                    sumOf(bands, ({ count }) => count),
+                    'invoice',
+                  )
+                : 'Not counted yet'}
+            </Text>
           </FigureTile>
         );
       })}

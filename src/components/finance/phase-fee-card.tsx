@@ -20,15 +20,25 @@ export function PhaseFeeCard({ projectId, phase, currency }: PhaseFeeCardProps) 
     <Card role="group" aria-label={phase.name} className="shrink grow basis-[300px]">
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="title" className="shrink">{phase.name}</Text>
+          <Text variant="title" className="shrink">
+            {phase.name}
+          </Text>
           {phase.overBy > 0 && <Tag accent="red" label="Over its fee" />}
         </View>
-        <Text variant="caption">{joinFacts(money(phase.fee), `${phase.share}% of the fee`, `${phase.percent}% done`)}</Text>
+        <Text variant="caption">
+          {joinFacts(money(phase.fee), `${phase.share}% of the fee`, `${phase.percent}% done`)}
+        </Text>
       </View>
       <FeeMeter figures={phase} fee={phase.fee} currency={currency} />
-      {phase.drafted > 0 && <Text variant="caption">{money(phase.drafted)} is on a draft, not yet issued.</Text>}
+      {phase.drafted > 0 && (
+        <Text variant="caption">{money(phase.drafted)} is on a draft, not yet issued.</Text>
+      )}
       {phase.toBill > 0 && (
-        <Button label={`Bill ${money(phase.toBill)}`} onPress={() => drafting.run({ from: 'phase', projectId, phaseId: phase.id })} isBusy={drafting.isBusy} />
+        <Button
+          label={`Bill ${money(phase.toBill)}`}
+          onPress={() => drafting.run({ from: 'phase', projectId, phaseId: phase.id })}
+          isBusy={drafting.isBusy}
+        />
       )}
     </Card>
   );

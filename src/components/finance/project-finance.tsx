@@ -10,7 +10,10 @@ import type { Project } from '@domain/schemas/projects';
 type ProjectFinanceProps = { project: Project };
 
 function ProjectFee({ project }: ProjectFinanceProps) {
-  const { reports: [report], load } = useFeeReports([project.id]);
+  const {
+    reports: [report],
+    load,
+  } = useFeeReports([project.id]);
   return (
     <Loaded load={load} skeletonRows={2}>
       {report && <FeeSummary report={report} />}
@@ -27,8 +30,18 @@ export function ProjectFinance({ project }: ProjectFinanceProps) {
     <Section title={isStudioOwner ? 'Fee and hours' : 'Hours'}>
       {isStudioOwner && <ProjectFee project={project} />}
       <RowGroup>
-        {isStudioOwner && <GroupRow icon="wallet-outline" title="Fee by phase, and invoices" onPress={() => go.toRecord('fees', project.id)} />}
-        <GroupRow icon="time-outline" title="Log time" onPress={() => go.to(`hours/new?projectId=${project.id}`)} />
+        {isStudioOwner && (
+          <GroupRow
+            icon="wallet-outline"
+            title="Fee by phase, and invoices"
+            onPress={() => go.toRecord('fees', project.id)}
+          />
+        )}
+        <GroupRow
+          icon="time-outline"
+          title="Log time"
+          onPress={() => go.to(`hours/new?projectId=${project.id}`)}
+        />
       </RowGroup>
     </Section>
   );

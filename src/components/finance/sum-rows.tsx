@@ -10,8 +10,17 @@ export function SumRows({ rows, currency }: SumRowsProps) {
   return (
     <View className="gap-1.5">
       {rows.map(({ label, minor, isStrong }) => (
-        <View key={label} role="group" aria-label={label} className="flex-row justify-between gap-3">
-          <Text variant={isStrong ? 'title' : 'body'} tone={isStrong ? 'ink' : 'soft'} className="flex-1">
+        <View
+          key={label}
+          role="group"
+          aria-label={label}
+          className="flex-row justify-between gap-3"
+        >
+          <Text
+            variant={isStrong ? 'title' : 'body'}
+            tone={isStrong ? 'ink' : 'soft'}
+            className="flex-1"
+          >
             {label}
           </Text>
           <Text variant={isStrong ? 'title' : 'body'}>{formatMoney(minor, currency)}</Text>

@@ -28,7 +28,11 @@ export function TimeEntryRow({ entry, showsWhoAndWhen, isSelected }: TimeEntryRo
     <RowCard
       {...(entry.invoiceId ? LOOKS.invoiced : unlocked)}
       title={project?.name ?? 'Project'}
-      caption={showsWhoAndWhen ? joinFacts(person?.name, formatNearDay(entry.day, today), phase?.name) : joinFacts(phase?.name, entry.note)}
+      caption={
+        showsWhoAndWhen
+          ? joinFacts(person?.name, formatNearDay(entry.day, today), phase?.name)
+          : joinFacts(phase?.name, entry.note)
+      }
       trailing={<Text variant="title">{formatDuration(entry.minutes)}</Text>}
       isSelected={isSelected}
       onPress={() => go.toRecord('timeEntries', entry.id)}

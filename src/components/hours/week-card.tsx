@@ -26,14 +26,22 @@ export function WeekCard({ monday, entries }: WeekCardProps) {
     <Card role="group" aria-label="My week">
       <View className="flex-row flex-wrap items-end justify-between gap-x-3">
         <View>
-          <Text variant="eyebrow" tone="lavender">My week</Text>
+          <Text variant="eyebrow" tone="lavender">
+            My week
+          </Text>
           <Text variant="figure">{formatDuration(totalMinutes(entries))}</Text>
         </View>
         <Text variant="caption" className="pb-1">
           {formatDuration(totalMinutes(entries.filter((entry) => entry.billable)))} billable
         </Text>
       </View>
-      <BarChart label="Hours by day" bars={bars} format={(minutes) => formatDuration(minutes ?? 0)} accent="lavender" heightPx={CHART_HEIGHT_PX} />
+      <BarChart
+        label="Hours by day"
+        bars={bars}
+        format={(minutes) => formatDuration(minutes ?? 0)}
+        accent="lavender"
+        heightPx={CHART_HEIGHT_PX}
+      />
     </Card>
   );
 }

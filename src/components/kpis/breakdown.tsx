@@ -31,7 +31,11 @@ export function Breakdown({ title, noun, rows }: BreakdownProps) {
                 title={label}
                 caption={countOf(count, noun)}
                 trailing={
-                  <Text variant="label" tone={count > 0 ? tone : 'faint'} className="max-w-[50%] text-right">
+                  <Text
+                    variant="label"
+                    tone={count > 0 ? tone : 'faint'}
+                    className="max-w-[50%] text-right"
+                  >
                     {formatTotals(totals, studio.currency)}
                   </Text>
                 }

@@ -22,15 +22,48 @@ export function FigureRows({ name, header }: FigureRowsProps) {
   const { range, label } = usePeriod();
   const leads = useRecords('leads');
   const leadsLoad = useLoadState('leads');
-  const frame = { header, empty: <EmptyState icon="stats-chart-outline" message={`Nothing counts towards this in ${label}.`} /> };
+  const frame = {
+    header,
+    empty: (
+      <EmptyState icon="stats-chart-outline" message={`Nothing counts towards this in ${label}.`} />
+    ),
+  };
 
   if (name === 'revenue')
-    return <PagedList {...frame} collection="invoices" query={datedQuery('issuedOn', range)} renderRow={(invoice) => <InvoiceRow invoice={invoice} shows="net" />} />;
+    return (
+      <PagedList
+        {...frame}
+        collection="invoices"
+        query={datedQuery('issuedOn', range)}
+        renderRow={(invoice) => <InvoiceRow invoice={invoice} shows="net" />}
+      />
+    );
   if (name === 'collected')
-    return <PagedList {...frame} collection="payments" query={datedQuery('paidOn', range)} renderRow={(payment) => <PaymentRow payment={payment} />} />;
+    return (
+      <PagedList
+        {...frame}
+        collection="payments"
+        query={datedQuery('paidOn', range)}
+        renderRow={(payment) => <PaymentRow payment={payment} />}
+      />
+    );
   if (name === 'hours')
-    return <PagedList {...frame} collection="timeEntries" query={datedQuery('day', range, ['billable', '==', true])} renderRow={(entry) => <TimeEntryRow showsWhoAndWhen entry={entry} />} />;
+    return (
+      <PagedList
+        {...frame}
+        collection="timeEntries"
+        query={datedQuery('day', range, ['billable', '==', true])}
+        renderRow={(entry) => <TimeEntryRow showsWhoAndWhen entry={entry} />}
+      />
+    );
 
   const status = name === 'conversion' ? 'converted' : undefined;
-  return <RecordList {...frame} records={findLeads(leads, { status, created: { ...range, timeZone } })} load={leadsLoad} renderRow={(lead) => <LeadRow lead={lead} />} />;
+  return (
+    <RecordList
+      {...frame}
+      records={findLeads(leads, { status, created: { ...range, timeZone } })}
+      load={leadsLoad}
+      renderRow={(lead) => <LeadRow lead={lead} />}
+    />
+  );
 }

@@ -14,7 +14,10 @@ type KpiChartProps = { figure: Figure; report: KpiReport };
 export function KpiChart({ figure, report: { current, months } }: KpiChartProps) {
   const { studio } = useStudio();
   const tickChars = useIsWide() ? 3 : 1;
-  const currencies = new Set([studio.currency, ...months.flatMap((month) => Object.keys(figure.totals?.(month) ?? {}))]);
+  const currencies = new Set([
+    studio.currency,
+    ...months.flatMap((month) => Object.keys(figure.totals?.(month) ?? {})),
+  ]);
 
   return (
     <Card>

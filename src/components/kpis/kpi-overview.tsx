@@ -41,7 +41,13 @@ export function KpiOverview({ report }: KpiOverviewProps) {
   return (
     <>
       <Section title="Twelve months" accent="sky">
-        <Chips scrolls label="Chart" options={CHART_OPTIONS} value={charted} onChange={setCharted} />
+        <Chips
+          scrolls
+          label="Chart"
+          options={CHART_OPTIONS}
+          value={charted}
+          onChange={setCharted}
+        />
         <KpiChart figure={FIGURES[charted]} report={report} />
       </Section>
       <View className="flex-row flex-wrap gap-x-3 gap-y-5">

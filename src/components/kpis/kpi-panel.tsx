@@ -32,7 +32,8 @@ export function KpiPanel() {
                 ))}
               </View>
               <Text variant="caption" className="text-center">
-                {report.current.range.to >= today ? 'So far, against all of' : 'Against'} {report.previous.period}
+                {report.current.range.to >= today ? 'So far, against all of' : 'Against'}{' '}
+                {report.previous.period}
               </Text>
             </>
           )}
@@ -40,7 +41,12 @@ export function KpiPanel() {
       </View>
       {report && !isWide && <KpiOverview report={report} />}
       <RowGroup>
-        <GroupRow icon="calendar-outline" title="Planning" caption="The calendar of deadlines and tasks" onPress={() => go.toSection('planning')} />
+        <GroupRow
+          icon="calendar-outline"
+          title="Planning"
+          caption="The calendar of deadlines and tasks"
+          onPress={() => go.toSection('planning')}
+        />
       </RowGroup>
     </ScreenBody>
   );

@@ -23,10 +23,24 @@ export function KpiTile({ name, report: { current, previous } }: KpiTileProps) {
   const change = now === null || before === null ? 0 : now - before;
 
   return (
-    <FigureTile label={figure.label} accent={figure.accent} value={formatFigure(figure, current, currency)} isSelected={isSelected} onPress={() => go.to(route)}>
+    <FigureTile
+      label={figure.label}
+      accent={figure.accent}
+      value={formatFigure(figure, current, currency)}
+      isSelected={isSelected}
+      onPress={() => go.to(route)}
+    >
       <View className="flex-row items-center gap-1">
-        {change !== 0 && <Icon name={change > 0 ? 'arrow-up' : 'arrow-down'} tone={change > 0 ? 'teal' : 'soft'} size={14} />}
-        <Text variant="caption" className="shrink">was {formatFigure(figure, previous, currency)}</Text>
+        {change !== 0 && (
+          <Icon
+            name={change > 0 ? 'arrow-up' : 'arrow-down'}
+            tone={change > 0 ? 'teal' : 'soft'}
+            size={14}
+          />
+        )}
+        <Text variant="caption" className="shrink">
+          was {formatFigure(figure, previous, currency)}
+        </Text>
       </View>
     </FigureTile>
   );

@@ -20,9 +20,20 @@ export function PeriodPicker() {
   return (
     <View className="gap-1">
       <View className="items-center">
-        <Chips label="Period" options={optionsOf(PERIOD_UNITS)} value={unit} onChange={(next) => choose({ unit: next, day })} />
+        <Chips
+          label="Period"
+          options={optionsOf(PERIOD_UNITS)}
+          value={unit}
+          onChange={(next) => choose({ unit: next, day })}
+        />
       </View>
-      <PeriodStepper unit={unit} label={label} isFirst={range.from <= `${BOOKS_FIRST_YEAR}-01-01`} isLast={range.to >= today} onStep={step} />
+      <PeriodStepper
+        unit={unit}
+        label={label}
+        isFirst={range.from <= `${BOOKS_FIRST_YEAR}-01-01`}
+        isLast={range.to >= today}
+        onStep={step}
+      />
     </View>
   );
 }

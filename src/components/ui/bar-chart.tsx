@@ -40,7 +40,11 @@ export function BarChart({ label, bars, format, accent, heightPx }: BarChartProp
             <View key={name} className="flex-1 items-center justify-end">
               <View
                 className={`w-3/5 max-w-10 ${value < 0 ? 'rounded-b-md' : 'rounded-t-md'} ${isStrong ? '' : 'opacity-50'}`}
-                style={{ height: toPx(Math.abs(value)), marginBottom: toPx(Math.min(0, value) - lowest), backgroundColor: COLORS[accent] }}
+                style={{
+                  height: toPx(Math.abs(value)),
+                  marginBottom: toPx(Math.min(0, value) - lowest),
+                  backgroundColor: COLORS[accent],
+                }}
               />
             </View>
           );
@@ -48,7 +52,12 @@ export function BarChart({ label, bars, format, accent, heightPx }: BarChartProp
       </View>
       <View className="flex-row">
         {bars.map(({ name, tick, isStrong }) => (
-          <Text key={name} variant="tiny" tone={isStrong ? 'ink' : 'faint'} className="flex-1 text-center">
+          <Text
+            key={name}
+            variant="tiny"
+            tone={isStrong ? 'ink' : 'faint'}
+            className="flex-1 text-center"
+          >
             {tick}
           </Text>
         ))}

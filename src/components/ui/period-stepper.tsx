@@ -15,11 +15,23 @@ type PeriodStepperProps = {
 export function PeriodStepper({ unit, label, isFirst, isLast, onStep }: PeriodStepperProps) {
   return (
     <View className="flex-row items-center">
-      <IconButton icon="chevron-back" tone="lavender" label={`Previous ${unit}`} isDisabled={isFirst} onPress={() => onStep(-1)} />
+      <IconButton
+        icon="chevron-back"
+        tone="lavender"
+        label={`Previous ${unit}`}
+        isDisabled={isFirst}
+        onPress={() => onStep(-1)}
+      />
       <Text aria-live="polite" variant="title" className="flex-1 text-center">
         {label}
       </Text>
-      <IconButton icon="chevron-forward" tone="lavender" label={`Next ${unit}`} isDisabled={isLast} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-forward"
+        tone="lavender"
+        label={`Next ${unit}`}
+        isDisabled={isLast}
+        onPress={() => onStep(1)}
+      />
     </View>
   );
 }

@@ -10,7 +10,10 @@ export function useMailProblem() {
   const [problem, setProblem] = useState<string | null>(null);
 
   useEffect(() => {
-    if (isOnline) void call('checkInvoiceMail', {}).then(() => null, describeError).then(setProblem);
+    if (isOnline)
+      void call('checkInvoiceMail', {})
+        .then(() => null, describeError)
+        .then(setProblem);
   }, [isOnline]);
   return problem;
 }

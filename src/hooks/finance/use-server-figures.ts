@@ -27,7 +27,11 @@ function callShared<T>(key: string, send: () => Promise<T>) {
  * Figures that the server works out. They are asked for whenever the screen comes into view and
  * after each write to `sources`. The last answer shows meanwhile, and offline.
  */
-export function useServerFigures<N extends 'kpis' | 'feeReports'>(name: N, input: CallInput<N>, sources: CollectionName[]) {
+export function useServerFigures<N extends 'kpis' | 'feeReports'>(
+  name: N,
+  input: CallInput<N>,
+  sources: CollectionName[],
+) {
   const { studio } = useStudio();
   const isFocused = useIsFocused();
   const isActive = useIsOnline() && isFocused;
@@ -51,7 +55,9 @@ export function useServerFigures<N extends 'kpis' | 'feeReports'>(name: N, input
     }
 
     refresh();
-    const stops = sources.map((source) => watchWrites(studio.id, source, { onWrite: refresh, onError }));
+    const stops = sources.map((source) =>
+      watchWrites(studio.id, source, { onWrite: refresh, onError }),
+    );
     return () => {
       latest = null;
       for (const stop of stops) stop();

@@ -12,8 +12,8 @@ import { newId } from '@/services/firebase/new-id';
 import { announceOutcome } from '@/stores/action-feedback';
 import { createOwnRecord, updateOwnRecord } from '@/stores/record-writes';
 import { runAction } from '@/stores/server-calls';
-import { weekOf } from '@domain/rules/dates';
 import { phaseUnderWay } from '@domain/queries/hours';
+import { weekOf } from '@domain/rules/dates';
 import { formatDuration } from '@domain/rules/duration';
 import { timeEntryForm } from '@domain/schemas/finance-forms';
 import { type TimeEntry, timeEntryFields } from '@domain/schemas/time-entry';
@@ -38,7 +38,9 @@ export function useTimeEntryForm(entry: TimeEntry | undefined, projectId: string
   const screenForm = useScreenForm({
     name: `timeEntries/${entry?.id ?? projectId ?? ''}`,
     schema: timeEntryForm,
-    initialValues: entry ? { ...timeEntryFields.parse(entry), minutes: formatDuration(entry.minutes) } : blank,
+    initialValues: entry
+      ? { ...timeEntryFields.parse(entry), minutes: formatDuration(entry.minutes) }
+      : blank,
     backTo: 'hours',
     async save(fields) {
       if (entry) await updateOwnRecord('timeEntries', entry.id, fields);

@@ -18,7 +18,13 @@ function DetailsForm({ billing }: DetailsFormProps) {
   const { form, editor } = useScreenForm({
     name: 'billing/details',
     schema: billingDetailsForm,
-    initialValues: { seller, numberPrefix, taxPct: String(taxPct), termsDays: String(termsDays), firstNumber: String(firstNumber) },
+    initialValues: {
+      seller,
+      numberPrefix,
+      taxPct: String(taxPct),
+      termsDays: String(termsDays),
+      firstNumber: String(firstNumber),
+    },
     backTo: 'management/billing',
     save: (fields) => call('saveBillingDetails', fields),
   });
@@ -30,11 +36,37 @@ function DetailsForm({ billing }: DetailsFormProps) {
       <FormText control={control} name="seller.address" label="Address" kind="long" />
       <FormText control={control} name="seller.email" label="Email" kind="email" />
       <FormText control={control} name="seller.taxId" label="Tax ID" autoCapitalize="characters" />
-      <FormText control={control} name="seller.bankDetails" label="Bank details" kind="long" hint="Printed on invoices under “How to pay”." />
-      <FormText control={control} name="taxPct" label="Tax rate (%)" kind="number" hint="Each new line starts with it. Up to three decimals." />
+      <FormText
+        control={control}
+        name="seller.bankDetails"
+        label="Bank details"
+        kind="long"
+        hint="Printed on invoices under “How to pay”."
+      />
+      <FormText
+        control={control}
+        name="taxPct"
+        label="Tax rate (%)"
+        kind="number"
+        hint="Each new line starts with it. Up to three decimals."
+      />
       <FormText control={control} name="termsDays" label="Days to pay" kind="number" />
-      <FormText control={control} name="numberPrefix" label="Number prefix" autoCapitalize="characters" hint={hasIssued ? `The next invoice is ${nextInvoiceNumber(billing)}.` : undefined} />
-      {!hasIssued && <FormText control={control} name="firstNumber" label="First invoice number" kind="number" hint="Carry on from your last invoice. It is fixed once you issue one." />}
+      <FormText
+        control={control}
+        name="numberPrefix"
+        label="Number prefix"
+        autoCapitalize="characters"
+        hint={hasIssued ? `The next invoice is ${nextInvoiceNumber(billing)}.` : undefined}
+      />
+      {!hasIssued && (
+        <FormText
+          control={control}
+          name="firstNumber"
+          label="First invoice number"
+          kind="number"
+          hint="Carry on from your last invoice. It is fixed once you issue one."
+        />
+      )}
     </FormScreen>
   );
 }

@@ -30,23 +30,49 @@ export function BillingScreen() {
           <GroupRow
             icon="document-text-outline"
             title="Billing details"
-            caption={joinFacts(`${billing.taxPct}% tax`, `${countOf(billing.termsDays, 'day')} to pay`, `next ${nextInvoiceNumber(billing)}`)}
+            caption={joinFacts(
+              `${billing.taxPct}% tax`,
+              `${countOf(billing.termsDays, 'day')} to pay`,
+              `next ${nextInvoiceNumber(billing)}`,
+            )}
             onPress={() => go.to('management/billing/details')}
           />
           <GroupRow
             icon="time-outline"
             title="Hourly rates"
-            caption={joinFacts(standardRate === null ? 'No standard rate' : `${formatMoney(standardRate, ratesCurrency)} standard`, countOf(Object.keys(rates).length, 'personal rate'))}
+            caption={joinFacts(
+              standardRate === null
+                ? 'No standard rate'
+                : `${formatMoney(standardRate, ratesCurrency)} standard`,
+              countOf(Object.keys(rates).length, 'personal rate'),
+            )}
             onPress={() => go.to('management/billing/rates')}
           />
-          <GroupRow icon="color-palette-outline" title="Logo and colours" caption="Invoices take the studio's style" onPress={() => go.to('marketing/style')} />
+          <GroupRow
+            icon="color-palette-outline"
+            title="Logo and colours"
+            caption="Invoices take the studio's style"
+            onPress={() => go.to('marketing/style')}
+          />
         </RowGroup>
       </Loaded>
       <Section title="For your accountant" accent="gold">
         <Card>
           <PeriodPicker />
-          <Button look="outline" icon="download-outline" label="Invoices as CSV" onPress={invoices.run} isBusy={invoices.isBusy} />
-          <Button look="outline" icon="download-outline" label="Payments as CSV" onPress={payments.run} isBusy={payments.isBusy} />
+          <Button
+            look="outline"
+            icon="download-outline"
+            label="Invoices as CSV"
+            onPress={invoices.run}
+            isBusy={invoices.isBusy}
+          />
+          <Button
+            look="outline"
+            icon="download-outline"
+            label="Payments as CSV"
+            onPress={payments.run}
+            isBusy={payments.isBusy}
+          />
         </Card>
       </Section>
     </Screen>

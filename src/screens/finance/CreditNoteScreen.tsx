@@ -33,15 +33,32 @@ export function CreditNoteScreen({ invoice }: CreditNoteScreenProps) {
     },
   });
   const { control } = form;
-  const amounts = useWatch({ control, name: 'amounts' }).map((text) => parseAmount(text, currency) ?? 0);
+  const amounts = useWatch({ control, name: 'amounts' }).map(
+    (text) => parseAmount(text, currency) ?? 0,
+  );
 
   return (
-    <FormScreen eyebrow={invoiceName(invoice)} title="Credit note" submitLabel="Issue credit note" editor={editor}>
-      <Notice accent="gold" message="A credit note is final. Leave the amounts as they are to cancel the invoice, or lower them to credit a part." />
+    <FormScreen
+      eyebrow={invoiceName(invoice)}
+      title="Credit note"
+      submitLabel="Issue credit note"
+      editor={editor}
+    >
+      <Notice
+        accent="gold"
+        message="A credit note is final. Leave the amounts as they are to cancel the invoice, or lower them to credit a part."
+      />
       <FormText control={control} name="reason" label="Reason" hint="The client sees this." />
       {creditable.map((left, index) =>
         left === 0 ? null : (
-          <FormText key={index} control={control} name={`amounts.${index}`} label={lines[index]?.description ?? ''} hint={`Up to ${formatMoney(left, currency)}, before tax`} {...PUNCTUATION_KEYPAD} />
+          <FormText
+            key={index}
+            control={control}
+            name={`amounts.${index}`}
+            label={lines[index]?.description ?? ''}
+            hint={`Up to ${formatMoney(left, currency)}, before tax`}
+            {...PUNCTUATION_KEYPAD}
+          />
         ),
       )}
       <Card>

@@ -39,16 +39,33 @@ export function DraftInvoiceScreen({ invoice }: DraftInvoiceScreenProps) {
     <InvoiceFrame
       invoice={invoice}
       notice={
-        load.isLoaded && !billing.seller.address && !billing.seller.bankDetails && (
+        load.isLoaded &&
+        !billing.seller.address &&
+        !billing.seller.bankDetails && (
           <Notice accent="gold" message="Invoices do not show your address or bank details yet.">
-            <Button look="outline" label="Add billing details" onPress={() => go.to('management/billing/details')} />
+            <Button
+              look="outline"
+              label="Add billing details"
+              onPress={() => go.to('management/billing/details')}
+            />
           </Notice>
         )
       }
       buttons={
         <>
-          <Button look="outline" label="Edit" onPress={() => go.to(`management/invoices/${invoice.id}/edit`)} className="flex-1" />
-          <Button label="Issue invoice" onPress={issuing.run} isBusy={issuing.isBusy} isDisabled={!load.isLoaded} className="flex-[2]" />
+          <Button
+            look="outline"
+            label="Edit"
+            onPress={() => go.to(`management/invoices/${invoice.id}/edit`)}
+            className="flex-1"
+          />
+          <Button
+            label="Issue invoice"
+            onPress={issuing.run}
+            isBusy={issuing.isBusy}
+            isDisabled={!load.isLoaded}
+            className="flex-[2]"
+          />
         </>
       }
     >

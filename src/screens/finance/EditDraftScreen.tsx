@@ -12,9 +12,17 @@ export function EditDraftScreen({ invoice }: EditDraftScreenProps) {
       title="Edit draft"
       currency={currency}
       name={`invoices/${id}`}
-      initialValues={{ buyer, lines: lines.map((line) => toLineText(line, currency)), datedOn, dueAt, note }}
+      initialValues={{
+        buyer,
+        lines: lines.map((line) => toLineText(line, currency)),
+        datedOn,
+        dueAt,
+        note,
+      }}
       backTo={`management/invoices/${id}`}
-      save={async (fields) => void (await runAction('invoice.change', { invoiceId: id, ...fields }))}
+      save={async (fields) =>
+        void (await runAction('invoice.change', { invoiceId: id, ...fields }))
+      }
     />
   );
 }

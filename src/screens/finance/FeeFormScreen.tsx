@@ -31,7 +31,10 @@ function FeeForm({ project, fee }: FeeFormProps) {
     initialValues: {
       amount: toMajorText(fee.amount, fee.currency),
       hourlyRate: toOptionalText(fee.hourlyRate, fee.currency),
-      billedBefore: phases.map(({ id }) => ({ id, amount: toOptionalText(fee.billedBefore[id], fee.currency) })),
+      billedBefore: phases.map(({ id }) => ({
+        id,
+        amount: toOptionalText(fee.billedBefore[id], fee.currency),
+      })),
     },
     backTo: `management/fees/${project.id}`,
     save: (fields) => call('saveFee', { projectId: project.id, currency, ...fields }),
@@ -40,15 +43,43 @@ function FeeForm({ project, fee }: FeeFormProps) {
 
   return (
     <FormScreen eyebrow={project.name} title={TITLE} editor={editor}>
-      <FormText selectTextOnFocus control={control} name="amount" label="Fee" kind="number" hint="Before tax. Until you save it here, it follows the project's deal." />
-      <SelectField label="Currency" options={currencyOptions()} value={currency} onChange={setCurrency} />
-      <FormText control={control} name="hourlyRate" label="Hourly rate on this project" kind="number" hint="Leave it empty for each person's usual rate." />
+      <FormText
+        selectTextOnFocus
+        control={control}
+        name="amount"
+        label="Fee"
+        kind="number"
+        hint="Before tax. Until you save it here, it follows the project's deal."
+      />
+      <SelectField
+        label="Currency"
+        options={currencyOptions()}
+        value={currency}
+        onChange={setCurrency}
+      />
+      <FormText
+        control={control}
+        name="hourlyRate"
+        label="Hourly rate on this project"
+        kind="number"
+        hint="Leave it empty for each person's usual rate."
+      />
       {phases.length > 0 && (
         <Section title="Billed before Lintel" accent="gold">
-          <Text variant="caption">What you had already invoiced for each phase, before tax. It is not billed again, and is not counted as revenue.</Text>
+          <Text variant="caption">
+            What you had already invoiced for each phase, before tax. It is not billed again, and is
+            not counted as revenue.
+          </Text>
           <View className="gap-4 pt-2">
             {phases.map(({ id, name }, index) => (
-              <FormText key={id} control={control} name={`billedBefore.${index}.amount`} label={name} kind="number" placeholder="Nothing" />
+              <FormText
+                key={id}
+                control={control}
+                name={`billedBefore.${index}.amount`}
+                label={name}
+                kind="number"
+                placeholder="Nothing"
+              />
             ))}
           </View>
         </Section>

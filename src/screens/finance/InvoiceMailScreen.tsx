@@ -25,7 +25,10 @@ export function InvoiceMailScreen({ invoice, kind }: InvoiceMailScreenProps) {
   const { form, editor } = useScreenForm({
     name: `invoices/${invoice.id}/${kind}`,
     schema: invoiceMailFields,
-    initialValues: { to: invoice.buyer.email, ...write(invoice, { name: me.name, studioName: studio.name, today }) },
+    initialValues: {
+      to: invoice.buyer.email,
+      ...write(invoice, { name: me.name, studioName: studio.name, today }),
+    },
     backTo: `management/invoices/${invoice.id}`,
     async save(fields) {
       const proposal = await runAction(kind, { invoiceId: invoice.id, ...fields });
@@ -35,11 +38,23 @@ export function InvoiceMailScreen({ invoice, kind }: InvoiceMailScreenProps) {
   const { control } = form;
 
   return (
-    <FormScreen eyebrow={invoiceName(invoice)} title={title} submitLabel="Review and send" editor={editor}>
+    <FormScreen
+      eyebrow={invoiceName(invoice)}
+      title={title}
+      submitLabel="Review and send"
+      editor={editor}
+    >
       {problem ? <Notice message={problem} /> : null}
       <FormText control={control} name="to" label="To" kind="email" />
       <FormText control={control} name="subject" label="Subject" />
-      <FormText control={control} name="body" label="Message" kind="long" style={MESSAGE_STYLE} hint="The PDF is attached. Nothing is sent until you approve it." />
+      <FormText
+        control={control}
+        name="body"
+        label="Message"
+        kind="long"
+        style={MESSAGE_STYLE}
+        hint="The PDF is attached. Nothing is sent until you approve it."
+      />
     </FormScreen>
   );
 }

@@ -10,11 +10,16 @@ import type { Invoice } from '@domain/schemas/invoice';
 /** A page that does not suit the invoice's state, as from an old link, shows the invoice itself. */
 function pageOf(invoice: Invoice, page: string | undefined) {
   if (invoice.status === 'draft')
-    return page === 'edit' ? <EditDraftScreen key={invoice.updatedAt} invoice={invoice} /> : <DraftInvoiceScreen invoice={invoice} />;
+    return page === 'edit' ? (
+      <EditDraftScreen key={invoice.updatedAt} invoice={invoice} />
+    ) : (
+      <DraftInvoiceScreen invoice={invoice} />
+    );
 
   if (page === 'payment') return <PaymentScreen invoice={invoice} />;
   if (page === 'credit') return <CreditNoteScreen invoice={invoice} />;
-  if (page === 'email' || page === 'remind') return <InvoiceMailScreen invoice={invoice} kind={`invoice.${page}`} />;
+  if (page === 'email' || page === 'remind')
+    return <InvoiceMailScreen invoice={invoice} kind={`invoice.${page}`} />;
   return <IssuedInvoiceScreen invoice={invoice} />;
 }
 

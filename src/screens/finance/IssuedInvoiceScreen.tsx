@@ -22,18 +22,40 @@ export function IssuedInvoiceScreen({ invoice }: IssuedInvoiceScreenProps) {
       invoice={invoice}
       buttons={
         <>
-          <Button look="outline" label={isOverdue ? 'Remind' : 'Email'} onPress={open(isOverdue ? 'remind' : 'email')} className="flex-1" />
-          {balance !== 0 && <Button label={balance > 0 ? 'Record payment' : 'Record refund'} onPress={open('payment')} className="flex-[2]" />}
+          <Button
+            look="outline"
+            label={isOverdue ? 'Remind' : 'Email'}
+            onPress={open(isOverdue ? 'remind' : 'email')}
+            className="flex-1"
+          />
+          {balance !== 0 && (
+            <Button
+              label={balance > 0 ? 'Record payment' : 'Record refund'}
+              onPress={open('payment')}
+              className="flex-[2]"
+            />
+          )}
         </>
       }
     >
       <InvoicePayments invoiceId={invoice.id} />
-      {invoice.credited > 0 && <InvoiceSection title="Credit notes" field="corrects.id" id={invoice.id} />}
+      {invoice.credited > 0 && (
+        <InvoiceSection title="Credit notes" field="corrects.id" id={invoice.id} />
+      )}
       {invoice.credited < invoice.amount && (
         <RowGroup>
-          {isOverdue && <GroupRow icon="mail-outline" title="Email a copy" onPress={open('email')} />}
-          {balance > 0 && !isOverdue && <GroupRow icon="alarm-outline" title="Send a reminder" onPress={open('remind')} />}
-          <GroupRow icon="arrow-undo-outline" title="Correct with a credit note" caption="An issued invoice cannot be changed" onPress={open('credit')} />
+          {isOverdue && (
+            <GroupRow icon="mail-outline" title="Email a copy" onPress={open('email')} />
+          )}
+          {balance > 0 && !isOverdue && (
+            <GroupRow icon="alarm-outline" title="Send a reminder" onPress={open('remind')} />
+          )}
+          <GroupRow
+            icon="arrow-undo-outline"
+            title="Correct with a credit note"
+            caption="An issued invoice cannot be changed"
+            onPress={open('credit')}
+          />
         </RowGroup>
       )}
     </InvoiceFrame>

@@ -23,13 +23,27 @@ export function ManagementScreen() {
       scrolls={false}
       actions={
         <>
-          <IconButton icon="options-outline" label="Billing and rates" onPress={() => go.to('management/billing')} />
-          <IconButton isSolid icon="add" label="New invoice" onPress={() => go.to('management/invoices/new')} />
+          <IconButton
+            icon="options-outline"
+            label="Billing and rates"
+            onPress={() => go.to('management/billing')}
+          />
+          <IconButton
+            isSolid
+            icon="add"
+            label="New invoice"
+            onPress={() => go.to('management/invoices/new')}
+          />
         </>
       }
     >
       <View className="px-5 pb-2">
-        <Segmented label="Management" options={optionsOf(['KPIs', 'Finance', 'Fees'])} value={view} onChange={setView} />
+        <Segmented
+          label="Management"
+          options={optionsOf(['KPIs', 'Finance', 'Fees'])}
+          value={view}
+          onChange={setView}
+        />
       </View>
       <Panel />
     </Screen>

@@ -4,5 +4,5 @@ import { OverviewScreen } from '@/screens/kpis/OverviewScreen';
 
 /** Management itself or, where that is already beside it, the overview. */
 export function ManagementStartScreen() {
- return useIsWide() ? <OverviewScreen /> : <ManagementScreen />;
+  return useIsWide() ? <OverviewScreen /> : <ManagementScreen />;
 }

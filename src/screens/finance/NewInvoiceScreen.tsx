@@ -17,7 +17,9 @@ export function NewInvoiceScreen(props: NewInvoiceScreenProps) {
   const contacts = useRecordOptions('contacts');
   const [projectId, setProjectId] = useState(props.projectId);
   const [contactId, setContactId] = useState(NONE);
-  const subject = projectId ? `projectId=${encodeURIComponent(projectId)}` : `contactId=${contactId}`;
+  const subject = projectId
+    ? `projectId=${encodeURIComponent(projectId)}`
+    : `contactId=${contactId}`;
 
   return (
     <Screen title="New invoice" backTo="management">
@@ -29,9 +31,22 @@ export function NewInvoiceScreen(props: NewInvoiceScreenProps) {
         onChange={setProjectId}
       />
       {projectId ? <BillableWork projectId={projectId} /> : null}
-      {projectId === NONE && <SelectField label="Contact" hint="Or type the client's details on the next screen." options={contacts} value={contactId} onChange={setContactId} />}
+      {projectId === NONE && (
+        <SelectField
+          label="Contact"
+          hint="Or type the client's details on the next screen."
+          options={contacts}
+          value={contactId}
+          onChange={setContactId}
+        />
+      )}
       <RowGroup>
-        <GroupRow icon="create-outline" title="Write the lines yourself" caption="For a deposit, expenses or anything else" onPress={() => go.replace(`management/invoices/write?${subject}`)} />
+        <GroupRow
+          icon="create-outline"
+          title="Write the lines yourself"
+          caption="For a deposit, expenses or anything else"
+          onPress={() => go.replace(`management/invoices/write?${subject}`)}
+        />
       </RowGroup>
     </Screen>
   );

@@ -24,16 +24,31 @@ export function PaymentScreen({ invoice }: PaymentScreenProps) {
     initialValues: { amount: toMajorText(open, currency), paidOn: today, reference: '' },
     backTo: `management/invoices/${id}`,
     async save(fields) {
-      announceOutcome(await runAction('payment.record', { invoiceId: id, ...fields }), `${sentenceCase(noun)} recorded`);
+      announceOutcome(
+        await runAction('payment.record', { invoiceId: id, ...fields }),
+        `${sentenceCase(noun)} recorded`,
+      );
     },
   });
   const { control } = form;
 
   return (
     <FormScreen eyebrow={invoiceName(invoice)} title={`Record ${noun}`} editor={editor}>
-      <FormText selectTextOnFocus control={control} name="amount" label="Amount" kind="number" hint={`${formatMoney(open, currency)} is open. Enter less for a part ${noun}.`} />
+      <FormText
+        selectTextOnFocus
+        control={control}
+        name="amount"
+        label="Amount"
+        kind="number"
+        hint={`${formatMoney(open, currency)} is open. Enter less for a part ${noun}.`}
+      />
       <FormDate control={control} name="paidOn" label="Date" />
-      <FormText control={control} name="reference" label="Reference" placeholder="Bank transfer, cheque number" />
+      <FormText
+        control={control}
+        name="reference"
+        label="Reference"
+        placeholder="Bank transfer, cheque number"
+      />
     </FormScreen>
   );
 }

@@ -20,7 +20,10 @@ import type { Project } from '@domain/schemas/projects';
 type ProjectFeeScreenProps = { project: Project };
 
 export function ProjectFeeScreen({ project: { id, name } }: ProjectFeeScreenProps) {
-  const { reports: [report], load } = useFeeReports([id]);
+  const {
+    reports: [report],
+    load,
+  } = useFeeReports([id]);
   const go = useGo();
 
   return (
@@ -30,8 +33,16 @@ export function ProjectFeeScreen({ project: { id, name } }: ProjectFeeScreenProp
       backTo="management"
       actions={
         <>
-          <IconButton icon="business-outline" label="Open project" onPress={() => go.toRecord('projects', id)} />
-          <IconButton icon="create-outline" label="Edit fee" onPress={() => go.to(`management/fees/${id}/edit`)} />
+          <IconButton
+            icon="business-outline"
+            label="Open project"
+            onPress={() => go.toRecord('projects', id)}
+          />
+          <IconButton
+            icon="create-outline"
+            label="Edit fee"
+            onPress={() => go.to(`management/fees/${id}/edit`)}
+          />
         </>
       }
     >
@@ -44,7 +55,12 @@ export function ProjectFeeScreen({ project: { id, name } }: ProjectFeeScreenProp
             <Section title="By phase" accent="gold">
               <View className="flex-row flex-wrap gap-2">
                 {report.phases.map((phase) => (
-                  <PhaseFeeCard key={phase.id} projectId={id} phase={phase} currency={report.fee.currency} />
+                  <PhaseFeeCard
+                    key={phase.id}
+                    projectId={id}
+                    phase={phase}
+                    currency={report.fee.currency}
+                  />
                 ))}
               </View>
             </Section>
@@ -56,13 +72,20 @@ export function ProjectFeeScreen({ project: { id, name } }: ProjectFeeScreenProp
                   currency={report.fee.currency}
                   rows={[
                     { label: 'Billed', minor: report.outside.billed },
-                    { label: joinFacts('Hours spent', formatDuration(report.outside.minutes)), minor: report.outside.spent },
+                    {
+                      label: joinFacts('Hours spent', formatDuration(report.outside.minutes)),
+                      minor: report.outside.spent,
+                    },
                   ]}
                 />
               </Card>
             </Section>
           )}
-          <Button look="outline" label="Bill hours or something else" onPress={() => go.to(`management/invoices/new?projectId=${id}`)} />
+          <Button
+            look="outline"
+            label="Bill hours or something else"
+            onPress={() => go.to(`management/invoices/new?projectId=${id}`)}
+          />
         </>
       )}
       <InvoiceSection title="Invoices" field="projectId" id={id} />

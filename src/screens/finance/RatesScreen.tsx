@@ -34,10 +34,28 @@ function RatesForm({ name, billing, people }: RatesFormProps) {
 
   return (
     <FormScreen eyebrow={`${currency} an hour, before tax`} title={TITLE} editor={editor}>
-      {ratesCurrency !== currency && <Notice accent="gold" message={`These rates were set in ${ratesCurrency}. Saving makes them ${currency}, without converting.`} />}
-      <FormText control={control} name="standardRate" label="Standard rate" kind="number" hint="Rates value all logged time, past time too. Only studio owners see them." />
+      {ratesCurrency !== currency && (
+        <Notice
+          accent="gold"
+          message={`These rates were set in ${ratesCurrency}. Saving makes them ${currency}, without converting.`}
+        />
+      )}
+      <FormText
+        control={control}
+        name="standardRate"
+        label="Standard rate"
+        kind="number"
+        hint="Rates value all logged time, past time too. Only studio owners see them."
+      />
       {people.map((person, index) => (
-        <FormText key={person.id} control={control} name={`rates.${index}.amount`} label={person.active ? person.name : `${person.name} (has left)`} kind="number" placeholder="Standard rate" />
+        <FormText
+          key={person.id}
+          control={control}
+          name={`rates.${index}.amount`}
+          label={person.active ? person.name : `${person.name} (has left)`}
+          kind="number"
+          placeholder="Standard rate"
+        />
       ))}
     </FormScreen>
   );
@@ -45,7 +63,9 @@ function RatesForm({ name, billing, people }: RatesFormProps) {
 
 export function RatesScreen() {
   const { billing, savedAt, load } = useBilling();
-  const people = [...useRecords('members')].sort((a, b) => Number(b.active) - Number(a.active) || compareText(a.name, b.name));
+  const people = [...useRecords('members')].sort(
+    (a, b) => Number(b.active) - Number(a.active) || compareText(a.name, b.name),
+  );
   if (!load.isLoaded) return <WaitingScreen title={TITLE} load={load} />;
 
   // The fields are by position, so a change of people starts a new form.

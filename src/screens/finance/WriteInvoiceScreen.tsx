@@ -27,10 +27,21 @@ function BlankInvoice({ project, contactId, currency }: BlankInvoiceProps) {
       eyebrow={project?.name}
       currency={currency}
       name={`invoices/new/${projectId}`}
-      initialValues={{ buyer: buyerFrom(contact), lines: [blankLine(String(billing.taxPct))], datedOn: null, dueAt: null, note: '' }}
+      initialValues={{
+        buyer: buyerFrom(contact),
+        lines: [blankLine(String(billing.taxPct))],
+        datedOn: null,
+        dueAt: null,
+        note: '',
+      }}
       backTo="management"
       save={async (fields) => {
-        const { targetId } = await runAction('invoice.draft', { from: 'lines', projectId, currency, ...fields });
+        const { targetId } = await runAction('invoice.draft', {
+          from: 'lines',
+          projectId,
+          currency,
+          ...fields,
+        });
         return `management/invoices/${targetId}`;
       }}
     />

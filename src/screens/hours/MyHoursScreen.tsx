@@ -27,7 +27,11 @@ export function MyHoursScreen() {
   const go = useGo();
   const selectedId = useStudioRoute()[1];
   const { week, showWeekOf } = useShownWeek();
-  const { records, load, hasMore, loadMore } = usePagedRecords('timeEntries', datedQuery('day', week, ['ownerId', '==', me.id]), PAGE_SIZE);
+  const { records, load, hasMore, loadMore } = usePagedRecords(
+    'timeEntries',
+    datedQuery('day', week, ['ownerId', '==', me.id]),
+    PAGE_SIZE,
+  );
   const isThisWeek = week.from === weekOf(today).from;
   const logTime = () => go.to('hours/new');
 
@@ -36,12 +40,22 @@ export function MyHoursScreen() {
       title="My hours"
       actions={
         <>
-          {!isThisWeek && <IconButton icon="today-outline" label="Go to this week" onPress={() => showWeekOf(today)} />}
+          {!isThisWeek && (
+            <IconButton
+              icon="today-outline"
+              label="Go to this week"
+              onPress={() => showWeekOf(today)}
+            />
+          )}
           <IconButton isSolid icon="add" label="Log time" onPress={logTime} />
         </>
       }
     >
-      <PeriodStepper unit="week" label={isThisWeek ? 'This week' : `Week of ${formatDay(week.from)}`} onStep={(step) => showWeekOf(addDays(week.from, 7 * step))} />
+      <PeriodStepper
+        unit="week"
+        label={isThisWeek ? 'This week' : `Week of ${formatDay(week.from)}`}
+        onStep={(step) => showWeekOf(addDays(week.from, 7 * step))}
+      />
       <Loaded load={load}>
         {records.length > 0 ? (
           <WeekCard monday={week.from} entries={records} />
@@ -51,7 +65,14 @@ export function MyHoursScreen() {
           </EmptyState>
         )}
         {groupBy(records, (entry) => entry.day).map((entries) => (
-          <Section key={entries[0].day} accent="soft" title={joinFacts(formatDayHeading(entries[0].day, today), formatDuration(totalMinutes(entries)))}>
+          <Section
+            key={entries[0].day}
+            accent="soft"
+            title={joinFacts(
+              formatDayHeading(entries[0].day, today),
+              formatDuration(totalMinutes(entries)),
+            )}
+          >
             {entries.map((entry) => (
               <TimeEntryRow key={entry.id} entry={entry} isSelected={entry.id === selectedId} />
             ))}

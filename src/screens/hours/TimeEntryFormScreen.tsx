@@ -23,18 +23,24 @@ export function TimeEntryFormScreen({ entry, projectId }: TimeEntryFormScreenPro
   const { control, setValue } = form;
   const chosen = useController({ control, name: 'projectId' });
   const billable = useController({ control, name: 'billable' }).field;
-  const projects = findProjects(useRecords('projects'), {}).filter(({ id, status }) => status !== 'archived' || id === chosen.field.value);
+  const projects = findProjects(useRecords('projects'), {}).filter(
+    ({ id, status }) => status !== 'archived' || id === chosen.field.value,
+  );
   const phases = projects.find(({ id }) => id === chosen.field.value)?.phases ?? [];
 
   function chooseProject(id: string) {
-    if (id !== chosen.field.value) setValue('phaseId', phaseUnderWay(projects.find((project) => project.id === id)));
+    if (id !== chosen.field.value)
+      setValue('phaseId', phaseUnderWay(projects.find((project) => project.id === id)));
     chosen.field.onChange(id);
   }
 
   return (
     <FormScreen title={entry ? 'Edit time' : 'Log time'} editor={editor}>
       {projects.length === 0 && (
-        <Notice accent="lavender" message="Time is logged on a project, and the studio has none yet.">
+        <Notice
+          accent="lavender"
+          message="Time is logged on a project, and the studio has none yet."
+        >
           <Button look="outline" label="Add project" onPress={() => go.to('projects/new')} />
         </Notice>
       )}
@@ -46,15 +52,42 @@ export function TimeEntryFormScreen({ entry, projectId }: TimeEntryFormScreenPro
         error={chosen.fieldState.error?.message}
       />
       {phases.length > 0 && (
-        <FormSelect control={control} name="phaseId" label="Phase" options={[...phases.map(({ id, name }) => ({ value: id, label: name })), { value: null, label: 'Outside any phase' }]} />
+        <FormSelect
+          control={control}
+          name="phaseId"
+          label="Phase"
+          options={[
+            ...phases.map(({ id, name }) => ({ value: id, label: name })),
+            { value: null, label: 'Outside any phase' },
+          ]}
+        />
       )}
-      <FormText control={control} name="minutes" label="Time" placeholder="1:30, 1.5 or 90m" onSubmitEditing={() => editor.saving.run()} {...PUNCTUATION_KEYPAD} />
+      <FormText
+        control={control}
+        name="minutes"
+        label="Time"
+        placeholder="1:30, 1.5 or 90m"
+        onSubmitEditing={() => editor.saving.run()}
+        {...PUNCTUATION_KEYPAD}
+      />
       <FormDate control={control} name="day" label="Date" />
       <FormText control={control} name="note" label="Note" placeholder="What you worked on" />
       <RowGroup>
-        <ChoiceRow kind="switch" title="Billable" isOn={billable.value} onChange={billable.onChange} />
+        <ChoiceRow
+          kind="switch"
+          title="Billable"
+          isOn={billable.value}
+          onChange={billable.onChange}
+        />
       </RowGroup>
-      {entry && <Button look="danger" label="Delete entry" onPress={() => deleting.run(entry.id)} isBusy={deleting.isBusy} />}
+      {entry && (
+        <Button
+          look="danger"
+          label="Delete entry"
+          onPress={() => deleting.run(entry.id)}
+          isBusy={deleting.isBusy}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -23,12 +23,24 @@ function FixedEntry({ entry }: FixedEntryProps) {
   return (
     <Screen eyebrow={person?.name} title="Time entry" backTo="hours">
       {invoiceId ? (
-        <Notice accent="teal" icon="lock-closed-outline" message="These hours are on an invoice, so they are locked.">
-          {isStudioOwner && <Button look="outline" label="Open the invoice" onPress={() => go.toRecord('invoices', invoiceId)} />}
+        <Notice
+          accent="teal"
+          icon="lock-closed-outline"
+          message="These hours are on an invoice, so they are locked."
+        >
+          {isStudioOwner && (
+            <Button
+              look="outline"
+              label="Open the invoice"
+              onPress={() => go.toRecord('invoices', invoiceId)}
+            />
+          )}
         </Notice>
       ) : null}
       <RowGroup>
-        {Object.entries(entryFacts(entry, project)).map(([label, fact]) => (fact ? <GroupRow key={label} label={label} title={fact} /> : null))}
+        {Object.entries(entryFacts(entry, project)).map(([label, fact]) =>
+          fact ? <GroupRow key={label} label={label} title={fact} /> : null,
+        )}
       </RowGroup>
     </Screen>
   );
@@ -40,7 +52,13 @@ export function TimeEntryScreen({ id }: TimeEntryScreenProps) {
   const { me } = useStudio();
   return (
     <LiveRecordGate collection="timeEntries" id={id}>
-      {(entry) => (entry.ownerId === me.id && !entry.invoiceId ? <TimeEntryFormScreen key={entry.updatedAt} entry={entry} /> : <FixedEntry entry={entry} />)}
+      {(entry) =>
+        entry.ownerId === me.id && !entry.invoiceId ? (
+          <TimeEntryFormScreen key={entry.updatedAt} entry={entry} />
+        ) : (
+          <FixedEntry entry={entry} />
+        )
+      }
     </LiveRecordGate>
   );
 }

@@ -27,7 +27,8 @@ export function FigureScreen({ name }: FigureScreenProps) {
             <Text variant="figure">{formatFigure(figure, report.current, currency)}</Text>
             <Text variant="caption">
               {figure.meaning}
-              {name === 'conversion' && ` That is ${report.current.converted} of ${report.current.leads}.`}
+              {name === 'conversion' &&
+                ` That is ${report.current.converted} of ${report.current.leads}.`}
             </Text>
           </View>
           <KpiChart figure={figure} report={report} />

@@ -14,7 +14,12 @@ export function PipelineScreen({ stage }: PipelineScreenProps) {
   const load = useLoadState('deals');
   return (
     <Screen eyebrow="Pipeline" title={sentenceCase(stage)} backTo="management" scrolls={false}>
-      <RecordList records={deals} load={load} renderRow={(deal) => <DealRow deal={deal} />} empty={<EmptyState icon="briefcase-outline" message="No deal is at this stage." />} />
+      <RecordList
+        records={deals}
+        load={load}
+        renderRow={(deal) => <DealRow deal={deal} />}
+        empty={<EmptyState icon="briefcase-outline" message="No deal is at this stage." />}
+      />
     </Screen>
   );
 }

@@ -16,7 +16,9 @@ export function UnpaidScreen({ band }: UnpaidScreenProps) {
         collection="invoices"
         query={unpaidQuery(band, today)}
         renderRow={(invoice) => <InvoiceRow invoice={invoice} />}
-        empty={<EmptyState icon="checkmark-done-outline" message="No unpaid invoice is this age." />}
+        empty={
+          <EmptyState icon="checkmark-done-outline" message="No unpaid invoice is this age." />
+        }
       />
     </Screen>
   );

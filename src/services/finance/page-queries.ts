@@ -1,12 +1,16 @@
+import type { PageQuery } from '@/services/copy/watch-page';
 import { addDays, type Day, type DayRange } from '@domain/rules/dates';
 import { UNPAID_STATUSES } from '@domain/rules/invoice-state';
-import type { PageQuery } from '@/services/copy/watch-page';
 
 type Filters = NonNullable<PageQuery['where']>;
 type DaysLate = { fromDays: number; toDays: number };
 
 /** The records dated in a range, latest first. */
-export function datedQuery(dayField: string, { from, to }: DayRange, ...filters: Filters): PageQuery {
+export function datedQuery(
+  dayField: string,
+  { from, to }: DayRange,
+  ...filters: Filters
+): PageQuery {
   return { where: [...filters, [dayField, '>=', from], [dayField, '<=', to]], newestBy: dayField };
 }
 

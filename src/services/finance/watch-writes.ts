@@ -4,7 +4,11 @@ import type { CollectionName } from '@domain/collections';
 type WriteWatcher = { onWrite: () => void; onError: (error: Error) => void };
 
 /** Hears of every later write to a collection, at the cost of one read each. */
-export function watchWrites(studioId: string, name: CollectionName, { onWrite, onError }: WriteWatcher) {
+export function watchWrites(
+  studioId: string,
+  name: CollectionName,
+  { onWrite, onError }: WriteWatcher,
+) {
   let isFirst = true;
   return watchPage(studioId, name, { newestBy: 'updatedAt' }, 1, {
     onValue(_records, _isFull, isConfirmed) {

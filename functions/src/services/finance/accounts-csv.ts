@@ -8,13 +8,30 @@ import { todayOf } from '@server/services/finance/today';
 import { listRecords } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 
-const INVOICE_COLUMNS = ['Number', 'Date', 'Due', 'Status', 'Corrects', 'Client', 'Client tax ID', 'Project', 'Currency', 'Tax rate', 'Net', 'Tax', 'Total', 'Balance'];
+const INVOICE_COLUMNS = [
+  'Number',
+  'Date',
+  'Due',
+  'Status',
+  'Corrects',
+  'Client',
+  'Client tax ID',
+  'Project',
+  'Currency',
+  'Tax rate',
+  'Net',
+  'Tax',
+  'Total',
+  'Balance',
+];
 const PAYMENT_COLUMNS = ['Date', 'Invoice', 'Client', 'Currency', 'Amount', 'Reference'];
 
 /** A row for each tax rate of each invoice and credit note issued, so that every column adds up. */
 export async function invoicesCsv(context: StudioContext, range: DayRange) {
   const [invoices, projects] = await Promise.all([
-    listRecords(context, 'invoices', (query) => datedWithin(query, 'issuedOn', range).orderBy('issuedOn').orderBy('number')),
+    listRecords(context, 'invoices', (query) =>
+      datedWithin(query, 'issuedOn', range).orderBy('issuedOn').orderBy('number'),
+    ),
     listRecords(context, 'projects'),
   ]);
   const projectNames = new Map(projects.map(({ id, name }) => [id, name]));
@@ -26,17 +43,35 @@ export async function invoicesCsv(context: StudioContext, range: DayRange) {
     const about = [number, issuedOn, dueAt, state, corrects?.number, buyer.name, buyer.taxId];
 
     return invoice.taxes.map(({ taxPct, netMinor, taxMinor }, index) => {
-      const amounts = [netMinor, taxMinor, netMinor + taxMinor, index === 0 ? balanceOf(invoice) : 0];
-      return [...about, projectNames.get(projectId ?? ''), currency, taxPct, ...amounts.map((minor) => toMajorText(minor, currency))];
+      const amounts = [
+        netMinor,
+        taxMinor,
+        netMinor + taxMinor,
+        index === 0 ? balanceOf(invoice) : 0,
+      ];
+      return [
+        ...about,
+        projectNames.get(projectId ?? ''),
+        currency,
+        taxPct,
+        ...amounts.map((minor) => toMajorText(minor, currency)),
+      ];
     });
   });
   return writeCsv(INVOICE_COLUMNS, rows);
 }
 
 export async function paymentsCsv(context: StudioContext, range: DayRange) {
-  const payments = await listRecords(context, 'payments', (query) => datedWithin(query, 'paidOn', range));
+  const payments = await listRecords(context, 'payments', (query) =>
+    datedWithin(query, 'paidOn', range),
+  );
   const rows = payments.map(({ paidOn, invoiceNumber, buyerName, currency, amount, reference }) => [
-    paidOn, invoiceNumber, buyerName, currency, toMajorText(amount, currency), reference,
+    paidOn,
+    invoiceNumber,
+    buyerName,
+    currency,
+    toMajorText(amount, currency),
+    reference,
   ]);
   return writeCsv(PAYMENT_COLUMNS, rows);
 }

@@ -5,7 +5,10 @@ import { invoicePdf } from '@server/services/finance/pdf/invoice-pdf';
 import { requireRecord } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 
-export async function downloadInvoicePdf(context: StudioContext, { invoiceId }: { invoiceId: string }) {
+export async function downloadInvoicePdf(
+  context: StudioContext,
+  { invoiceId }: { invoiceId: string },
+) {
   const invoice = await requireRecord(context, 'invoices', invoiceId);
   const { bytes, ...file } = await invoicePdf(context, invoice);
   return { ...file, base64: bytes.toString('base64') };

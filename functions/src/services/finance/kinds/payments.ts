@@ -1,7 +1,7 @@
-import { paymentName } from '@domain/rules/invoice-words';
 import { Refusal } from '@domain/contracts/errors';
 import { formatDay } from '@domain/rules/dates';
 import { balanceOf } from '@domain/rules/invoice-state';
+import { paymentName } from '@domain/rules/invoice-words';
 import { formatMoney } from '@domain/rules/money';
 import { applyPayment, withoutPayment } from '@domain/rules/payments';
 import type { Invoice, PaymentFields } from '@domain/schemas/invoice';

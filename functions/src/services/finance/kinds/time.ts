@@ -1,5 +1,5 @@
-import { entryFacts } from '@domain/queries/hours';
 import { Refusal } from '@domain/contracts/errors';
+import { entryFacts } from '@domain/queries/hours';
 import { formatDuration } from '@domain/rules/duration';
 import { creation, deletion } from '@server/services/actions/changes';
 import type { Planner } from '@server/services/finance/kinds/planner';

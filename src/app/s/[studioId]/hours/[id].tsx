@@ -2,5 +2,5 @@ import { useRouteId } from '@/hooks/use-route-id';
 import { TimeEntryScreen } from '@/screens/hours/TimeEntryScreen';
 
 export default function TimeEntryRoute() {
-return <TimeEntryScreen id={useRouteId()} />;
+  return <TimeEntryScreen id={useRouteId()} />;
 }

@@ -2,5 +2,11 @@ import { SplitIndex } from '@/components/layout/split-view';
 import { MyHoursScreen } from '@/screens/hours/MyHoursScreen';
 
 export default function HoursRoute() {
-return <SplitIndex list={<MyHoursScreen />} icon="time-outline" hint="Log time, or choose an entry to change it." />;
+  return (
+    <SplitIndex
+      list={<MyHoursScreen />}
+      icon="time-outline"
+      hint="Log time, or choose an entry to change it."
+    />
+  );
 }

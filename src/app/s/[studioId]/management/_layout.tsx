@@ -3,5 +3,9 @@ import { ManagementScreen } from '@/screens/finance/ManagementScreen';
 import { OwnerGuard } from '@/screens/guards/OwnerGuard';
 
 export default function ManagementLayout() {
-return (<OwnerGuard><SplitView route="management" list={<ManagementScreen />} /></OwnerGuard>);
+  return (
+    <OwnerGuard>
+      <SplitView route="management" list={<ManagementScreen />} />
+    </OwnerGuard>
+  );
 }

@@ -1,5 +1,5 @@
 import { ManagementStartScreen } from '@/screens/finance/ManagementStartScreen';
 
 export default function ManagementRoute() {
-return <ManagementStartScreen />;
+  return <ManagementStartScreen />;
 }

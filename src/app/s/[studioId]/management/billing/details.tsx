@@ -1,5 +1,5 @@
 import { BillingDetailsScreen } from '@/screens/finance/BillingDetailsScreen';
 
 export default function BillingDetailsRoute() {
-return <BillingDetailsScreen />;
+  return <BillingDetailsScreen />;
 }

@@ -1,5 +1,5 @@
 import { BillingScreen } from '@/screens/finance/BillingScreen';
 
 export default function BillingRoute() {
-return <BillingScreen />;
+  return <BillingScreen />;
 }

@@ -1,5 +1,5 @@
 import { RatesScreen } from '@/screens/finance/RatesScreen';
 
 export default function RatesRoute() {
-return <RatesScreen />;
+  return <RatesScreen />;
 }

@@ -1,5 +1,5 @@
 import { ManagementStartScreen } from '@/screens/finance/ManagementStartScreen';
 
 export default function InvoicesRoute() {
-return <ManagementStartScreen />;
+  return <ManagementStartScreen />;
 }

@@ -4,7 +4,7 @@ import { PipelineScreen } from '@/screens/kpis/PipelineScreen';
 import { DEAL_STAGES } from '@domain/schemas/crm';
 
 export default function PipelineRoute() {
-const id = useRouteId();
-const stage = DEAL_STAGES.find((known) => known === id);
-return stage ? <PipelineScreen stage={stage} /> : <ManagementStartScreen />;
+  const id = useRouteId();
+  const stage = DEAL_STAGES.find((known) => known === id);
+  return stage ? <PipelineScreen stage={stage} /> : <ManagementStartScreen />;
 }

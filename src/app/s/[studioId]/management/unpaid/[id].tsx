@@ -4,7 +4,7 @@ import { UnpaidScreen } from '@/screens/kpis/UnpaidScreen';
 import { AGE_BANDS } from '@domain/queries/invoices';
 
 export default function UnpaidRoute() {
-const id = useRouteId();
-const band = AGE_BANDS.find((known) => known.id === id);
-return band ? <UnpaidScreen band={band} /> : <ManagementStartScreen />;
+  const id = useRouteId();
+  const band = AGE_BANDS.find((known) => known.id === id);
+  return band ? <UnpaidScreen band={band} /> : <ManagementStartScreen />;
 }

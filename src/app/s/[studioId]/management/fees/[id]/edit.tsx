@@ -1,7 +1,11 @@
-import { useRouteId } from '@/hooks/use-route-id';
 import { RecordGate } from '@/components/records/record-gate';
+import { useRouteId } from '@/hooks/use-route-id';
 import { FeeFormScreen } from '@/screens/finance/FeeFormScreen';
 
 export default function FeeFormRoute() {
-return <RecordGate collection="projects" id={useRouteId()}>{(project) => <FeeFormScreen project={project} />}</RecordGate>;
+  return (
+    <RecordGate collection="projects" id={useRouteId()}>
+      {(project) => <FeeFormScreen project={project} />}
+    </RecordGate>
+  );
 }

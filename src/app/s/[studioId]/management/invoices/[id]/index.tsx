@@ -2,5 +2,5 @@ import { useRouteId } from '@/hooks/use-route-id';
 import { InvoiceScreen } from '@/screens/finance/InvoiceScreen';
 
 export default function InvoiceRoute() {
-return <InvoiceScreen id={useRouteId()} />;
+  return <InvoiceScreen id={useRouteId()} />;
 }

@@ -27,7 +27,7 @@ export function describeUnlinking(namesByNoun: Record<string, string[]>) {
     .filter(([, names]) => names.length > 0)
     .map(([noun, names]) => {
       const more = names.length > MAX_NAMED_LINKS ? ' and others' : '';
-      return `${countOf(names.length, noun)}: ${names.slice(0, MAX_NAMED_LINKS).join(', ')}${more}`;
+      return `• ${countOf(names.length, noun)}: ${names.slice(0, MAX_NAMED_LINKS).join(', ')}${more}`;
     });
   return lines.length > 0 ? ['These are kept, but unlinked:', ...lines].join('\n') : undefined;
 }

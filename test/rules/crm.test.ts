@@ -1,5 +1,9 @@
+import { doc, getDoc, updateDoc } from 'firebase/firestore';
+import { expect, test } from 'vitest';
+
 import { contactFields, dealFields, leadFields } from '@domain/schemas/crm';
 import { describeOwnedRecords } from '@test/support/owned-record-rules';
+import { plant, plantStudio, touched, whoCan } from '@test/support/rules';
 
 const reach = { name: 'Canal Loft', email: '', phone: '', notes: '' };
 const goodReach = [
@@ -58,4 +62,18 @@ describeOwnedRecords('deals', {
     { expectedClose: '2027-02-29' },
     { contactId: 'a/b' },
   ],
+});
+
+test('an import is read only by its importer, and its journal by nobody', async () => {
+  const path = `${await plantStudio()}/imports/one`;
+  await plant({
+    [path]: { userId: 'author', state: 'running' },
+    [`${path}/journal/page`]: { entries: '[]' },
+  });
+
+  expect(await whoCan((db) => getDoc(doc(db, path)))).toEqual(['author']);
+  expect(await whoCan((db) => updateDoc(doc(db, path), { state: 'done', ...touched() }))).toEqual(
+    [],
+  );
+  expect(await whoCan((db) => getDoc(doc(db, `${path}/journal/page`)))).toEqual([]);
 });

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDeleteRecord } from '@/hooks/records/use-delete-record';
 import { useGo } from '@/hooks/use-go';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { type RecordOf, specOf, titleOf } from '@domain/collections';
 import { sentenceCase } from '@domain/rules/words';
 import type { CrmList } from '@domain/schemas/crm';
@@ -25,7 +26,10 @@ type CrmDetailProps = {
 /** What surrounds a lead, a contact or a deal: edit, waiting changes, its owner and delete. */
 export function CrmDetail({ list, record, consequence, children }: CrmDetailProps) {
   const go = useGo();
-  const deleting = useDeleteRecord(list, record, { consequence, onDeleted: () => go.back('crm') });
+  const isWide = useIsWide();
+  // Beside the list, going back could open a record of another list and so switch to that one.
+  const onDeleted = () => (isWide ? go.replace('crm') : go.back('crm'));
+  const deleting = useDeleteRecord(list, record, { consequence, onDeleted });
   const { noun } = specOf(list);
   const title = titleOf(list, record);
 

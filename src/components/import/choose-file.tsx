@@ -27,7 +27,7 @@ export function ChooseFile({ firstList, isBusy, onChoose }: ChooseFileProps) {
       </Field>
       <EmptyState
         icon="document-attach-outline"
-        message="A CSV, Excel or vCard file, as Google, Outlook, your phone, HubSpot or Pipedrive saves it. You check it before anything is added."
+        message="A CSV, Excel or vCard file from Google, Outlook, your phone, HubSpot or Pipedrive. You see a preview first."
       >
         <Button
           label="Choose a file"

@@ -50,7 +50,7 @@ export function ImportReview({ choices, preview, onChange }: ImportReviewProps) 
         <Notice
           accent="gold"
           icon="cash-outline"
-          message="Which currency is an amount in, where it names none?"
+          message={`This file has amounts in ${likelyCurrency}. Which currency are those with no symbol in?`}
         >
           <Chips
             label="Currency"

@@ -8,6 +8,7 @@ const EMAIL_SHAPE = /^[^\s@]{1,64}@[^\s@]{3,190}$/;
 const PHONE_SHAPE = /^(?!\d{1,4}([-./])\d\d?\1\d{1,4}$)[+(\d][\d ()./-]{6,24}$/;
 const NAME_SHAPE = /^\p{L}[\p{L}\p{M} .,'’&-]{1,60}$/u;
 const WHOLE_NAME_HEADER = /full|display|complet|vollst/i;
+const CLIENT_HEADER = /client|customer|kunde|bauherr/i;
 const BARE_NAME_HEADER = /^(name|nombre|nom|nome)$/i;
 
 /** What each column holds, by its header and, where that says nothing, by its values. */
@@ -20,11 +21,13 @@ export function guessFields({ headers, rows }: Table, list: CrmList) {
     if (column >= 0 && !has(to)) fields[column] = to;
   }
 
-  const looksLike = (shape: RegExp) => (column: number) => {
+  function holds(shape: RegExp, column: number) {
     const values = rows.slice(0, SAMPLE_ROWS).flatMap(({ cells }) => cells[column] || []);
-    const isFree = !fields[column] && !/owner/i.test(headers[column] ?? '');
-    return isFree && values.filter((value) => shape.test(value)).length * 2 > values.length;
-  };
+    return values.filter((value) => shape.test(value)).length * 2 > values.length;
+  }
+
+  const looksLike = (shape: RegExp) => (column: number) =>
+    !fields[column] && !/owner/i.test(headers[column] ?? '') && holds(shape, column);
 
   // "Name" beside "Vorname" is the last name, and "Nombre" beside "Apellidos" the first.
   const isNamePart = (column: number) =>
@@ -35,6 +38,14 @@ export function guessFields({ headers, rows }: Table, list: CrmList) {
   if (list === 'deals') assign('title', (column) => BARE_NAME_HEADER.test(headers[column] ?? ''));
   if (list === 'leads' && !has('firstName', 'lastName'))
     assign('name', (column) => fields[column] === 'title');
+
+  // A second column of names is something else: "Client" beside "Contact" is the company.
+  const nameColumns = () => fields.flatMap((field, column) => (field === 'name' ? column : []));
+  const isSpareName = (column: number) => fields[column] === 'name' && nameColumns().length > 1;
+  assign('email', (column) => isSpareName(column) && holds(EMAIL_SHAPE, column));
+  assign('phone', (column) => isSpareName(column) && holds(PHONE_SHAPE, column));
+  assign('company', (column) => isSpareName(column) && CLIENT_HEADER.test(headers[column] ?? ''));
+  for (const column of nameColumns().slice(1)) fields[column] = 'detail';
 
   assign('email', looksLike(EMAIL_SHAPE));
   // Under a header, a long number is as likely to be an id.

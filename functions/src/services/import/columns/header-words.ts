@@ -7,7 +7,7 @@ import type { ImportField } from '@domain/schemas/import';
 export const HEADER_NAMES: Record<ImportField, string[]> = {
   name: [
     'name, full name, fullname, display name, contact, contact name, contact person, person, client, customer',
-    'kontakt, kunde, kundenname, ansprechpartner, ansprechpartnerin, kontaktperson, bauherr, vollständiger name',
+    'kontakt, kunde, kundenname, ansprechpartner, ansprechpartnerin, kontaktperson, bauherr, vollständiger name, vor- und nachname',
     'nombre, nombre completo, nombre y apellidos, contacto, persona de contacto, cliente',
     'nom, nom complet, nom et prénom, interlocuteur',
     'nome, nome completo, nome e cognome, nominativo, contatto, referente',
@@ -28,8 +28,8 @@ export const HEADER_NAMES: Record<ImportField, string[]> = {
     'cognome',
   ],
   company: [
-    'company, company name, organization, organization name, organisation, organisation name, org, business, business name, account, account name, firm, employer',
-    'firma, firmenname, unternehmen, unternehmensname',
+    'company, company name, organization, organization name, organisation, organisation name, org, business, business name, account, account name, firm, practice, studio, employer',
+    'firma, firmenname, unternehmen, unternehmensname, büro',
     'empresa, nombre de la empresa, compañía, organización, razón social',
     "société, nom de la société, entreprise, nom de l'entreprise, raison sociale",
     'azienda, nome azienda, società, ditta, organizzazione, ragione sociale',

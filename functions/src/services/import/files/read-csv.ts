@@ -9,23 +9,28 @@ import {
   unreadable,
 } from '@server/services/import/files/sheet';
 
-/** The empty one leaves the choice to the parser. */
-const SEPARATORS = ['', ',', ';', '\t', '|', ', ', '; '];
+const SEPARATORS = [',', ';', '\t', '|', ', ', '; '];
 const SAMPLE_CHARS = 64 * 1024;
 
-/** The parser's own guess is misled by a title, so the separator that shows the best header wins. */
+/**
+ * The separator that shows the best header, then the most rows of its width, then the most columns.
+ * The parser's own guess is misled by a title above the table.
+ */
 function chooseSeparator(text: string) {
   const trials = SEPARATORS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_CHARS), {
       delimiter,
+      newline: '\n',
       skipEmptyLines: 'greedy',
     });
-    const header = findHeader(data);
-    const width = header && data[header.index]?.length;
-    const evenRows = data.filter((cells) => cells.length === width).length;
-    return { delimiter, score: header?.score ?? 0, evenRows };
+    const { index = 0, score = 0 } = findHeader(data) ?? {};
+    const width = data[index]?.length ?? 0;
+    const splitsNothing = score === 0 && width === 1;
+    const evenRows = splitsNothing ? 0 : data.filter((cells) => cells.length === width).length;
+    return { delimiter, score, evenRows, width };
   });
-  return trials.sort((a, b) => b.score - a.score || b.evenRows - a.evenRows)[0]?.delimiter;
+  trials.sort((a, b) => b.score - a.score || b.evenRows - a.evenRows || b.width - a.width);
+  return trials[0]?.delimiter;
 }
 
 export function readCsv(text: string) {

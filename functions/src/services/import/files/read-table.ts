@@ -1,6 +1,7 @@
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 
+import { Refusal } from '@domain/contracts/errors';
 import { requireImportSize } from '@domain/rules/import';
 import { findHeader } from '@server/services/import/columns/find-header';
 import { readCsv } from '@server/services/import/files/read-csv';
@@ -15,6 +16,10 @@ import {
 
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
+/** A PDF, or the control codes with which a picture or another binary file begins. */
+const NOT_TEXT = /^%PDF|[\x01-\x08]/;
+const NOT_TEXT_WITHIN_CHARS = 64;
+const NOT_READABLE = 'This file is damaged, or is not CSV, XLSX or vCard. Save it again as one.';
 
 export type Table = { sheets: string[]; sheet: string; headers: string[]; rows: SheetRow[] };
 
@@ -29,6 +34,7 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
     );
 
   const text = withPlainLineEnds(iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8'));
+  if (NOT_TEXT.test(text.slice(0, NOT_TEXT_WITHIN_CHARS))) throw unreadable(NOT_READABLE);
   return [{ name: '', rows: /^\s*BEGIN:VCARD/i.test(text) ? readVcards(text) : readCsv(text) }];
 }
 
@@ -46,7 +52,11 @@ function splitAtHeader({ name, rows }: Sheet) {
 /** The rows under a file's header: of the named sheet, or of the one with the best header. */
 export async function readTable(bytes: Buffer, sheetName?: string): Promise<Table> {
   requireImportSize(bytes.length);
-  const tables = (await readSheets(bytes)).map(splitAtHeader).filter(({ rows }) => rows.length > 0);
+  const sheets = await readSheets(bytes).catch((error: unknown) => {
+    if (error instanceof Refusal) throw error;
+    throw Object.assign(unreadable(NOT_READABLE), { cause: error });
+  });
+  const tables = sheets.map(splitAtHeader).filter(({ rows }) => rows.length > 0);
   const table =
     tables.find(({ sheet }) => sheet === sheetName) ??
     tables.toSorted((a, b) => b.score - a.score)[0];

@@ -1,7 +1,6 @@
 import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 
-import { Refusal } from '@domain/contracts/errors';
 import { WORKBOOK_MAX_CELLS, WORKBOOK_MAX_UNPACKED_BYTES } from '@domain/limits/import';
 import { type Sheet, toSheetRow, unreadable } from '@server/services/import/files/sheet';
 
@@ -49,17 +48,12 @@ function cellText(cell: unknown) {
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  try {
-    const parts = unpack(bytes);
-    requireFewCells(parts);
-    // Packed again, so that the reader gets only what was measured, whatever sizes the file claims.
-    const sheets = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 })));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.flatMap((cells, index) => toSheetRow(index + 1, cells.map(cellText)) ?? []),
-    }));
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    throw unreadable('This is not an Excel workbook, or it is damaged. Save it as XLSX or CSV.');
-  }
+  const parts = unpack(bytes);
+  requireFewCells(parts);
+  // Packed again, so that the reader gets only what was measured, whatever sizes the file claims.
+  const sheets = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 })));
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.flatMap((cells, index) => toSheetRow(index + 1, cells.map(cellText)) ?? []),
+  }));
 }

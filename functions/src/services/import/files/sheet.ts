@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { Refusal } from '@domain/contracts/errors';
 import { IMPORT_MAX_COLUMNS, IMPORT_MAX_ROWS } from '@domain/limits/import';
 import { countOf } from '@domain/rules/words';
@@ -29,7 +31,7 @@ export function withPlainLineEnds(text: string) {
 }
 
 function cleanCell(cell: string) {
-  const text = withPlainLineEnds(cell)
+  const text = withPlainLineEnds(stripVTControlCharacters(cell))
     .normalize()
     .replace(/[^\P{Cc}\n\t]/gu, '')
     .trim();
@@ -37,7 +39,7 @@ function cleanCell(cell: string) {
   return withoutTextMark(text.replace(/^="([^"]*)"$/, '$1'));
 }
 
-/** Null for a row with nothing in it. */
+/** Null for a row with nothing in it, or only a line of dashes or the like. */
 export function toSheetRow(row: number, rawCells: string[]): SheetRow | null {
   if (rawCells.length > IMPORT_MAX_COLUMNS) {
     throw unreadable(
@@ -45,5 +47,5 @@ export function toSheetRow(row: number, rawCells: string[]): SheetRow | null {
     );
   }
   const cells = rawCells.map((cell) => cell && cleanCell(cell));
-  return cells.some(Boolean) ? { row, cells } : null;
+  return cells.some((cell) => /[^\s`~=_*.-]/.test(cell)) ? { row, cells } : null;
 }

@@ -7,8 +7,9 @@ type Property = VCard.Property & { encoding?: string; charset?: string; pref?: s
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
 const TRAILING_SOFT_BREAK = /= ?$/;
 const QUOTED_PARAMETER = /;(LABEL|GEO|TZ)="[^"]{0,1000}"/gi;
+const QUOTED_TYPES = /;TYPE="([\w,-]+)"/gi;
 
-/** One property a line. The parser knows neither quoted-printable's breaks nor colons in quotes. */
+/** One property a line. The parser knows neither quoted-printable's breaks nor quoted parameters. */
 function unfold(card: string) {
   const pieces: string[] = [];
   let isBroken = false;
@@ -21,7 +22,7 @@ function unfold(card: string) {
     else if (/^[ \t]/.test(piece)) pieces.push(piece.slice(1));
     else if (piece) pieces.push(VCard.EOL, piece);
   }
-  return pieces.join('').replace(QUOTED_PARAMETER, '');
+  return pieces.join('').replace(QUOTED_PARAMETER, '').replace(QUOTED_TYPES, ';TYPE=$1');
 }
 
 function decode(property: Property) {

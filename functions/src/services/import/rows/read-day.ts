@@ -18,8 +18,10 @@ function toDay(year: Part, month: Part, date: Part): Day | null {
 
 function readWordedDay(text: string) {
   for (const language of [en, de, es, fr, it]) {
-    const start = language.strict.parse(text.slice(0, DATE_MAX_CHARS))[0]?.start;
-    if (start?.isCertain('year') && start.isCertain('day'))
+    const { start, text: found = '' } =
+      language.strict.parse(text.slice(0, DATE_MAX_CHARS))[0] ?? {};
+    // With no month's name, the parser would guess the order.
+    if (/\p{L}{3}/u.test(found) && start?.isCertain('year') && start.isCertain('day'))
       return toDay(start.get('year'), start.get('month'), start.get('day'));
   }
   return null;

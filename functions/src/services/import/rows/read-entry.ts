@@ -23,6 +23,8 @@ import {
   valuesOf,
 } from '@server/services/import/rows/row';
 
+const TOTAL_ROW = /^((grand |sub)?total[es]?|(gesamt)?summe|gesamt|suma?) ?:?$/i;
+
 /** What one row says. `unknownStatus` is a word of the file's that Lintel has no match for. */
 export type Entry = { unknownStatus?: string } & (
   | { list: 'contacts'; fields: ContactFields }
@@ -88,13 +90,16 @@ function readLead(cells: Cell[], conventions: Conventions): Entry {
 
 function readDeal(cells: Cell[], conventions: Conventions): Entry {
   const contact = readPerson(cells);
+  const title = oneLine(textsOf(cells, 'title')[0] ?? contact?.name);
+  if (TOTAL_ROW.test(title)) throw unreadable('This row is a total, not a deal.');
+
   const stageText = valuesOf(cells, 'status').join(', ');
   const stage = readDealStage(stageText);
 
   return {
     list: 'deals',
     fields: checked('deals', dealFields, {
-      title: oneLine(textsOf(cells, 'title')[0] ?? contact?.name),
+      title,
       contactId: null,
       ...moneyOf(cells, conventions),
       stage: stage ?? 'proposal',

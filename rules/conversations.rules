@@ -29,26 +29,13 @@ match /studios/{studioId}/conversations/{conversationId}/messages/{id} {
       && (count < 5 || isOwnFile(files[4], studioId));
   }
 
-  // One pattern for all three fields, since a request may evaluate only 1,000 expressions.
-  function isMention(mention) {
-    return mention.size() == 3 && (mention.type + ' ' + mention.id + '\n' + mention.label)
-      .matches('(client|project|member|lead|deal) [\\w-]{1,200}\\n(?s:.{1,120})');
-  }
-
-  function areMentions(mentions) {
-    let count = mentions.size();
-    return mentions is list && count <= 8
-      && (count < 1 || isMention(mentions[0])) && (count < 2 || isMention(mentions[1]))
-      && (count < 3 || isMention(mentions[2])) && (count < 4 || isMention(mentions[3]))
-      && (count < 5 || isMention(mentions[4])) && (count < 6 || isMention(mentions[5]))
-      && (count < 7 || isMention(mentions[6])) && (count < 8 || isMention(mentions[7]));
-  }
-
+  // Five files take half of the 1,000 expressions that a request may evaluate, so readers check each mention.
   function isOwnMessage(data) {
     return createsOnly(['role', 'authorId', 'text', 'attachments', 'mentions', 'source', 'voiceReceipt'])
       && data.role == 'user' && isUser(data.authorId) && data.source in ['mobile', 'web']
       && isText(data.text, 8000) && (data.text != '' || data.attachments.size() > 0)
-      && isLink(data.voiceReceipt) && areOwnFiles(data.attachments) && areMentions(data.mentions);
+      && isLink(data.voiceReceipt) && areOwnFiles(data.attachments)
+      && data.mentions is list && data.mentions.size() <= 20;
   }
 
   allow read: if takesPart(get(conversationPath()).data);

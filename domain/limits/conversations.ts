@@ -1,7 +1,7 @@
 /** `rules/conversations.rules` repeats the first three. */
 export const MESSAGE_MAX_CHARS = 8000;
 export const ATTACHMENTS_MAX = 5;
-export const MENTIONS_MAX = 8;
+export const MENTIONS_MAX = 20;
 export const PREVIEW_MAX_CHARS = 140;
 export const AUTO_TITLE_MAX_CHARS = 60;
 

@@ -71,3 +71,11 @@ export function isAddressedToColleague(message: Mentioning & Pick<Message, 'auth
     .replace(SPOKEN_ABOUT, '')
     .includes(PERSON);
 }
+
+/** Where an edit typed an "@" at the start of a word, as it is not in an email address. Else null. */
+export function typedMentionStart(before: string, after: string) {
+  if (after.length !== before.length + 1) return null;
+  let at = 0;
+  while (before[at] === after[at]) at += 1;
+  return after[at] === '@' && /^[\s(]?$/.test(after.charAt(at - 1)) ? at : null;
+}

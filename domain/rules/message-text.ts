@@ -52,3 +52,15 @@ export function spokenText(markdown: string) {
   const spoken = shorten(sentences, SPOKEN_MAX_CHARS);
   return sentences.length > SPOKEN_MAX_CHARS ? `${spoken} The rest is on your screen.` : spoken;
 }
+
+/** The start of a reply, to the end of a word, with no half-written link or bold showing its marks. */
+export function revealedPart(markdown: string, length: number) {
+  const wordEnd = length + markdown.slice(length).search(/\s|$/);
+  const part = markdown
+    .slice(0, wordEnd)
+    .replace(/\[([^[\]\n]*)(?:\](?:\([^()\s]*)?)?$/, '$1')
+    .trimEnd();
+  const isInBold = part.split('**').length % 2 === 0;
+  if (!isInBold) return part;
+  return part.endsWith('**') ? part.slice(0, -2) : `${part}**`;
+}

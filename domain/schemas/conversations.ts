@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { idField, recordShape, storedFileSchema, titleField } from '@domain/schemas/fields';
+import {
+  idField,
+  nameField,
+  recordShape,
+  storedFileSchema,
+  titleField,
+} from '@domain/schemas/fields';
 
 export const conversationSchema = z.object({
   ...recordShape,
@@ -19,7 +25,7 @@ export const mentionSchema = z.object({
   type: z.enum(['client', 'project', 'member', 'lead', 'deal']),
   id: idField,
   /** The name as it stands in the text, after the "@". */
-  label: z.string(),
+  label: nameField,
 });
 export type Mention = z.infer<typeof mentionSchema>;
 

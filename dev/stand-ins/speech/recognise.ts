@@ -3,6 +3,7 @@ import type { Decoder, SoundSwallowerModule } from 'soundswallower';
 import { pronounce } from '@dev/stand-ins/speech/flite';
 import { inCheckout } from '@dev/stand-ins/speech/in-checkout';
 import { grammarFor, spokenName, toSentence } from '@dev/stand-ins/speech/phrases';
+import { trimSilence } from '@dev/stand-ins/speech/trim-silence';
 import type { Recording } from '@server/ports/speech';
 
 /** The decoder forces any speech onto its grammar. Below this, the fit is too poor to trust. */
@@ -52,7 +53,7 @@ export async function recognise({ bytes }: Pick<Recording, 'bytes'>, names: stri
     await teachWords(decoder, [...namesBySpoken.keys()]);
     decoder.set_grammar(grammarFor([...namesBySpoken.keys()]));
     decoder.start();
-    decoder.process_audio(samples, false, true);
+    decoder.process_audio(trimSilence(samples, sampleRate), false, true);
     decoder.stop();
 
     const words = decoder.get_text();

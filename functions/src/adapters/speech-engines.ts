@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { Refusal } from '@domain/contracts/errors';
-import { type Engine, postToEngine } from '@server/adapters/engine';
+import { askEngine, type Engine, postToEngine } from '@server/adapters/engine';
 import type { Recogniser, Speaker } from '@server/ports/speech';
 
 /** Inside the 70 s that the app waits for a call. */
@@ -9,21 +9,13 @@ const TIMEOUT_MS = 60_000;
 /** Whisper keeps only the last 224 tokens of a prompt. */
 const PROMPT_NAMES_MAX = 30;
 
+// whisper.cpp answers 200 with `{error}` for a format that it was not started to convert.
 const transcriptSchema = z.object({ text: z.string() });
-
-function readTranscript(answer: Buffer) {
-  try {
-    return transcriptSchema.parse(JSON.parse(answer.toString())).text;
-  } catch {
-    // whisper.cpp answers 200 with `{error}` for a format that it was not started to convert.
-    throw new Refusal('unavailable', 'The speech engine could not read the recording.');
-  }
-}
 
 export function createEngineRecogniser(engine: Engine, timeoutMs = TIMEOUT_MS): Recogniser {
   return {
     async transcribe({ bytes, extension, mime }, names) {
-      const answer = await postToEngine(engine, {
+      const request = {
         job: 'speech',
         route: '/v1/audio/transcriptions',
         timeoutMs,
@@ -32,9 +24,10 @@ export function createEngineRecogniser(engine: Engine, timeoutMs = TIMEOUT_MS): 
           prompt: names.slice(0, PROMPT_NAMES_MAX).join(', '),
           response_format: 'json',
         },
-      });
+      };
+      const { text } = await askEngine(engine, request, transcriptSchema);
       // Whisper writes what is not speech in brackets: "[BLANK_AUDIO]".
-      return readTranscript(answer).replace(/\[[^[\]]*\]/g, '');
+      return text.replace(/\[[^[\]]*\]/g, '');
     },
   };
 }

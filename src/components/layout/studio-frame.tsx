@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/layout/offline-banner';
 import { SideRail } from '@/components/layout/side-rail';
 import { TabBar } from '@/components/layout/tab-bar';
+import { FloatingMic } from '@/components/voice/floating-mic';
+import { VoiceHost } from '@/components/voice/voice-host';
 import { useIsWide } from '@/hooks/use-is-wide';
 
 export function StudioFrame() {
@@ -26,9 +28,11 @@ export function StudioFrame() {
         <View role="main" className="flex-1">
           <OfflineBanner />
           <Stack screenOptions={{ headerShown: false, animation: 'none' }} />
+          <FloatingMic />
         </View>
       </View>
       {!isWide && <TabBar />}
+      <VoiceHost />
     </KeyboardAvoidingView>
   );
 }

@@ -14,9 +14,14 @@ export type DraftAttachment = {
   error: string | null;
 };
 
-export type Draft = { text: string; mentions: Mention[]; attachments: DraftAttachment[] };
+export type Draft = {
+  text: string;
+  mentions: Mention[];
+  attachments: DraftAttachment[];
+  voiceReceipt: string | null;
+};
 
-export const EMPTY_DRAFT: Draft = { text: '', mentions: [], attachments: [] };
+export const EMPTY_DRAFT: Draft = { text: '', mentions: [], attachments: [], voiceReceipt: null };
 
 /** Unsent messages, by `draftKey`, until sign-out. */
 export const useDraftStore = create<Record<string, Draft>>(() => ({}));

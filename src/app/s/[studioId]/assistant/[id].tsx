@@ -1,0 +1,8 @@
+import { useRouteId } from '@/hooks/use-route-id';
+import { ConversationScreen } from '@/screens/assistant/ConversationScreen';
+
+export default function ConversationRoute() {
+  // A "/" in a mistyped link would otherwise become part of the messages' path.
+  const id = encodeURIComponent(useRouteId());
+  return <ConversationScreen key={id} id={id} />;
+}

@@ -1,0 +1,5 @@
+import { NewConversationScreen } from '@/screens/assistant/NewConversationScreen';
+
+export default function NewConversationRoute() {
+  return <NewConversationScreen />;
+}

@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { REPLY_WRITE_INTERVAL_MS } from '@domain/limits/assistant';
+import { revealedPart } from '@domain/rules/message-text';
+
+const FRAME_MS = 32;
+/** A short answer is not drawn out to fill the interval. */
+const SLOWEST_CHARS_PER_MS = 0.25;
+
+/** Spreads each piece of a reply over the time until the next. What was there at first shows whole. */
+export function useRevealedText(text: string, isStreaming: boolean) {
+  const isMotionReduced = useReducedMotion();
+  const [length, setLength] = useState(text.length);
+  const currentLength = useEffectEvent(() => length);
+  // A retry starts again from nothing.
+  if (length > text.length) setLength(text.length);
+
+  useEffect(() => {
+    const from = currentLength();
+    if (from >= text.length) return;
+
+    const charsPerMs = Math.max(
+      SLOWEST_CHARS_PER_MS,
+      (text.length - from) / REPLY_WRITE_INTERVAL_MS,
+    );
+    const startedAt = Date.now();
+    const timer = setInterval(() => {
+      const reached = Math.min(
+        text.length,
+        from + Math.ceil((Date.now() - startedAt) * charsPerMs),
+      );
+      setLength(reached);
+      if (reached === text.length) clearInterval(timer);
+    }, FRAME_MS);
+    return () => clearInterval(timer);
+  }, [text.length]);
+
+  const shownLength = isMotionReduced ? text.length : length;
+  const isRevealing = isStreaming || shownLength < text.length;
+  return { shown: isRevealing ? revealedPart(text, shownLength) : text, isRevealing };
+}

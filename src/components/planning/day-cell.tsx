@@ -17,11 +17,11 @@ type MarksProps = { deadlines: Deadline[]; today: Day };
 
 function Dots({ deadlines, today }: MarksProps) {
   return (
-    <View className="flex-row justify-center gap-0.5">
+    <View className="-mt-2.5 flex-row justify-center gap-0.5">
       {deadlines.slice(0, DOTS_MAX).map((deadline) => (
         <View
           key={deadline.id}
-          className="size-[5px] rounded-full"
+          className="size-1 rounded-full"
           style={{ backgroundColor: COLORS[deadlineAccent(deadline, today)] }}
         />
       ))}
@@ -35,7 +35,7 @@ function Titles({ deadlines, today }: MarksProps) {
       {deadlines.slice(0, TITLES_MAX).map((deadline) => {
         const accent = deadlineAccent(deadline, today);
         return (
-          <View key={deadline.id} className={`rounded-md px-1 py-0.5 ${ACCENT_FILLS[accent]}`}>
+          <View key={deadline.id} className={`rounded-md py-0.5 pl-1 ${ACCENT_FILLS[accent]}`}>
             <Text variant="tiny" tone={accent} numberOfLines={deadlines.length === 1 ? 3 : 1}>
               {deadline.title}
             </Text>
@@ -77,12 +77,12 @@ export function DayCell({ day, deadlines, isInMonth, isChosen, isLarge, onPress 
       onPress={onPress}
       className={classNames(
         'flex-1 gap-0.5 active:opacity-60',
-        isLarge ? 'min-h-[112px] border-t border-hairline px-0.5 py-1' : 'min-h-11',
+        isLarge ? 'min-h-[116px] border-t border-hairline px-px py-1' : 'min-h-11',
       )}
     >
       <View
         className={classNames(
-          'size-[34px] items-center justify-center self-center rounded-full',
+          'size-9 items-center justify-center self-center rounded-full',
           day === today && 'border border-lavender',
           isChosen && 'bg-lavender',
         )}
@@ -95,7 +95,7 @@ export function DayCell({ day, deadlines, isInMonth, isChosen, isLarge, onPress 
           {dateInMonth(day)}
         </Text>
       </View>
-      <Marks deadlines={deadlines} today={today} />
+      {(isLarge || !isChosen) && <Marks deadlines={deadlines} today={today} />}
     </Pressable>
   );
 }

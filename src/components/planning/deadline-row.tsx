@@ -11,10 +11,10 @@ import { pressOnSpace } from '@/utils/press-on-space';
 import { describeDue } from '@domain/rules/deadline-words';
 import type { Deadline } from '@domain/schemas/projects';
 
-type DeadlineRowProps = { deadline: Deadline; hidesProject?: boolean; isSelected?: boolean };
+type DeadlineRowProps = { deadline: Deadline; hidesProject?: boolean; hidesDate?: boolean; isSelected?: boolean };
 
 /** A tick box that completes the deadline, beside a button that opens it. */
-export function DeadlineRow({ deadline, hidesProject, isSelected }: DeadlineRowProps) {
+export function DeadlineRow({ deadline, hidesProject, hidesDate, isSelected }: DeadlineRowProps) {
   const { id, title, done } = deadline;
   const { today } = useStudio();
   const caption = useDeadlineCaption(deadline, hidesProject);
@@ -51,10 +51,8 @@ export function DeadlineRow({ deadline, hidesProject, isSelected }: DeadlineRowP
             {title}
           </Text>
           <Text variant="caption" numberOfLines={2}>
-            <Text variant="caption" tone={accent}>
-              {describeDue(deadline, today)}
-            </Text>
-            {caption && ` · ${caption}`}
+            {!hidesDate && (<Text variant="caption" tone={accent}>{`${describeDue(deadline, today)} · `}</Text>)}
+            {caption}
           </Text>
         </View>
         <Icon name="chevron-forward" tone="faint" size={18} />

@@ -48,9 +48,9 @@ export function PhaseFields({ control }: PhaseFieldsProps) {
                 control={control}
                 name={`phases.${index}.name`}
                 label={`Phase ${index + 1}`}
-                className="grow-[9] basis-60"
+                className="grow-[9] basis-56"
               />
-              <View className="grow basis-60 flex-row gap-2">
+              <View className="grow basis-56 flex-row gap-2">
                 {NUMBERS.map(({ field, label }) => (
                   <FormText
                     key={field}

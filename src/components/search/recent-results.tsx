@@ -22,6 +22,7 @@ const SOURCES: Source[] = [
   { collection: 'notes', icon: 'camera-outline' },
   { collection: 'invoices', icon: 'receipt-outline' },
   { collection: 'assets', icon: 'images-outline' },
+  { collection: 'marketingPieces', icon: 'megaphone-outline' },
   {
     collection: 'conversations',
     icon: 'sparkles-outline',

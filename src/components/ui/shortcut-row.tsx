@@ -8,13 +8,13 @@ type ShortcutRowProps = { shortcuts: { label: string; icon: IconName; open: () =
 
 export function ShortcutRow({ shortcuts }: ShortcutRowProps) {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap overflow-hidden rounded-2xl border border-hairline bg-card">
       {shortcuts.map(({ label, icon, open }) => (
         <Pressable
           key={label}
           role="button"
           onPress={() => open()}
-          className="min-w-[78px] flex-1 items-center gap-1 rounded-2xl border border-hairline bg-card py-3 active:opacity-70"
+          className="grow items-center gap-1 px-1 py-3 active:bg-well"
         >
           <Icon name={icon} tone="lavender" size={22} />
           <Text variant="tiny" className="text-center">

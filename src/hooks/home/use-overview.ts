@@ -29,7 +29,7 @@ export function useOverview() {
     newLeads: {
       records: findLeads(leads, { created: { ...weekOf(today), timeZone: studio.timeZone } }),
       load: leadsLoad,
-      onSeeAll: () => go.to('crm'),
+      onSeeAll: () => go.to('crm/leads'),
     },
   };
 }

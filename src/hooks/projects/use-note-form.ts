@@ -55,9 +55,14 @@ export function useNoteForm(projectId: string, note?: SiteNote) {
     });
   }, [keepsDraft, key, reset, subscribe]);
 
+  // An upload carries on after its screen is left, when the subscription above has ended.
+  async function keepFields() {
+    if (!note) await keepNoteDraft(key, 'fields', form.getValues());
+  }
+
   async function uploadThen(finish: () => Promise<void>) {
     setUploadError(undefined);
-    if (await form.trigger()) await photos.upload();
+    if (await form.trigger()) await photos.upload(keepFields);
     await finish();
   }
   const showUploadError = (error: unknown) => setUploadError(describeError(error));
@@ -65,6 +70,7 @@ export function useNoteForm(projectId: string, note?: SiteNote) {
   const takingOver = useTask(() => uploadThen(editor.takingOver.run), showUploadError);
 
   async function cancel() {
+    if (saving.isBusy || takingOver.isBusy) return false;
     const values = form.getValues();
     // The editor asks about changed fields, and knows nothing of photos that are still waiting.
     const hasOnlyPhotos = draft.waitingPhotos.length > 0 && isEqual(values, initialValues);

@@ -36,10 +36,11 @@ export function useNotePhotos(
   }
 
   /** A photo that has arrived moves into the form, so that a retry sends only the rest. */
-  async function upload() {
+  async function upload(onArrived: () => Promise<void>) {
     for (const [index, photo] of waiting.entries()) {
       const file = await uploadFile(photo, (part) => setFraction((index + part) / waiting.length));
       form.setValue('photos', [...form.getValues('photos'), file]);
+      await onArrived();
       await setWaiting(waiting.slice(index + 1));
     }
   }

@@ -17,6 +17,7 @@ import { useStudio } from '@/hooks/use-studio';
 import { useStudioRoute } from '@/hooks/use-studio-route';
 import { agendaOf } from '@domain/queries/agenda';
 import { findDeadlines } from '@domain/queries/deadlines';
+import { isOverdue } from '@domain/rules/dates';
 import { formatDayHeading } from '@domain/rules/calendar';
 
 export function AgendaScreen() {
@@ -32,6 +33,7 @@ export function AgendaScreen() {
   return (
     <Screen
       title="Planning"
+ backTo={isWide ? undefined : ''}
       scrolls={false}
       actions={<IconButton isSolid icon="add" label="New deadline or task" onPress={add} />}
     >
@@ -59,7 +61,7 @@ export function AgendaScreen() {
                 {heading}
               </Text>
             ) : null}
-            <DeadlineRow deadline={deadline} isSelected={deadline.id === selectedId} />
+            <DeadlineRow deadline={deadline} hidesDate={!isOverdue(deadline, today)} isSelected={deadline.id === selectedId} />
           </>
         )}
         empty={

@@ -17,12 +17,12 @@ import { optionsOf } from '@/utils/options';
 import { findProjects, type ProjectFilter } from '@domain/queries/projects';
 import { PROJECT_STATUSES } from '@domain/schemas/projects';
 
-const VIEWS = ['current', 'mine', ...PROJECT_STATUSES] as const;
+const VIEWS = ['all', 'mine', ...PROJECT_STATUSES] as const;
 
 export function ProjectListScreen() {
   const { me } = useStudio();
   const [search, setSearch] = useViewState('projects/search', '');
-  const [view, setView] = useViewState<(typeof VIEWS)[number]>('projects/view', 'current');
+  const [view, setView] = useViewState<(typeof VIEWS)[number]>('projects/view', 'all');
   const projects = useRecords('projects');
   const load = useLoadState('projects');
   const selectedId = useStudioRoute()[1];
@@ -32,7 +32,7 @@ export function ProjectListScreen() {
   // Archived projects stay out of the way until somebody looks for one.
   const status = search ? undefined : 'current';
   const filter: ProjectFilter =
-    view === 'mine' ? { status, ownerId: me.id } : { status: view === 'current' ? status : view };
+    view === 'mine' ? { status, ownerId: me.id } : { status: view === 'all' ? status : view };
 
   return (
     <Screen

@@ -4,6 +4,7 @@ import { ActionRow } from '@/components/actions/action-row';
 import { LeadRow } from '@/components/crm/lead-row';
 import { HomeFigures } from '@/components/home/home-figures';
 import { HomeList } from '@/components/home/home-list';
+import { LateInvoices } from '@/components/home/late-invoices';
 import { NextDeadlineRow } from '@/components/home/next-deadline-row';
 import { OverdueBanner } from '@/components/home/overdue-banner';
 import { FirstSteps } from '@/components/people/first-steps';
@@ -14,6 +15,7 @@ import { useGo } from '@/hooks/use-go';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useNow } from '@/hooks/use-now';
 import { useSections } from '@/hooks/use-sections';
+import { useStudio } from '@/hooks/use-studio';
 import { UPCOMING_DAYS } from '@domain/queries/deadlines';
 
 const IN_HEADER = ['notifications', 'settings'];
@@ -25,6 +27,7 @@ function Shortcuts() {
 }
 
 export function HomeOverview() {
+  const { isStudioOwner } = useStudio();
   const overview = useOverview();
   const isWide = useIsWide();
   const nowMs = useNow();
@@ -79,6 +82,7 @@ export function HomeOverview() {
               onPress: () => go.to('crm/leads/new'),
             }}
           />
+          {isStudioOwner && <LateInvoices />}
         </View>
       </View>
     </>

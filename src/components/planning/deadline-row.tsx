@@ -11,7 +11,12 @@ import { pressOnSpace } from '@/utils/press-on-space';
 import { describeDue } from '@domain/rules/deadline-words';
 import type { Deadline } from '@domain/schemas/projects';
 
-type DeadlineRowProps = { deadline: Deadline; hidesProject?: boolean; hidesDate?: boolean; isSelected?: boolean };
+type DeadlineRowProps = {
+  deadline: Deadline;
+  hidesProject?: boolean;
+  hidesDate?: boolean;
+  isSelected?: boolean;
+};
 
 /** A tick box that completes the deadline, beside a button that opens it. */
 export function DeadlineRow({ deadline, hidesProject, hidesDate, isSelected }: DeadlineRowProps) {
@@ -51,7 +56,9 @@ export function DeadlineRow({ deadline, hidesProject, hidesDate, isSelected }: D
             {title}
           </Text>
           <Text variant="caption" numberOfLines={2}>
-            {!hidesDate && (<Text variant="caption" tone={accent}>{`${describeDue(deadline, today)} · `}</Text>)}
+            {!hidesDate && (
+              <Text variant="caption" tone={accent}>{`${describeDue(deadline, today)} · `}</Text>
+            )}
             {caption}
           </Text>
         </View>

@@ -17,8 +17,8 @@ import { useStudio } from '@/hooks/use-studio';
 import { useStudioRoute } from '@/hooks/use-studio-route';
 import { agendaOf } from '@domain/queries/agenda';
 import { findDeadlines } from '@domain/queries/deadlines';
-import { isOverdue } from '@domain/rules/dates';
 import { formatDayHeading } from '@domain/rules/calendar';
+import { isOverdue } from '@domain/rules/dates';
 
 export function AgendaScreen() {
   const { today } = useStudio();
@@ -33,7 +33,7 @@ export function AgendaScreen() {
   return (
     <Screen
       title="Planning"
- backTo={isWide ? undefined : ''}
+      backTo={isWide ? undefined : ''}
       scrolls={false}
       actions={<IconButton isSolid icon="add" label="New deadline or task" onPress={add} />}
     >
@@ -61,7 +61,11 @@ export function AgendaScreen() {
                 {heading}
               </Text>
             ) : null}
-            <DeadlineRow deadline={deadline} hidesDate={!isOverdue(deadline, today)} isSelected={deadline.id === selectedId} />
+            <DeadlineRow
+              deadline={deadline}
+              hidesDate={!isOverdue(deadline, today)}
+              isSelected={deadline.id === selectedId}
+            />
           </>
         )}
         empty={

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AskAboutButton } from '@/components/assistant/ask-about-button';
+import { ProjectFinance } from '@/components/finance/project-finance';
 import { Screen } from '@/components/layout/screen';
 import { NoteDraftRow } from '@/components/projects/note-draft-row';
 import { ProjectClosing } from '@/components/projects/project-closing';
@@ -67,6 +68,7 @@ function ProjectDetail({ project }: ProjectDetailProps) {
       <ProjectDocuments projectId={id} />
       <ProjectNotes projectId={id} onAdd={addNote} />
       <ProjectAssets projectId={id} />
+      <ProjectFinance project={project} />
       <Ownership collection="projects" record={project} />
       <ProjectClosing project={project} />
     </Screen>

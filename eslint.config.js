@@ -32,6 +32,7 @@ module.exports = defineConfig([
       '**/dist/',
       '**/.expo/',
       '.local/',
+      'local/',
       'functions/lib/',
       'test-results/',
       '**/expo-env.d.ts',

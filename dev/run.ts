@@ -22,7 +22,7 @@ const { values: flags } = parseArgs({
 });
 const ports = portsFrom(Number(flags.port ?? DEFAULT_APP_PORT));
 const host = flags.lan ? '0.0.0.0' : '127.0.0.1';
-const folder = resolve('.local/dev');
+const folder = resolve('local/dev');
 const running: { stop(): Promise<void> }[] = [];
 
 function startExpo() {
@@ -61,7 +61,7 @@ function printWelcome() {
     `Member  ${DEMO_LOGINS.member.email}  ${DEMO_LOGINS.member.password}`,
   ];
   console.log(
-    `\nLintel is running.\n\n  ${lines.join('\n  ')}\n\nLogs are in .local/dev. Ctrl-C stops everything and keeps your data.`,
+    `\nLintel is running.\n\n  ${lines.join('\n  ')}\n\nLogs are in local/dev. Ctrl-C stops everything and keeps your data.`,
   );
 }
 

@@ -16,6 +16,7 @@ import { describeError } from '@/services/firebase/describe-error';
 import { isOnline, useConnectionStore } from '@/stores/connection-store';
 import { NO_COPY, updateCollection, useCopyStore } from '@/stores/copy-store';
 import { WHOLE_COLLECTIONS, type WholeCollection } from '@domain/collections';
+import { Refusal } from '@domain/contracts/errors';
 import { studioSchema } from '@domain/schemas/studio';
 
 const SAVE_DELAY_MS = 400;
@@ -100,7 +101,14 @@ async function sync(open: Opening) {
 
   const stop = watchDocument(`studios/${studioId}`, studioSchema, {
     onValue(studio) {
-      if (!studio) return void forgetStudio(userId, studioId);
+      if (!studio)
+        return fail(
+          open,
+          new Refusal(
+            'failed-precondition',
+            'This studio could not be read. Update Lintel and try again.',
+          ),
+        );
       if (epoch !== undefined && epoch !== studio.epoch) return void startAfresh(open);
 
       epoch = studio.epoch;

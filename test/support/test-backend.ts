@@ -15,7 +15,7 @@ import { warmFunctions } from '@dev/stack/warm-functions';
 import { assembleRules } from '../../scripts/assemble-rules';
 
 const HOST = '127.0.0.1';
-const WEB_FOLDER = resolve('.local/web');
+const WEB_FOLDER = resolve('local/web');
 
 // With LINTEL_TEST_PORT set, `npm run test:serve` keeps a backend there and the suites use it.
 const KEPT_BACKEND = 'test-serve';
@@ -60,18 +60,18 @@ async function findFreePorts() {
   }
 }
 
-/** Runs `work` against an empty backend of its own, logged in `.local/{name}`, and exits by its verdict. */
+/** Runs `work` against an empty backend of its own, logged in `local/{name}`, and exits by its verdict. */
 export function runWithBackend(name: string, work: (ports: LocalPorts) => Promise<boolean>) {
   async function run() {
     if (KEPT_PORTS && name !== KEPT_BACKEND) {
       assembleRules();
-      enterLocalEnvironment(KEPT_PORTS, resolve('.local', KEPT_BACKEND, 'media'));
+      enterLocalEnvironment(KEPT_PORTS, resolve('local', KEPT_BACKEND, 'media'));
       connectAdmin();
       return work(KEPT_PORTS);
     }
 
     requirePrograms();
-    const folder = resolve('.local', name);
+    const folder = resolve('local', name);
     await rm(folder, { recursive: true, force: true });
 
     // A short run spends more on Java's optimising compiler than it gets back.

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { SelectField } from '@/components/ui/select-field';
@@ -29,7 +30,7 @@ export function DepartureForm({
   });
 
   return (
-    <>
+    <View className="gap-4">
       <SelectField
         label="Records go to"
         hint="Leads, contacts, deals, projects, deadlines, documents, notes and drafts. Hours and authorship stay as they are."
@@ -38,6 +39,6 @@ export function DepartureForm({
         onChange={setHeirId}
       />
       <Button look="danger" label={buttonLabel} onPress={departing.run} isBusy={departing.isBusy} />
-    </>
+    </View>
   );
 }

@@ -13,7 +13,8 @@ import { type Member, type Role, ROLES } from '@domain/schemas/studio';
 
 const CONSEQUENCES: Record<Role, string> = {
   owner: 'An owner sees all finance, and can remove any member or delete the studio.',
-  member: 'This ends their access to finance, and to conversations that hold it.',
+  member:
+    'This ends access to finance and to conversations that hold it, and revokes any invites sent as an owner.',
 };
 
 type MemberRightsProps = { member: Member };

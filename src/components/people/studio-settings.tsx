@@ -1,5 +1,6 @@
 import { type Href, router } from 'expo-router';
 
+import { ExportStudioRow } from '@/components/archive/export-studio-row';
 import { SettingsLink } from '@/components/people/settings-link';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
@@ -47,6 +48,7 @@ export function StudioSettings() {
           title="Hand over records"
           onPress={visit('crm/hand-over')}
         />
+        {isStudioOwner && <ExportStudioRow />}
         <GroupRow
           icon="swap-horizontal-outline"
           title="Switch studio"

@@ -49,8 +49,8 @@ export function DeleteAccountScreen({ account: { email, providerIds } }: DeleteA
       message={`This deletes the account ${email} and your private conversations, and cannot be undone.`}
     >
       <Text tone="soft">
-        You leave each of your studios. Its owner takes over your records, and your name stays on
-        your hours and earlier work.
+        You leave each of your studios. A studio owner takes over your records, and your name stays
+        on your hours and earlier work.
       </Text>
       {hasPassword && (
         <FormText

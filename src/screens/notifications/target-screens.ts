@@ -1,7 +1,15 @@
 import type { ComponentType } from 'react';
 
 import { ActionScreen } from '@/screens/actions/ActionScreen';
+import { ContactScreen } from '@/screens/crm/ContactScreen';
+import { DealScreen } from '@/screens/crm/DealScreen';
 import { LeadScreen } from '@/screens/crm/LeadScreen';
+import { InvoiceScreen } from '@/screens/finance/InvoiceScreen';
+import { PieceScreen } from '@/screens/marketing/PieceScreen';
+import { DeadlineScreen } from '@/screens/planning/DeadlineScreen';
+import { DocumentScreen } from '@/screens/projects/DocumentScreen';
+import { NoteScreen } from '@/screens/projects/NoteScreen';
+import { ProjectScreen } from '@/screens/projects/ProjectScreen';
 import type { CollectionName } from '@domain/collections';
 
 type DetailScreen = ComponentType<{ id: string }>;
@@ -13,4 +21,12 @@ export const TARGET_SCREENS: ReadonlyMap<string, DetailScreen> = new Map<
 >([
   ['actions', ActionScreen],
   ['leads', LeadScreen],
+  ['contacts', ContactScreen],
+  ['deals', DealScreen],
+  ['projects', ProjectScreen],
+  ['documents', DocumentScreen],
+  ['notes', NoteScreen],
+  ['deadlines', DeadlineScreen],
+  ['marketingPieces', PieceScreen],
+  ['invoices', InvoiceScreen],
 ]);

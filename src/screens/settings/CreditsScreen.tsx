@@ -37,7 +37,7 @@ function Balance() {
         </View>
         <Text tone="soft" selectable>
           {isStudioOwner
-            ? `For more, ask your Lintel operator and give the studio ID ${studio.id}.`
+            ? `For more, ask your Lintel operator and give the studio ID “${studio.id}”.`
             : `For more, ask ${owners}, who can get them from your Lintel operator.`}
         </Text>
         <View className="flex-row flex-wrap gap-y-3 border-t border-hairline pt-3">

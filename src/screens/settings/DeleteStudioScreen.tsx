@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
+import { ExportStudioRow } from '@/components/archive/export-studio-row';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
 import { TextField } from '@/components/ui/text-field';
 import { useStudio } from '@/hooks/use-studio';
 import { useTask } from '@/hooks/use-task';
@@ -26,6 +28,9 @@ export function DeleteStudioScreen() {
       <Notice
         message={`This deletes every record, conversation, file and invoice of ${studio.name} for all its members, and its ${countOf(studio.creditBalance, 'credit')}. It cannot be undone.`}
       />
+      <RowGroup>
+        <ExportStudioRow />
+      </RowGroup>
       <TextField
         label="Studio name"
         hint={`Type “${studio.name}” to confirm.`}

@@ -38,12 +38,12 @@ export function SettingsScreen() {
           title={me.name}
           caption={me.email}
         />
-        <GroupRow icon="log-out-outline" title="Sign out" onPress={leaving.run} />
       </RowGroup>
       <WorkingSettings />
       <StudioSettings />
       <Section title="Leaving">
         <RowGroup>
+          <GroupRow icon="log-out-outline" title="Sign out" onPress={leaving.run} />
           <SettingsLink page="leave" icon="exit-outline" title="Leave studio" tone="red" />
           {isStudioOwner && (
             <SettingsLink

@@ -43,7 +43,7 @@ async function layOutProject(options: EmulatorOptions) {
   await mkdir(join(folder, 'functions'), { recursive: true });
   await writeFile(join(folder, 'firebase.json'), JSON.stringify(emulatorConfig(options)));
   assembleRules();
-  for (const file of ['firestore.rules', 'functions/package.json']) {
+  for (const file of ['firestore.rules', 'functions/package.json', 'functions/node_modules']) {
     await rm(join(folder, file), { force: true });
     await symlink(resolve(file), join(folder, file));
   }

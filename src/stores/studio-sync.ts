@@ -91,7 +91,7 @@ async function showSavedCopy({ keyPrefix, signal }: Opening) {
 }
 
 async function sync(open: Opening) {
-  const { userId, studioId, keyPrefix, signal } = open;
+  const { studioId, keyPrefix, signal } = open;
   const saved = await showSavedCopy(open);
   await accountKnown();
   if (signal.aborted) return;

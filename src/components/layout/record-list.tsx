@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { ScreenBody } from '@/components/layout/screen';
@@ -23,6 +23,8 @@ type RecordListProps<Item> = {
   /** Scrolls with the rows. */
   header?: ReactElement;
   columns?: number;
+  /** The list returns to its top when this changes: a search, say. */
+  topKey?: string;
   onEndReached?: () => void;
 };
 
@@ -34,8 +36,12 @@ export function RecordList<Item extends { id: string }>({
   empty,
   header,
   columns,
+  topKey,
   onEndReached,
 }: RecordListProps<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
+
   if (!load.isLoaded || records.length === 0) {
     return (
       <ScreenBody>
@@ -46,6 +52,7 @@ export function RecordList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      ref={list}
       data={records}
       numColumns={columns}
       keyExtractor={(record) => record.id}

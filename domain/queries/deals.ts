@@ -30,10 +30,3 @@ export function findDeals(
       (!contactId || deal.contactId === contactId),
   );
 }
-
-/** One sum for each currency, since currencies are never added together. */
-export function dealTotals(deals: readonly Pick<Deal, 'value' | 'currency'>[]) {
-  const sums = new Map<string, number>();
-  for (const { currency, value } of deals) sums.set(currency, (sums.get(currency) ?? 0) + value);
-  return [...sums].map(([currency, value]) => ({ currency, value }));
-}

@@ -1,5 +1,4 @@
-import { dealTotals } from '@domain/queries/deals';
-import { formatMoney } from '@domain/rules/money';
+import { formatTotals, totalByCurrency } from '@domain/rules/money';
 import { countOf } from '@domain/rules/words';
 import { type Deal, type Lead, LEAD_STATUSES } from '@domain/schemas/crm';
 
@@ -16,9 +15,8 @@ export function formatDealTotal(
   deals: readonly Pick<Deal, 'value' | 'currency'>[],
   studioCurrency: string,
 ) {
-  return dealTotals(deals.length > 0 ? deals : [{ value: 0, currency: studioCurrency }])
-    .map(({ value, currency }) => formatMoney(value, currency).replace(/\.0+$/, ''))
-    .join(' + ');
+  const totals = totalByCurrency(deals, ({ value }) => value);
+  return formatTotals(totals, studioCurrency).replace(/\.0+\b/g, '');
 }
 
 /** What a delete would unlink, from each noun's names. Undefined where nothing is linked. */

@@ -1,5 +1,8 @@
 import type { ImportField } from '@domain/schemas/import';
 
+/** As long as the server allows, since one call carries a whole file or undoes all of it. */
+export const IMPORT_TIMEOUT_MS = 300_000;
+
 export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   name: 'Full name',
   firstName: 'First name',

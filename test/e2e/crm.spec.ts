@@ -3,7 +3,6 @@ import {
   button,
   expect,
   field,
-  heading,
   NETWORK_ERRORS,
   openTab,
   signIn,

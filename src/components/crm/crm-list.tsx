@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
 import { CRM_ICONS } from '@/constants/crm';
 import type { ListFilter } from '@/hooks/crm/use-list-filter';
+import { useWarmSearch } from '@/hooks/crm/use-warm-search';
 import { useGo } from '@/hooks/use-go';
 import { useLoadState, useRecords } from '@/hooks/use-records';
 import { useStudioRoute } from '@/hooks/use-studio-route';
@@ -15,7 +16,7 @@ import { specOf } from '@domain/collections';
 import type { CrmList as ListName } from '@domain/schemas/crm';
 
 const EMPTY_MESSAGES: Record<ListName, string> = {
-  leads: 'No leads yet. Add an enquiry as it comes in.',
+  leads: 'No leads yet. Add each enquiry here, and follow it through to a project.',
   contacts: 'No contacts yet. Add a client, or bring them all from a spreadsheet or your phone.',
   deals: 'No deals yet. Add a fee proposal, or convert a lead.',
 };
@@ -37,11 +38,13 @@ export function CrmList<Item extends { id: string }>({
   header,
   renderRow,
 }: CrmListProps<Item>) {
-  const hasRecords = useRecords(list).length > 0;
+  const all = useRecords(list);
+  const hasRecords = all.length > 0;
   const load = useLoadState(list);
   const [, openList, openId] = useStudioRoute();
   const go = useGo();
   const { noun } = specOf(list);
+  useWarmSearch(all);
 
   const empty = hasRecords ? (
     <EmptyState icon="search-outline" message={`No ${noun} matches.`}>

@@ -32,7 +32,7 @@ export function RowReports({ rows, tense }: RowReportsProps) {
 
   return (
     <View className="gap-2">
-      <View role="radiogroup" aria-label="Rows" className="flex-row gap-2">
+      <View role="radiogroup" aria-label="Rows" className="flex-row flex-wrap gap-2">
         {ROW_OUTCOMES.map((outcome) => (
           <FigureTile
             key={outcome}
@@ -42,7 +42,7 @@ export function RowReports({ rows, tense }: RowReportsProps) {
             accent={rowsOf(outcome).length > 0 ? OUTCOMES[outcome].accent : 'soft'}
             isOn={outcome === chosen}
             onPress={() => setView({ outcome, count: FIRST_SHOWN })}
-            className="flex-1"
+            className="grow"
           />
         ))}
       </View>

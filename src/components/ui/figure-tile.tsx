@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -6,16 +7,18 @@ import { classNames } from '@/utils/class-names';
 import { pressOnSpace } from '@/utils/press-on-space';
 
 type FigureTileProps = {
-  kind: 'radio' | 'checkbox';
+  kind: 'button' | 'radio' | 'checkbox';
   label: string;
   figure: string;
   accent: Accent;
-  isOn: boolean;
+  isOn?: boolean;
   onPress: () => void;
   className?: string;
+  /** Under the figure. */
+  children?: ReactNode;
 };
 
-/** A count or a sum that, when chosen, narrows a list to what it counts. */
+/** A count or a sum that, when chosen, shows what it counts. */
 export function FigureTile({
   kind,
   label,
@@ -24,15 +27,18 @@ export function FigureTile({
   isOn,
   onPress,
   className,
+  children,
 }: FigureTileProps) {
   return (
     <Pressable
       role={kind}
-      aria-checked={isOn}
-      {...pressOnSpace(() => onPress())}
+      {...(kind === 'button'
+        ? { 'aria-current': isOn || undefined, onPress: () => onPress() }
+        : { 'aria-checked': isOn, ...pressOnSpace(() => onPress()) })}
       className={classNames(
         'rounded-2xl border px-3 py-2.5 active:opacity-70',
         isOn ? `${ACCENT_FILLS[accent]} ${ACCENT_OUTLINES[accent]}` : 'border-hairline',
+        kind === 'button' && !isOn && 'bg-card',
         className,
       )}
     >
@@ -40,6 +46,7 @@ export function FigureTile({
         {label}
       </Text>
       <Text variant="headline">{figure}</Text>
+      {children}
     </Pressable>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { IMPORT_TIMEOUT_MS } from '@/constants/import';
 import { useTask } from '@/hooks/use-task';
 import { describeError } from '@/services/firebase/describe-error';
 import { newId } from '@/services/firebase/new-id';
@@ -11,9 +12,6 @@ import type { CallInput } from '@domain/contracts/calls';
 import { requireImportSize } from '@domain/rules/import';
 import type { CrmList } from '@domain/schemas/crm';
 import type { ImportChoices, ImportPreview, RowReport } from '@domain/schemas/import';
-
-/** As long as the server allows: the whole file travels in the call. */
-const IMPORT_TIMEOUT_MS = 300_000;
 
 type ImportRequest = CallInput<'runImport'>;
 export type ImportDraft = { request: ImportRequest; preview: ImportPreview; result?: RowReport[] };

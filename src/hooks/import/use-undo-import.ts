@@ -1,3 +1,4 @@
+import { IMPORT_TIMEOUT_MS } from '@/constants/import';
 import { useTask } from '@/hooks/use-task';
 import { showToast } from '@/services/feedback/toast';
 import { requireOnline } from '@/stores/connection-store';
@@ -23,7 +24,8 @@ export function useUndoImport(onUndone?: () => void) {
     });
     if (!isConfirmed) return;
 
-    showToast(describeUndo((await call('undoImport', { importId })).kept));
+    const { kept } = await call('undoImport', { importId }, IMPORT_TIMEOUT_MS);
+    showToast(describeUndo(kept));
     onUndone?.();
   });
 }

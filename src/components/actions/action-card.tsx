@@ -1,8 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButtons } from '@/components/actions/action-buttons';
 import { ActionPreview } from '@/components/actions/action-preview';
 import { MailDraft } from '@/components/actions/mail-draft';
+import { MailEditor } from '@/components/mail/mail-editor';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
@@ -50,6 +53,19 @@ export function ActionCard({ action, hidesTarget }: ActionCardProps) {
     action.state === 'proposed' && !action.reversible && 'Cannot be taken back',
   );
 
+  const [wantsEditor, setWantsEditor] = useState(false);
+  const isOwnScreen = useLocalSearchParams().id === action.id;
+  const mayEdit =
+    action.mail !== null &&
+    action.state === 'proposed' &&
+    [action.requesterId, ...action.approverIds].includes(me.id);
+  const isEditing = mayEdit && wantsEditor;
+
+  function closeEditor(actionId: string) {
+    setWantsEditor(false);
+    if (isOwnScreen && actionId !== action.id) go.replace(recordRoute('actions', actionId) ?? '');
+  }
+
   return (
     <View
       role="group"
@@ -69,6 +85,14 @@ export function ActionCard({ action, hidesTarget }: ActionCardProps) {
           <Text variant="title">{action.title}</Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
         </View>
+        {mayEdit && !isEditing && (
+          <IconButton
+            icon="create-outline"
+            label="Edit email"
+            tone="soft"
+            onPress={() => setWantsEditor(true)}
+          />
+        )}
         {route ? (
           <IconButton
             icon="open-outline"
@@ -79,9 +103,15 @@ export function ActionCard({ action, hidesTarget }: ActionCardProps) {
         ) : null}
       </View>
       <ActionPreview rows={action.preview} />
-      {action.mail && <MailDraft mail={action.mail} />}
-      {problem ? <Text tone="red">{problem}</Text> : null}
-      <ActionButtons action={action} nowMs={nowMs} />
+      {isEditing && action.mail ? (
+        <MailEditor actionId={action.id} mail={action.mail} onClose={closeEditor} />
+      ) : (
+        <>
+          {action.mail && <MailDraft mail={action.mail} />}
+          {problem ? <Text tone="red">{problem}</Text> : null}
+          <ActionButtons action={action} nowMs={nowMs} />
+        </>
+      )}
     </View>
   );
 }

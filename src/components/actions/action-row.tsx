@@ -7,9 +7,9 @@ import { formatMoment } from '@domain/rules/dates';
 import { joinFacts } from '@domain/rules/words';
 import type { Action } from '@domain/schemas/action';
 
-type ActionRowProps = { action: Action; nowMs: number; isSelected?: boolean };
+type ActionRowProps = { action: Action; nowMs: number; title?: string; isSelected?: boolean };
 
-export function ActionRow({ action, nowMs, isSelected }: ActionRowProps) {
+export function ActionRow({ action, nowMs, title = action.title, isSelected }: ActionRowProps) {
   const { studio, today } = useStudio();
   const requester = useRecord('members', action.requesterId);
   const go = useGo();
@@ -20,7 +20,7 @@ export function ActionRow({ action, nowMs, isSelected }: ActionRowProps) {
       icon={icon}
       accent={accent}
       eyebrow={label}
-      title={action.title}
+      title={title}
       caption={joinFacts(requester?.name, formatMoment(studio.timeZone, action.createdAt, today))}
       isSelected={isSelected}
       onPress={() => go.toRecord('actions', action.id)}

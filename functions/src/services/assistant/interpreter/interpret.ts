@@ -9,7 +9,7 @@ import { is, type Term } from '@server/services/assistant/interpreter/reading/te
 import { isSure, isVetoed } from '@server/services/assistant/interpreter/restraint';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
-import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Memory, Ref, Request, StoredCall } from '@server/services/assistant/memory';
 import { allOf, escapeMarkdown } from '@server/services/assistant/wording/markdown';
 
@@ -66,12 +66,12 @@ function readClauses(clauses: Term[][], text: string, scene: Scene) {
 }
 
 /** In "it has gone cold, so delete it", the news only explains the order. */
-function isExplanation(readings: Reading[], { clause, meaning }: Reading) {
+function isExplanation(readings: Reading[], { clause, meaning, unread }: Reading) {
   const ordered = readings.flatMap((other) =>
     other.clause.verb && other.meaning?.kind === 'change' ? [other.meaning] : [],
   );
   if (clause.mood !== 'statement' || ordered.length === 0) return false;
-  if (meaning?.kind !== 'change') return true;
+  if (meaning?.kind !== 'change' || unread.length > 0) return true;
 
   const edited = ordered.filter(({ calls }) =>
     calls.some(({ tool }) => /^(update|delete|convert)/.test(tool)),
@@ -94,6 +94,9 @@ function sayUnread(readings: Reading[]) {
 function respond(readings: Reading[], request: Request): Interpretation {
   const result = only([]);
   const offers: [Reading, Change][] = [];
+  const hasRequest = readings.some(
+    ({ clause }) => !clause.terms.every((term) => is(term, ...GLUE)),
+  );
   const hasChange = readings.some(({ meaning }) => meaning?.kind === 'change');
 
   for (const [at, reading] of readings.entries()) {
@@ -102,7 +105,8 @@ function respond(readings: Reading[], request: Request): Interpretation {
     const isForbidding = unread.some(
       (term) => is(term, 'not') && isVerb(clause.after(term, 'filler', 'preposition')),
     );
-    if (!meaning || isExplanation(readings, reading)) continue;
+    const isPleasantry = clause.terms.every((term) => is(term, ...GLUE)) && hasRequest;
+    if (!meaning || isPleasantry || isExplanation(readings, reading)) continue;
 
     if (meaning.kind === 'query') {
       if (!isForbidding && !(isRemark && hasChange)) result.steps.push(...meaning.calls);

@@ -16,7 +16,12 @@ import { logTime } from '@server/services/assistant/interpreter/changes/time';
 import { undo } from '@server/services/assistant/interpreter/changes/undo';
 import { update } from '@server/services/assistant/interpreter/changes/update';
 import { Clause } from '@server/services/assistant/interpreter/clause';
-import { type Meaning, type Pattern, say } from '@server/services/assistant/interpreter/meaning';
+import {
+  type Meaning,
+  type Pattern,
+  say,
+  query,
+} from '@server/services/assistant/interpreter/meaning';
 import {
   fees,
   hours,
@@ -50,6 +55,7 @@ const CHANGES = [
   update,
   remove,
 ];
+const FINANCE_CHANGES = [chaseInvoices, recordPayment, draftInvoice];
 const QUERIES = [
   smallTalk,
   followUp,
@@ -110,6 +116,16 @@ export function readClause(terms: Term[], text: string, scene: Scene): Reading {
   if (clause.mood === 'question' || clause.mood === 'wish') return readQuery(open, scene);
 
   const [change] = tryEach(CHANGES, open, scene).sort((a, b) => a.unread.length - b.unread.length);
+  // Nothing about finance is worth a question back to someone who may not have it.
+  if (
+    scene.me.role !== 'owner' &&
+    tryEach(FINANCE_CHANGES, open, scene).length > 0 &&
+    (change?.meaning?.kind !== 'change' ||
+      change.unread.length > 0 ||
+      change.meaning.care === 'confirm')
+  )
+    return { clause, meaning: query({ tool: 'findInvoices', input: {} }), unread: [] };
+
   const badDate = clause.find('badDate');
   if (badDate && !is(clause.verb, 'mail', 'tell', 'send'))
     return { clause, meaning: say(`There is no such day as ${badDate.words}.`), unread: [badDate] };

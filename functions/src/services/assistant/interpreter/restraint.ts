@@ -1,8 +1,9 @@
+import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import type { Change } from '@server/services/assistant/interpreter/meaning';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
-import { type Cue, DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { type Cue, DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 // Whether a change that a pattern has found was really asked for, judged on the whole message.
 
@@ -52,20 +53,36 @@ function governs(earlier: Reading, { clause }: Reading) {
   );
 }
 
+/** "…, right?", "…, is it?" */
+function isTagQuestion({ clause: { terms, verb } }: Reading) {
+  const asksMore = terms.some((term) => is(term, 'wh', 'show', 'name', 'plural'));
+  return !verb && !asksMore && is(terms.at(-1), 'questionMark');
+}
+
+/** What reaches past the next clause: "she wrote: …", "do not, I repeat, …", "Milo, …". */
+function framesAllAfter({ clause, unread }: Reading) {
+  const [last, separator] = [unread.at(-1), clause.terms.at(-1)];
+  if (is(separator, 'colon') && is(last, 'hearsay')) return true;
+  if (!is(separator, 'comma')) return false;
+
+  const [only, ...others] = clause.terms.filter((term) => !is(term, ...GLUE));
+  const isToColleague = others.length === 0 && bestOf(only?.names, ['members']).length > 0;
+  return isToColleague || says(last, 'never', 'dont') || (says(last, 'not') && says(only, 'do'));
+}
+
 /** A negation, a condition, a plan or hearsay: then the change is not even offered. */
 export function isVetoed(readings: Reading[], at: number) {
   const reading = readings[at] as Reading;
   const earlier = readings[at - 1];
   const told = readings.filter(({ clause }) => clause.mood !== 'question');
   const isNews = reading.clause.mood === 'statement';
-  const isChecked = readings
-    .slice(at + 1)
-    .some(({ clause, meaning }) => !meaning && clause.has('questionMark') && !clause.verb);
+  const isChecked = readings.slice(at + 1).some(isTagQuestion);
 
   return (
     leaves(reading, ...DOUBT_CUES) ||
     told.some((other) => leaves(other, 'condition', 'bound')) ||
     (isNews && (isChecked || told.some((other) => leaves(other, 'hedge', 'hearsay')))) ||
+    readings.slice(0, at).some(framesAllAfter) ||
     (earlier !== undefined && governs(earlier, reading)) ||
     readings.slice(at + 1).some((later) => takesBack(later, reading))
   );
@@ -80,7 +97,9 @@ function isPadding({ clause, unread }: Reading) {
   return (
     unread.length <= LOOSE_MAX_UNKNOWN_WORDS &&
     unread.every((term) => {
-      const isOutside = term.end <= start || term.start >= end;
+      const isOutside =
+        term.end <= start ||
+        (term.start >= end && !is(clause.before(term, 'article'), 'preposition', 'unknown'));
       const touchesName = is(clause.before(term, 'possessive'), 'name') || term.isProper;
       return is(term, 'unknown') && isOutside && !touchesName;
     })
@@ -89,8 +108,12 @@ function isPadding({ clause, unread }: Reading) {
 
 /** Whether enough was understood to act without asking. */
 export function isSure(readings: Reading[], reading: Reading, { care }: Change) {
+  if (reading.clause.has('suggestion')) return false;
   if (care === 'bulk') return readings.every(({ unread }) => unread.length === 0);
   if (care === 'confirm') return false;
+  // A detail that was not understood would be missing from the record.
+  if (readings.some((other) => leaves(other, 'emailValue', 'phoneValue', 'money', 'percent')))
+    return false;
   return (
     reading.unread.length === 0 ||
     (care === 'loose' && reading.clause.mood === 'order' && isPadding(reading))

@@ -39,10 +39,7 @@ export async function reviseMail(
     findRecord(context, 'actions', actionId),
     findRecord(context, 'actions', requestId),
   ]);
-  if (
-    earlier?.kind !== 'mail.send' ||
-    ![earlier.requesterId, ...earlier.approverIds].includes(context.me.id)
-  ) {
+  if (!earlier?.mail || ![earlier.requesterId, ...earlier.approverIds].includes(context.me.id)) {
     throw new Refusal('not-found', 'That mail does not exist, or is not yours to edit.');
   }
   if (earlier.state !== 'proposed' && !repeated) throw alreadyDecided();

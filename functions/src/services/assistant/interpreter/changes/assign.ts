@@ -19,8 +19,11 @@ export const assign: Pattern = (clause, scene) => {
   const movesToPerson =
     receiver && says(clause.before(receiver), 'to') && says(clause.verb, 'move', 'switch');
   const namesOwner =
-    receiver && clause.has('owner') && (clause.mood === 'statement' || is(clause.verb, 'set'));
-  if (!is(clause.verb, 'assign') && !movesToPerson && !namesOwner) return undefined;
+    receiver &&
+    clause.has('owner') &&
+    (clause.mood === 'statement' || is(clause.verb, 'set') || says(clause.verb, 'let'));
+  const putsOn = receiver && says(clause.verb, 'put') && says(clause.after(receiver), 'on');
+  if (!is(clause.verb, 'assign') && !movesToPerson && !namesOwner && !putsOn) return undefined;
   clause.use(clause.verb, receiver);
   clause.takeAll('owner');
 

@@ -5,7 +5,7 @@ import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { phraseAfter, takeText } from '@server/services/assistant/interpreter/slots/free-text';
-import { takeLink } from '@server/services/assistant/interpreter/slots/links';
+import { takeLink, namesOf } from '@server/services/assistant/interpreter/slots/links';
 import { takeSource } from '@server/services/assistant/interpreter/slots/source';
 import { STATES_OF } from '@server/services/assistant/interpreter/slots/states';
 import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
@@ -14,12 +14,12 @@ import type { FieldsInput } from '@server/services/assistant/tools/record-fields
 
 type DetailReader = (clause: Clause, scene: Scene) => FieldsInput | Saying;
 
-/** Takes a value with the words that announce it: "her email is", "worth", "due on". */
+/** Takes a value with the words that announce it: "email is", "worth", "due on". */
 function takeLabelled(clause: Clause, value: Term | undefined, ...labels: Cue[]) {
   if (!value) return undefined;
   const label = clause.before(value, 'be', 'colon', 'preposition', 'article');
-  const owner = label && clause.before(label);
-  if (is(label, ...labels)) clause.use(label, is(owner, 'it', 'them') ? owner : undefined);
+
+  if (is(label, ...labels)) clause.use(label);
   clause.use(value);
   return value;
 }
@@ -36,7 +36,7 @@ export function findLinkTerm(
     const isAnnounced =
       says(before, ...leads) ||
       is(before, type === 'members' ? 'owner' : type) ||
-      (type !== 'members' && is(before, 'comma'));
+      (type !== 'members' && (is(before, 'comma') || !before));
     const isWhole =
       !after ||
       !clause.isFree(after) ||
@@ -55,6 +55,14 @@ function readLink(field: 'client' | 'project', ...leads: string[]): DetailReader
 
     const link = takeLink(clause, scene, type, term);
     if (link || type === 'contacts') return isSaying(link) ? link : { [field]: link?.id };
+
+    // In "a Mill Lane deadline" the name is only the link. In "send the Mill Lane plans" it is also title.
+    const [within] = namesOf(clause, type).filter((one) => bestOf(one.names)[0]?.fit === 'whole');
+    const [project, ...namesakes] = bestOf(within?.names, [type]);
+    if (within && project && namesakes.length === 0) {
+      if (is(clause.before(within, 'article', 'new'), 'create')) clause.use(within);
+      return { project: project.id };
+    }
 
     const pronoun = clause
       .all('it')
@@ -92,8 +100,8 @@ const readCompany: DetailReader = (clause) => {
       .all('preposition')
       .find((term) => says(term, 'at', 'from', 'of') && clause.after(term)?.isProper);
   if (!label) return {};
-  const who = clause.before(label);
-  clause.use(label, is(who, 'it', 'wh') ? who : undefined);
+
+  clause.use(label);
   return { company: takeText(clause, phraseAfter(clause, label)) };
 };
 

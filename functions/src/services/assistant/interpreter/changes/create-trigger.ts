@@ -15,8 +15,9 @@ function namesNewRecord(clause: Clause, kind: Term) {
   const lead = clause.before(kind, 'new', 'money', 'channel', 'quote', 'filler', ...STATES);
   const isIndefinite = says(lead, 'a', 'an', 'another') || is(clause.before(kind), 'new');
   if (clause.mood === 'statement') {
+    if (lead && says(clause.before(lead), 'needs') && is(kind, 'deadlines')) return true;
     const isAnnounced =
-      is(clause.before(kind, 'channel'), 'new') ||
+      is(clause.before(kind, 'channel', 'money'), 'new') ||
       (is(clause.after(kind), 'colon') && !clause.before(kind, ...GLUE));
     return isAnnounced && (!is(kind, 'plural') || is(clause.after(kind), 'colon'));
   }
@@ -53,6 +54,7 @@ export function takeCreation(clause: Clause): Creation | undefined {
   if (kind && type) {
     const adjective = clause.before(kind, 'channel', 'money');
     clause.use(verb, kind, is(adjective, 'new', 'number') ? adjective : undefined);
+    clause.use(clause.all('hedge').find((term) => says(term, 'needs') && term.start < kind.start));
     if (is(kind, 'plural'))
       clause.use(
         clause.all('number').find((term) => term.start < kind.start && !is(term, 'money')),

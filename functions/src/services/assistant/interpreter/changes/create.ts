@@ -1,3 +1,4 @@
+import { takeTimeOfNews } from '@server/services/assistant/interpreter/changes/edit';
 import { specOf } from '@domain/collections';
 import { foldText } from '@domain/queries/search';
 import {
@@ -32,9 +33,15 @@ function findName(clause: Clause, { type, anchor }: Creation) {
   const quote = clause.find('quote');
   const called = clause
     .all('called', 'title')
-    .find((term) => !term.isProper && !is(clause.before(term), 'wh', 'it', 'them'));
+    .find(
+      (term) =>
+        !term.isProper &&
+        !is(clause.before(term), 'wh', 'them') &&
+        !says(clause.before(term), 'he', 'she'),
+    );
   const isLabel = called && (type !== 'deadlines' || is(called, 'called'));
-  if (isLabel) clause.use(called);
+  const pronoun = isLabel ? clause.before(called, 'be') : clause.verb && clause.after(clause.verb);
+  clause.use(isLabel ? called : undefined, is(pronoun, 'it', 'them', 'me') ? pronoun : undefined);
   if (quote) return [quote];
 
   const cut = type === 'deadlines' ? titlePart : namePart;
@@ -53,6 +60,13 @@ function findName(clause: Clause, { type, anchor }: Creation) {
         ? clause.following(clause.verb)
         : clause.leftovers().filter(({ start }) => start < anchor.start),
     );
+  const colon = clause.following(anchor).find((term) => is(term, 'colon'));
+  const isBeforeName = (term: Term) => !clause.isFree(term) || !is(term, 'unknown', 'name');
+  if (
+    colon &&
+    clause.following(anchor).every((term) => term.start > colon.start || isBeforeName(term))
+  )
+    places.unshift(clause.following(colon));
   return places.map((terms) => cut(firstRun(clause, terms))).find((run) => run.length > 0) ?? [];
 }
 
@@ -96,13 +110,21 @@ export const create: Pattern = (clause, scene) => {
   const isPlainlyNamed =
     clause.mood === 'order' ||
     run[0]?.isProper ||
+    (run.every((term) => is(term, 'unknown', 'name')) && !clause.has('preposition', 'article')) ||
     clause.terms.some((term) => is(term, 'called', 'colon'));
   const names = takeNames(clause, creation, run).map((name) =>
-    type === 'deadlines' && !is(run[0], 'quote') ? capitalised(name) : name,
+    type === 'deadlines' && !is(run[0], 'quote') ? capitalised(name.replace(/^to /, '')) : name,
   );
   if (names.length === 0) return clause.verb && askForMore(`What is the ${noun} called?`);
   if (type === 'deadlines' && !details.date)
     return askForMore('On which day is it due?', ['Today', 'Tomorrow', 'Next Monday']);
+
+  // What is left of "it came in today" and "who is on", once the details are taken.
+  takeTimeOfNews(clause, scene);
+  clause.use(
+    ...clause.all('it', 'them', 'was', 'wh'),
+    ...clause.terms.filter((term) => says(term, 'came', 'come')),
+  );
 
   const isTaken = (name: string) => names.some((one) => foldText(one) === foldText(name));
   const isRepeat =

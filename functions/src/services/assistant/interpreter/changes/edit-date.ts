@@ -48,7 +48,15 @@ export const readDateEdit: EditReader = (clause, scene) => {
   takeFormer(clause, 'when');
   const term = clause.all('when').at(-1) ?? clause.find('span');
   const isNow = clause.terms.some((other) => says(other, 'now'));
-  const isMove = clause.mood === 'order' || clause.has('due', 'moved', 'deadlines') || isNow;
+  const isPushed = is(clause.verb, 'shift') || clause.has('moved');
+  const lead = term && clause.before(term, 'article');
+  const isGoal =
+    says(lead, 'to', 'until', 'till') ||
+    (says(lead, 'for') && (isPushed || says(clause.verb, 'set')));
+  const isSaidDue = clause.has('due') || (clause.has('be') && (isNow || clause.has('deadlines')));
+  const isMove = term?.span
+    ? isPushed || says(clause.verb, 'add')
+    : isSaidDue || (isGoal && (isPushed || clause.mood === 'order'));
   if (
     !term ||
     !isMove ||

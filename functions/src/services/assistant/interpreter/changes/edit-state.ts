@@ -65,7 +65,7 @@ function findArrival(clause: Clause) {
 /** Whether a statement reports that the state has been reached. */
 function isNews(clause: Clause, target: Term) {
   const hasCopula = clause.has('be', 'was', 'moved') || says(clause.before(target), 'as', 'to');
-  if (is(target, 'new', 'open') || says(target, 'win', 'wins', 'lose', 'hold'))
+  if (is(target, 'new', 'open') || says(target, 'win', 'wins', 'lose', 'hold', 'convert'))
     return says(target, 'win') && hasCopula;
   if (is(target, 'setState'))
     return says(target, 'complete') && is(clause.before(target, 'filler'), 'be', 'name');
@@ -82,12 +82,32 @@ function fieldsOf(type: RecordType, state: string) {
 /** "I've finished at Mill Lane" and "Mill Lane was submitted" do not end a whole project. */
 function isLooselyPut(clause: Clause, target: Term, { type, term, care }: Subject<RecordType>) {
   const before = term && clause.before(term, 'article');
-  if (is(before, 'preposition') && !says(before, 'with', 'of') && !is(target, 'contacted'))
+  if (
+    before &&
+    is(before, 'preposition') &&
+    !is(clause.before(before), type) &&
+    !says(before, 'with', 'of') &&
+    !is(target, 'contacted', 'negotiation')
+  )
     return true;
+  if (is(target, 'converted') && care !== 'loose') return true;
   return (
     type === 'projects' && is(target, 'done') && (!says(target, ...ENDINGS) || care !== 'loose')
   );
 }
+
+/** "We got the Mill Lane job." */
+export const readWinning: EditReader = (clause, scene) => {
+  const got = clause.terms.find(
+    (term) => says(term, 'got') && is(clause.before(term, 'filler'), 'we'),
+  );
+  if (!got || !says(clause.after(got), 'the') || !is(clause.after(got, 'article'), 'name'))
+    return undefined;
+  if (clause.terms.some((term) => is(term, 'preposition', 'particle', ...STATES))) return undefined;
+
+  takeTimeOfNews(clause, scene);
+  return { types: ['deals'], applyTo: () => ({ fields: { stage: 'won' }, words: 'to won' }) };
+};
 
 export const readStateEdit: EditReader = (clause, scene) => {
   const isStatement = clause.mood === 'statement';

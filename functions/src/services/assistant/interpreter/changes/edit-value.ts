@@ -22,6 +22,7 @@ export const readValueEdit: EditReader = (clause, { deals, studio }) => {
   const isNews =
     isLabelled ||
     clause.has('moved') ||
+    (is(term, 'money') && is(term && clause.before(term, 'filler'), 'be')) ||
     clause.terms.some((other) => says(other, 'now') || is(other, 'won'));
   if (!term || (clause.mood === 'statement' && !isNews)) return undefined;
   if (is(clause.before(term), 'above', 'below') && !says(clause.before(term), 'up to'))

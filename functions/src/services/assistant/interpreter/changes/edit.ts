@@ -34,8 +34,10 @@ export function takeTimeOfNews(clause: Clause, { today }: Scene) {
   const term = clause.find('when');
   if (!term?.when || says(clause.before(term), 'for', 'by', 'from')) return;
 
-  const { ahead, behind } = term.when;
+  const { ahead, behind, isDay } = term.when;
   const isOver =
-    ahead.from <= today || (clause.mood === 'statement' && !clause.has('be') && behind.to <= today);
+    ahead.to <= today ||
+    (clause.mood === 'statement' &&
+      (isDay ? !clause.has('be') && behind.to <= today : ahead.from < today));
   if (isOver) clause.use(term);
 }

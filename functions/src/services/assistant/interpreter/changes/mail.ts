@@ -1,3 +1,5 @@
+import { type Scene } from '@server/services/assistant/interpreter/scene';
+import { namedBy } from '@server/services/assistant/interpreter/reading/name-index';
 import {
   composeMail,
   type Frame,
@@ -17,6 +19,7 @@ import {
   changeOf,
   missingSubject,
   takeSubject,
+  toSubject,
 } from '@server/services/assistant/interpreter/slots/subject';
 
 const WHOM = '(?: (?:her|him|them))?';
@@ -96,6 +99,17 @@ function recipientEnd(clause: Clause) {
   return end;
 }
 
+function takeByAddress(clause: Clause, scene: Scene) {
+  const address = clause.take('emailValue')?.text.toLowerCase();
+  if (!address) return undefined;
+
+  for (const type of ['contacts', 'leads'] as const) {
+    const person = scene[type].find(({ email }) => email === address);
+    if (person) return toSubject(type, namedBy(scene, { type, id: person.id }));
+  }
+  return say('No contact or lead has that address. Add one, and I can email them.');
+}
+
 export const mail: Pattern = (clause, scene) => {
   const [document] = clause
     .all('name')
@@ -136,7 +150,10 @@ export const mail: Pattern = (clause, scene) => {
   if (namesOf(clause, 'members').length > 0 && namesOf(clause, 'contacts').length === 0)
     return say('I email contacts and leads. To reach a colleague, mention them here with @.');
 
-  const subject = takeSubject(clause, scene, ['contacts', 'leads']) ?? missingSubject(clause);
+  const subject =
+    takeByAddress(clause, scene) ??
+    takeSubject(clause, scene, ['contacts', 'leads']) ??
+    missingSubject(clause);
   if (isSaying(subject)) return subject;
   const isOnlyEnclosure = enclosed && rest.length <= 3;
   if (!message.words && !enclosed) return askForMore('What should the email say?');

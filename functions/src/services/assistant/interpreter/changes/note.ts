@@ -1,3 +1,4 @@
+import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { headOf } from '@server/services/assistant/interpreter/reading/mood';
@@ -56,5 +57,8 @@ export const note: Pattern = (clause, scene) => {
     tool: 'addNote' as const,
     input: { type: subject.type, record, text },
   }));
-  return changeOf(subject, `add that note to ${subject.label}`, ...calls);
+  const change = changeOf(subject, `add that note to ${subject.label}`, ...calls);
+  // "Note that X must not be deleted" is more likely said to the assistant than meant for the file.
+  const isAside = about && label === head && run.some((term) => is(term, ...DOUBT_CUES));
+  return isAside ? { ...change, care: 'confirm' } : change;
 };

@@ -22,7 +22,12 @@ export const remove: Pattern = (clause, scene) => {
     (term && is(clause.before(term, 'article', type), 'preposition')) ||
     clause.has('status') ||
     (type !== 'deadlines' && matches.length > 0 && nameCount > matches.length);
-  const asksFirst = care === 'confirm' || isWeak || isIndirect || is(clause.verb, 'vague');
+  const asksFirst =
+    care === 'confirm' ||
+    isWeak ||
+    isIndirect ||
+    is(clause.verb, 'vague') ||
+    clause.all('intent').some((one) => one.words.includes('need'));
 
   const summary = `delete ${matches.length === 1 ? `the ${specOf(type).noun} ` : ''}${label}`;
   return {

@@ -4,7 +4,10 @@ import {
   DETAIL_READERS,
   readClearing,
 } from '@server/services/assistant/interpreter/changes/edit-details';
-import { readStateEdit } from '@server/services/assistant/interpreter/changes/edit-state';
+import {
+  readStateEdit,
+  readWinning,
+} from '@server/services/assistant/interpreter/changes/edit-state';
 import { readValueEdit } from '@server/services/assistant/interpreter/changes/edit-value';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
@@ -16,7 +19,7 @@ import { changeOf, missingSubject } from '@server/services/assistant/interpreter
 import { RECORD_TYPES } from '@server/services/assistant/memory';
 import { allOf } from '@server/services/assistant/wording/markdown';
 
-const READERS = [...DETAIL_READERS, readDateEdit, readValueEdit, readStateEdit];
+const READERS = [...DETAIL_READERS, readDateEdit, readValueEdit, readStateEdit, readWinning];
 
 /** "Milo finished the survey" is the same news whoever did it. */
 function takeDoer(clause: Clause) {

@@ -20,9 +20,7 @@ const isOfSales = (clause: Clause) =>
 
 export const invoices: Pattern = (clause) => {
   const asksSum =
-    clause.has('total') &&
-    clause.has('overdue', 'open') &&
-    !clause.has('deadlines', 'name', 'leads');
+    clause.has('total') && clause.has('overdue', 'open') && !clause.has('deadlines', 'leads');
   const isOfSomeone = clause.has('revenue') && clause.has('name');
   const isCollected = clause.has('paid') && clause.has('when') && !clause.has('invoices');
   if (!(clause.has('invoices', 'owed', 'paid') || asksSum || isOfSomeone) || isCollected)

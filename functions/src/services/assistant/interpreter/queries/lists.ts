@@ -23,6 +23,7 @@ const HINTS: [RecordType, Cue[]][] = [
   ['deadlines', ['due', 'overdue', 'upcoming', 'agenda', 'next', 'open', 'done']],
   ['projects', ['active', 'on_hold', 'archived']],
   ['contacts', ['phoneValue', 'emailValue']],
+  ['leads', ['new']],
 ];
 
 function takeShow<S extends Cue = never>(clause: Clause, ...shows: S[]) {
@@ -113,7 +114,17 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
 
 function typesAskedFor(clause: Clause): RecordType[] {
   const nouns = clause.all(...RECORD_TYPES);
-  const hinted = HINTS.find(([, cues]) => clause.has(...cues))?.[0];
+  // "Who won the world cup?" has a hint, and is about something else.
+  const isStrange =
+    nouns.length === 0 &&
+    clause
+      .all('unknown')
+      .some(
+        (term) =>
+          says(clause.before(term), 'the') &&
+          !is(clause.before(term, 'article'), 'preposition', 'source'),
+      );
+  const [hinted] = HINTS.find(([, cues]) => !isStrange && clause.has(...cues)) ?? [];
   const [first, ...others] = nouns.flatMap((noun) =>
     hinted && is(noun, hinted) ? hinted : (RECORD_TYPES.find((type) => is(noun, type)) ?? []),
   );
@@ -136,8 +147,8 @@ export const lists: Pattern = (clause, scene) => {
   if (
     !clause.has(...RECORD_TYPES) &&
     clause.has('name') &&
-    clause.has('done') &&
-    !clause.has('not')
+    (clause.has('done') || clause.terms.some((term) => says(term, 'happening'))) &&
+    !clause.has('not', 'when', 'open')
   )
     return undefined;
 

@@ -91,7 +91,11 @@ export const record: Pattern = (clause, scene) => {
   const earlier = SINGLE_DETAILS.filter(
     (detail) => goesOn && String(lastQuery.input.only).includes(detail),
   );
-  const only = clause.has('value', 'due', 'status') ? [] : asked.length > 0 ? asked : earlier;
+  const only = clause.has('value', 'due', 'status', ...STATES)
+    ? []
+    : asked.length > 0
+      ? asked
+      : earlier;
   const what = (['notes', 'documents'] as const).find((files) => clause.has(files));
   clause.takeAll(
     ...SINGLE_DETAILS,

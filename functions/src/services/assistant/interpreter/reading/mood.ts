@@ -21,7 +21,8 @@ export function headOf(terms: readonly Term[]): Term | undefined {
   });
 
   const comma = terms.findIndex((term, index) => index > at && is(term, 'comma', 'colon'));
-  const hasLeadIn = is(terms[at], 'preposition') && comma > 0 && comma - at <= LEAD_IN_MAX_TERMS;
+  const hasLeadIn =
+    is(terms[at], 'preposition', 'when') && comma > 0 && comma - at <= LEAD_IN_MAX_TERMS;
   return hasLeadIn ? headOf(terms.slice(comma + 1)) : terms[at];
 }
 

@@ -56,7 +56,7 @@ function weekday(today: Day, name = '', which?: string) {
 }
 
 function calendarDay(text: string, today: Day, timeZone = '') {
-  const parser = MONTH_FIRST_ZONES.test(timeZone) ? casual : GB;
+  const parser = /[a-z]/.test(text) || MONTH_FIRST_ZONES.test(timeZone) ? casual : GB;
   const [result] = parser.parse(text, { instant: new Date(`${today}T12:00Z`), timezone: 0 });
   if (!result?.start.isCertain('day')) return undefined;
 

@@ -14,6 +14,7 @@ function compare(typed: string, meant: string, isWord: (word: string) => boolean
   if (isWord(typed) || typed.length < 3 || /\d/.test(typed + meant)) return undefined;
   // A possessive without its apostrophe.
   if (typed === `${meant}s`) return 'exact';
+  if (typed.length >= 4 && meant.length >= 8 && meant.startsWith(typed)) return 'typo';
   return isTypoOf(typed, meant, { dropFrom: 4, replaceFrom: 4 }) ? 'typo' : undefined;
 }
 

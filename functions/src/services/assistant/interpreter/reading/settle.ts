@@ -1,3 +1,4 @@
+import { STATES } from '@server/services/assistant/interpreter/slots/states';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import { RECORD_TYPES } from '@server/services/assistant/memory';
@@ -16,18 +17,36 @@ const BEFORE_MONTH = [
 ];
 const BOUNDS = ['before', 'after', 'until', 'till', 'since'];
 
-type Neighbours = { before?: Term; after?: Term; afterNext?: Term };
+type Neighbours = { before?: Term; after?: Term; afterNext?: Term; isOfProgress: boolean };
 
 /** Whether a word of the vocabulary or the calendar stands for a record here: "Email April", "Mark's". */
-function isNameHere(term: Term, { before, after }: Neighbours) {
+function isNameHere(term: Term, { before, after, isOfProgress }: Neighbours) {
   const { names = [] } = term;
   if (names.length === 0 || is(term, 'number', 'plural', ...RECORD_TYPES)) return false;
 
   if (names.some(({ type }) => type === 'contacts' || type === 'members')) {
     if (is(after, 'possessive') && !is(term, 'wh', 'it', ...GLUE)) return true;
+    if (
+      (!before || is(before, 'stop')) &&
+      is(
+        after,
+        'be',
+        'was',
+        'have',
+        'moved',
+        'hearsay',
+        'paid',
+        'owner',
+        ...(is(term, 'set') ? [] : STATES),
+      ) &&
+      !is(term, 'wh', 'it', ...GLUE)
+    )
+      return true;
     if (term.when) return !says(before, ...BEFORE_MONTH) && (term.isProper || !is(term, 'hedge'));
     if (is(before, 'mail', 'tell', 'contacts') && !is(term, ...GLUE)) return true;
   }
+  const isPhase = names.some(({ type, fit }) => type === 'phases' && fit === 'whole');
+  if (isPhase && (isOfProgress || (is(after, 'be') && !is(before, 'name')))) return true;
   if (term.when || is(term, 'channel', ...GLUE)) return false;
   if (term.isProper) return true;
   const isCalled = names.some(({ type, fit }) => fit === 'whole' && type !== 'phases');
@@ -36,6 +55,12 @@ function isNameHere(term: Term, { before, after }: Neighbours) {
 
 function settle(term: Term, neighbours: Neighbours): Term {
   const { before, after, afterNext } = neighbours;
+  // "A loft" is any loft, and not the one in a record's name.
+  const isCommonNoun =
+    says(before, 'a', 'an', 'another') &&
+    !term.isProper &&
+    !term.names?.some(({ fit }) => fit === 'whole');
+  if (is(term, 'name') && isCommonNoun) return { ...term, cues: ['unknown'] };
   if (is(term, 'name', 'quote')) return term;
   if (isNameHere(term, neighbours)) return { ...term, cues: ['name'] };
   if (term.when && says(before, ...BEFORE_MONTH, 'for'))
@@ -52,7 +77,13 @@ function settle(term: Term, neighbours: Neighbours): Term {
 }
 
 export function settleByNeighbours(terms: Term[]) {
+  const isOfProgress = terms.some((term) => is(term, 'percent') || says(term, 'phase'));
   return terms.map((term, at) =>
-    settle(term, { before: terms[at - 1], after: terms[at + 1], afterNext: terms[at + 2] }),
+    settle(term, {
+      before: terms[at - 1],
+      after: terms[at + 1],
+      afterNext: terms[at + 2],
+      isOfProgress,
+    }),
   );
 }

@@ -72,7 +72,10 @@ function isCreating(terms: Term[]) {
   const kindAt = rest.findIndex((term) => is(term, ...RECORD_TYPES));
   const isOfRecord =
     kindAt < 0 || has(rest.slice(0, kindAt), 'name') || says(rest[kindAt - 1], 'the');
-  return !isOfRecord && (is(head, 'create', 'new') || is(rest[kindAt - 1], 'new'));
+  const isIndefinite = says(rest[kindAt - 1], 'a', 'an') || is(rest[kindAt], 'plural');
+  return is(rest[kindAt - 1], 'new')
+    ? !is(head, 'set', 'remove', 'assign') || is(head, 'create')
+    : is(head, 'create', 'new') && (isIndefinite || !isOfRecord);
 }
 
 /** Mails, notes, tasks and prompts go on in the user's own words, which are not requests. */
@@ -85,7 +88,11 @@ function opensFreeText(terms: Term[]) {
     (is(head, 'send') && has(rest, 'letter')) ||
     (isCreating(terms) &&
       has(rest, 'deadlines') &&
-      rest.some((term, at) => says(term, 'to') && !is(rest[at + 1], 'name', 'article')))
+      rest.some((term, at) =>
+        says(term, 'to')
+          ? !is(rest[at + 1], 'name', 'article')
+          : term.words.startsWith('to ') && !is(term, 'deadlines'),
+      ))
   );
 }
 
@@ -133,8 +140,12 @@ function endsAt(current: Term[], separator: Term, rest: Term[]) {
     return !isDetail && !is(separator, 'colon') && (is(separator, 'stop') || startsClause(next));
   }
   if (is(separator, 'stop')) return true;
+  const isListOfNames = fromHead(current).every((term) =>
+    is(term, 'name', 'article', 'comma', 'and'),
+  );
+  if (isListOfNames && is(separator, 'and') && !startsOrder(next)) return false;
   if (has(current, 'all', 'plural') && moodOf(current) === 'order' && !startsOrder(next))
-    return is(next[0], 'wh', 'show', 'we', 'them');
+    return is(next[0], 'wh', 'show', 'we', 'it', 'them');
 
   const isAside =
     is(separator, 'comma') &&

@@ -40,6 +40,7 @@ const STANDS_FOR = new Map(
     wat: 'what',
     wats: 'whats',
     hw: 'how',
+    hav: 'have',
     mny: 'many',
     wk: 'week',
     nxt: 'next',

@@ -1,3 +1,4 @@
+import { findNamed } from '@server/services/assistant/interpreter/reading/name-index';
 import { specOf } from '@domain/collections';
 import { findContacts } from '@domain/queries/contacts';
 import { countOf, plural } from '@domain/rules/words';
@@ -14,7 +15,11 @@ import {
 } from '@server/services/assistant/interpreter/slots/filters';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
-import { type Subject, takeSubject } from '@server/services/assistant/interpreter/slots/subject';
+import {
+  type Subject,
+  takeSubject,
+  toSubject,
+} from '@server/services/assistant/interpreter/slots/subject';
 import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory';
 import {
   selectDeadlines,
@@ -59,6 +64,11 @@ function takeBulk<T extends RecordType>(
 ): Subject<T> | Saying {
   const except = clause.find('except');
   const isSweeping = clause.takeAll('all');
+  clause.use(
+    ...clause.terms.filter(
+      (term) => says(term, 'that', 'which') && is(clause.after(term), 'be', 'have', 'source'),
+    ),
+  );
   const spared = takeExceptions(clause, type);
   clause.takeAll(type);
 
@@ -83,6 +93,22 @@ function takeBulk<T extends RecordType>(
   return { type, ids, matches: [], label: countOf(ids.length, noun), care };
 }
 
+/** "The overdue deadline", "the lead from Instagram": a filter that must leave exactly one. */
+function takeDescribed<T extends RecordType>(clause: Clause, scene: Scene, types: readonly T[]) {
+  const type = types.find((one) => clause.has(one));
+  if (!type || clause.mood !== 'order' || clause.has('unknown')) return undefined;
+  clause.takeAll(type);
+
+  const unread = clause.leftovers().length;
+  const ids = SELECT[type](clause, scene).map(({ id }) => id);
+  const matches = findNamed(scene, (one) => one.type === type && ids.includes(one.id));
+  if (clause.leftovers().length === unread || matches.length === 0) return undefined;
+  if (matches.length === 1) return toSubject(type, matches);
+  return say(
+    `That fits ${countOf(matches.length, specOf(type).noun)}. Say it again with a name, or with “all”.`,
+  );
+}
+
 /** The subject of a change: records by name, or all those that fit a filter. */
 export function takeTargets<T extends RecordType>(
   clause: Clause,
@@ -93,7 +119,8 @@ export function takeTargets<T extends RecordType>(
   const except = clause.find('except');
   const isNamed =
     type && namesOf(clause, type).some((term) => !except || term.start < except.start);
-  if (!type || isNamed || clause.has('them')) return takeSubject(clause, scene, types);
+  if (!type || isNamed || clause.has('them'))
+    return takeSubject(clause, scene, types) ?? takeDescribed(clause, scene, types);
   return clause.mood === 'order' || (clause.has('all') && clause.has('be'))
     ? takeBulk(clause, scene, type)
     : undefined;

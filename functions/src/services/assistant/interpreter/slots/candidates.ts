@@ -35,7 +35,7 @@ function kindBeside(clause: Clause, term: Term) {
 }
 
 /** "April's deal" is the deal of the contact April, and "the client on X" the contact of X. */
-function related(scene: Scene, named: NameMatch[], kind: Term) {
+export function related(scene: Scene, named: NameMatch[], kind: Term) {
   return findNamed(
     scene,
     (other) =>
@@ -91,7 +91,10 @@ export function findCandidates(clause: Clause, scene: Scene, types: readonly Ref
         parents.add(parent);
         return {
           ...child,
-          matches: own,
+          // Two names that agree are no guess.
+          matches: own.map((one) =>
+            one.spelling === 'guess' ? { ...one, spelling: 'typo' as const } : one,
+          ),
           support: [...child.support, parent.term, ...parent.support],
         };
       }

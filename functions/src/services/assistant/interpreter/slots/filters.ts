@@ -35,7 +35,8 @@ export function takePeriod(clause: Clause, side: 'ahead' | 'behind'): Partial<Da
   const bound = clause.before(term, 'article');
   clause.takeAll('bound');
   if (last) return { from, to: last.to };
-  if (says(bound, 'before')) return { to: addDays(term.when.isDay ? to : from, -1) };
+  // "Before the end of the month" takes in its last day.
+  if (says(bound, 'before')) return { to: term.when.isDay && from < to ? to : addDays(from, -1) };
   if (says(bound, 'after')) return { from: addDays(to, 1) };
   if (says(bound, 'since')) return { from };
   return says(bound, 'by', 'until', 'till') ? { to } : { from, to };

@@ -69,7 +69,7 @@ export function namePart(run: readonly Term[]) {
     if (term.isProper || at === 0) return false;
     if (says(term, ...WITHIN_NAME))
       return !says(term, "'s", 'of') && !run.slice(at + 1, at + 3).some((next) => next.isProper);
-    return is(term, 'preposition', ...ENDS_NAME);
+    return is(term, 'preposition', 'particle', ...ENDS_NAME);
   });
   return trimmed(end < 0 ? run : run.slice(0, end));
 }

@@ -18,26 +18,31 @@ function asStudioWritesIt({ leads }: Scene, typed: string) {
   return known ?? (usual === foldText(typed) ? typed : usual);
 }
 
+/** "The trade fair leads", where that is a source which the studio has. */
+function knownSource(clause: Clause, { leads }: Scene) {
+  const words = clause.all('unknown');
+  const typed = foldText(clause.textOf(words));
+  return clause.has('plural') && leads.some(({ source }) => foldText(source) === typed)
+    ? words
+    : [];
+}
+
 /** A known channel, or any words after "source" or "via". After "from" may stand the lead's own name. */
 export function takeSource(clause: Clause, scene: Scene, trustsFrom = true) {
   const prepositions = ['via', 'through', ...(trustsFrom ? ['from'] : [])];
   const channel = clause.all('channel').findLast((term) => !clause.after(term)?.isProper);
   const label =
     clause.find('source') ?? clause.all('preposition').find((term) => says(term, ...prepositions));
-  const words = channel ? [channel] : label ? phraseAfter(clause, label) : [];
+  const words = channel
+    ? [channel]
+    : label
+      ? phraseAfter(clause, label)
+      : knownSource(clause, scene);
   if (!words.some((term) => is(term, 'channel', 'unknown', 'name'))) return undefined;
 
   clause.use(...words);
-  const who = label && clause.before(label);
-  clause.use(
-    label,
-    is(who, 'it', 'them', 'wh') &&
-      clause.mood !== 'question' &&
-      !is(label, 'preposition') &&
-      clause.all('name', 'unknown').length > 0
-      ? who
-      : undefined,
-  );
+
+  clause.use(label);
   const isSlip = channel && foldText(channel.text) !== channel.words;
   return asStudioWritesIt(scene, isSlip ? channel.words : clause.textOf(words));
 }

@@ -13,6 +13,7 @@ import {
   findCandidates,
   isListedAfter,
   KINDS,
+  related,
 } from '@server/services/assistant/interpreter/slots/candidates';
 import { askWhich, notFound } from '@server/services/assistant/interpreter/slots/questions';
 import type { Ref } from '@server/services/assistant/memory';
@@ -31,7 +32,11 @@ export type Subject<T extends Ref['type']> = {
   care: Change['care'];
 };
 
-function toSubject<T extends Ref['type']>(type: T, matches: NameMatch[], term?: Term): Subject<T> {
+export function toSubject<T extends Ref['type']>(
+  type: T,
+  matches: NameMatch[],
+  term?: Term,
+): Subject<T> {
   const isExact = matches.every(({ fit, spelling }) => fit === 'whole' && spelling === 'exact');
   const isGuess = matches.some(({ spelling }) => spelling === 'guess');
   return {
@@ -78,21 +83,16 @@ function takeFocus<T extends Ref['type']>(clause: Clause, scene: Scene, types: r
   if (clause.has('name') || (!pronoun && (clause.has('unknown', 'all') || is(kind, 'plural'))))
     return undefined;
 
-  const matches = scene.memory.focus
-    .filter(
-      ({ type }) => types.includes(type as T) && (!kind || kind.cues.some((cue) => cue === type)),
-    )
-    .flatMap((ref) => {
-      // A record that this message is about to add has only its name.
-      const planned: NameMatch = {
-        ...ref,
-        name: ref.id,
-        parentId: null,
-        fit: 'whole',
-        spelling: 'exact',
-      };
-      return ref.isPlanned ? [planned] : namedBy(scene, ref);
-    });
+  const focus = scene.memory.focus.flatMap((ref): NameMatch[] =>
+    // A record that this message is about to add has only its name.
+    ref.isPlanned
+      ? [{ ...ref, name: ref.id, parentId: null, fit: 'whole', spelling: 'exact' }]
+      : namedBy(scene, ref),
+  );
+  const meant = kind && says(pronoun, 'his', 'her', 'their') ? related(scene, focus, kind) : focus;
+  const matches = meant.filter(
+    ({ type }) => types.includes(type as T) && (!kind || kind.cues.some((cue) => cue === type)),
+  );
   const [first] = matches;
   if (!first) return undefined;
 
@@ -127,7 +127,9 @@ export function changeOf(
 
 /** What to say to an order whose subject could not be found. */
 export function missingSubject(clause: Clause): Saying {
-  const name = clause.find('unknown') ?? (clause.has(...KINDS) ? clause.find('name') : undefined);
+  const name =
+    clause.find('unknown') ??
+    (clause.terms.some((term) => is(term, ...KINDS)) ? clause.find('name') : undefined);
   if (name) return notFound(clause, name);
   return clause.has('name')
     ? say('That does not apply to this kind of record, so I have changed nothing.')

@@ -20,7 +20,7 @@ export type Cue =
 export const VERB_CUES = Object.keys(VERBS) as Cue[];
 export const DOUBT_CUES = Object.keys(DOUBTS) as Cue[];
 export const SEPARATORS: Cue[] = ['stop', 'comma', 'colon', 'and', 'link', 'reason'];
-export const PLEASANTRIES: Cue[] = ['filler', 'polite', 'intent', 'greeting', 'thanks', 'yes'];
+export const PLEASANTRIES: Cue[] = ['filler', 'polite', 'intent', 'greeting', 'thanks'];
 /** Words that a request means the same without. */
 export const GLUE: Cue[] = [
   ...SEPARATORS,
@@ -51,7 +51,9 @@ const NOT_TYPOS = new Set(
   plaid last old tick trick stick fist lose loose hose hone cause unset unsent resent dent bring brig
   filed fled ream steam rend trial liver plans planner planners prince stair stairs stone tile tiles
   print paint plant plants floor flat house barn shed wall walls hall chair chairs drawn board
-  competition conversation conservation`.split(/\s+/),
+  thanking asking telling letting reminding attaching competition conversation conservation`.split(
+    /\s+/,
+  ),
 );
 
 /** The vocabulary's word that an unknown one is a slip for. An ending is no slip: it changes the sense. */
@@ -60,7 +62,9 @@ export function correctWord(word: string) {
 
   for (const known of WORDS) {
     const isInflection = word.startsWith(known) && /^[dnry]$/.test(word.slice(known.length));
-    if (!isInflection && isTypoOf(word, known, { dropFrom: 5, replaceFrom: 7 })) return known;
+    // Few everyday words look like "leads" or "tasks", and to mistake one only asks a question.
+    const leniency = { dropFrom: 5, replaceFrom: cuesOf(known)?.includes('plural') ? 5 : 7 };
+    if (!isInflection && isTypoOf(word, known, leniency)) return known;
   }
   return word;
 }

@@ -2,7 +2,7 @@ import { completeRequest, isNo, isYes } from '@server/services/assistant/interpr
 import type { Change } from '@server/services/assistant/interpreter/meaning';
 import { EXAMPLES } from '@server/services/assistant/interpreter/queries/studio';
 import { readClause, type Reading } from '@server/services/assistant/interpreter/read-clause';
-import { isVerb } from '@server/services/assistant/interpreter/reading/mood';
+import { isVerb, headOf } from '@server/services/assistant/interpreter/reading/mood';
 import { readTerms } from '@server/services/assistant/interpreter/reading/read-terms';
 import { splitClauses } from '@server/services/assistant/interpreter/reading/split-clauses';
 import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
@@ -36,8 +36,8 @@ function only(steps: Step[], choices: string[] = []): Interpretation {
   return { steps, choices, awaiting: {}, isPlainQuestion: false };
 }
 
-/** What "it" means in the next clause. After anything unclear it means nothing. */
-function focusAfter({ clause, meaning }: Reading, focus: Ref[]): Ref[] {
+/** What "it" means in the next clause. After anything unclear it means nothing. `isOwn` where this message set it. */
+function focusAfter({ clause, meaning }: Reading, focus: Ref[], isOwn: boolean): Ref[] {
   if (meaning?.kind === 'change' && meaning.care !== 'confirm' && !clause.has('unknown'))
     return meaning.targets;
 
@@ -48,7 +48,13 @@ function focusAfter({ clause, meaning }: Reading, focus: Ref[]): Ref[] {
         (other?.isProper || !term.names?.some(({ fit }) => fit === 'whole')),
     );
   const names = clause.terms.filter((term) => is(term, 'name'));
-  if (names.length === 0 && meaning?.kind !== 'query' && !clause.has('unknown')) return focus;
+  const goesOn =
+    is(headOf(clause.terms), 'it', 'them', 'we') && !clause.terms.some(({ isProper }) => isProper);
+  if (
+    names.length === 0 &&
+    ((goesOn && isOwn) || (meaning?.kind !== 'query' && !clause.has('unknown')))
+  )
+    return focus;
   return names
     .filter(isClear)
     .flatMap((term) =>
@@ -60,7 +66,7 @@ function readClauses(clauses: Term[][], text: string, scene: Scene) {
   let { focus } = scene.memory;
   return clauses.map((terms) => {
     const reading = readClause(terms, text, { ...scene, memory: { ...scene.memory, focus } });
-    focus = focusAfter(reading, focus);
+    focus = focusAfter(reading, focus, focus !== scene.memory.focus);
     return reading;
   });
 }
@@ -101,7 +107,9 @@ function respond(readings: Reading[], request: Request): Interpretation {
 
   for (const [at, reading] of readings.entries()) {
     const { meaning, clause, unread } = reading;
-    const isRemark = clause.mood !== 'question' && unread.length > 0;
+    const isRemark =
+      clause.mood === 'order' ||
+      (unread.length > 0 && !clause.terms.some((term) => is(term, 'wh', 'show', 'questionMark')));
     const isForbidding = unread.some(
       (term) => is(term, 'not') && isVerb(clause.after(term, 'filler', 'preposition')),
     );

@@ -15,13 +15,13 @@ const leaves = ({ unread }: Reading, ...cues: Cue[]) => unread.some((term) => is
 function takesBack(later: Reading, { clause }: Reading) {
   const { terms } = later.clause;
   if (terms.some((term) => is(term, 'retract'))) return true;
-  if (!leaves(later, 'not')) return false;
+  const not = terms.findIndex((term) => is(term, 'not'));
+  if (not < 0 || (later.meaning?.kind === 'change' && !leaves(later, 'not'))) return false;
 
-  const verb = later.unread.find(isVerb);
+  const verb = terms.slice(not).find(isVerb);
   if (!verb)
-    return (
-      later.unread.every((term) => is(term, 'not', 'hedge', 'auxiliary', 'it', 'when')) &&
-      !terms.some((term) => is(term, 'name'))
+    return terms.every((term) =>
+      is(term, 'not', 'hedge', 'auxiliary', 'it', 'when', 'bound', ...GLUE),
     );
   const isOfAnother = terms.some(
     (term) => is(term, 'name') && !clause.terms.some((own) => own.words === term.words),
@@ -53,6 +53,18 @@ function governs(earlier: Reading, { clause }: Reading) {
   );
 }
 
+/** "If she signs, …" does. "…, I rang her after lunch" does not. */
+function setsCondition(reading: Reading) {
+  const isOwnStory = is(headOf(reading.clause.terms), 'we', 'them', 'it');
+  return isOwnStory
+    ? reading.unread.some(
+        (term) =>
+          says(term, 'if', 'unless', 'once', 'when') &&
+          is(reading.clause.before(term), 'and', 'link', 'comma'),
+      )
+    : leaves(reading, 'condition', 'bound');
+}
+
 /** "…, right?", "…, is it?" */
 function isTagQuestion({ clause: { terms, verb } }: Reading) {
   const asksMore = terms.some((term) => is(term, 'wh', 'show', 'name', 'plural'));
@@ -67,7 +79,12 @@ function framesAllAfter({ clause, unread }: Reading) {
 
   const [only, ...others] = clause.terms.filter((term) => !is(term, ...GLUE));
   const isToColleague = others.length === 0 && bestOf(only?.names, ['members']).length > 0;
-  return isToColleague || says(last, 'never', 'dont') || (says(last, 'not') && says(only, 'do'));
+  const isLeftHanging = clause.terms.some(
+    (term) =>
+      is(clause.after(term), 'comma') &&
+      (says(term, 'never', 'dont') || (says(term, 'not') && says(only, 'do'))),
+  );
+  return isToColleague || isLeftHanging;
 }
 
 /** A negation, a condition, a plan or hearsay: then the change is not even offered. */
@@ -80,7 +97,8 @@ export function isVetoed(readings: Reading[], at: number) {
 
   return (
     leaves(reading, ...DOUBT_CUES) ||
-    told.some((other) => leaves(other, 'condition', 'bound')) ||
+    leaves(reading, 'bound') ||
+    told.some(setsCondition) ||
     (isNews && (isChecked || told.some((other) => leaves(other, 'hedge', 'hearsay')))) ||
     readings.slice(0, at).some(framesAllAfter) ||
     (earlier !== undefined && governs(earlier, reading)) ||

@@ -64,7 +64,9 @@ export function takeCreation(clause: Clause): Creation | undefined {
   }
 
   const isDated =
-    says(verb, ...DATING_VERBS) && clause.has('when') && !clause.has('number', 'span', 'duration');
+    (says(verb, ...DATING_VERBS) || (says(verb, 'put') && clause.has('quote'))) &&
+    clause.has('when') &&
+    !clause.has('number', 'span', 'duration');
   const isKnown = namesOf(clause, 'deadlines').some(({ names }) =>
     names?.some(({ fit }) => fit === 'whole'),
   );

@@ -11,6 +11,8 @@ import {
   restAfter,
   takeText,
   trimmed,
+  firstRun,
+  namePart,
 } from '@server/services/assistant/interpreter/slots/free-text';
 import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
 import { takeSource } from '@server/services/assistant/interpreter/slots/source';
@@ -56,7 +58,11 @@ const readNewName: EditReader = (clause) => {
   const called = clause.all('called').find((term) => says(clause.before(term), 'now'));
   const label = is(clause.verb, 'rename') ? clause.verb : clause.find('title');
   const pivot = called ?? (label && pivotAfter(clause, label));
-  const name = pivot && takeText(clause, phraseAfter(clause, pivot));
+  const rest = pivot ? firstRun(clause, clause.following(pivot)) : [];
+  const isAllName =
+    rest.every((term) => term.isProper || !is(term, 'when', ...DOUBT_CUES)) &&
+    !rest.slice(1).some(({ names }) => names?.some(({ fit }) => fit === 'whole'));
+  const name = takeText(clause, isAllName && is(rest.at(-1), 'unknown') ? rest : namePart(rest));
   if (!name) return undefined;
 
   clause.use(label, pivot);

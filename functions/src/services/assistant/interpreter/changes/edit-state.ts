@@ -153,7 +153,9 @@ export const readStateEdit: EditReader = (clause, scene) => {
       return {
         fields: fieldsOf(subject.type, state),
         words: `to ${sayStatus(state)}`,
-        isUnsure: isStatement && (stepsBack || isLooselyPut(clause, target, subject)),
+        isUnsure: isStatement
+          ? stepsBack || isLooselyPut(clause, target, subject)
+          : subject.type === 'projects' && says(target, 'close', 'finish'),
       };
     },
   };

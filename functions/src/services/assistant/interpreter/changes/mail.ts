@@ -131,7 +131,9 @@ export const mail: Pattern = (clause, scene) => {
     : end;
   clause.use(...clause.all('letter').filter(({ start }) => start <= from.start));
 
-  const rest = restAfter(clause, from);
+  const heading = clause.all('quote').find((term) => says(clause.before(term, 'colon'), 'subject'));
+  if (heading) clause.use(...clause.following(from).filter(({ start }) => start <= heading.start));
+  const rest = restAfter(clause, heading ?? from);
   const mentionsAttaching = rest.some((term) => /^(attach|enclos)/.test(term.words));
   const isEnclosed =
     document &&
@@ -156,6 +158,8 @@ export const mail: Pattern = (clause, scene) => {
     missingSubject(clause);
   if (isSaying(subject)) return subject;
   const isOnlyEnclosure = enclosed && rest.length <= 3;
+  if (!message.words && clause.terms.some((term) => term.words.startsWith('follow up')))
+    Object.assign(message, { frame: 'purpose', words: 'follow up on our last conversation' });
   if (!message.words && !enclosed) return askForMore('What should the email say?');
 
   const { frame, words } = isOnlyEnclosure
@@ -168,6 +172,7 @@ export const mail: Pattern = (clause, scene) => {
       record: to.id,
       documents: enclosed && [enclosed.id],
       ...composeMail(scene, to, frame, words),
+      ...(heading && { subject: heading.text }),
     },
   }));
   return changeOf(subject, `draft an email to ${subject.label}`, ...calls);

@@ -48,8 +48,8 @@ export const note: Pattern = (clause, scene) => {
     run.filter((term) => term !== about),
   );
 
-  const subject =
-    takeSubject(clause, scene, ['projects', 'leads', 'contacts']) ?? missingSubject(clause);
+  const subject = takeSubject(clause, scene, ['projects', 'leads', 'contacts']);
+  if (!subject) return about ? undefined : missingSubject(clause);
   if (isSaying(subject)) return subject;
   if (!text) return askForMore('What should the note say?');
 

@@ -39,6 +39,16 @@ export const update: Pattern = (clause, scene) => {
   if (!isOrder && clause.mood === 'order') return undefined;
   if (!isOrder) takeDoer(clause);
 
+  // "Record that …", "update it to say …".
+  const telling = clause.terms.find(
+    (term) => says(term, 'say', 'show', 'reflect') && says(clause.before(term), 'to'),
+  );
+  const opener = clause.verb && clause.after(clause.verb);
+  if (says(clause.verb, 'record', 'log', 'note') && says(opener, 'that') && clause.has('name'))
+    clause.use(opener);
+  if (isOrder && telling)
+    clause.use(telling, ...clause.following(telling).filter((term) => is(term, 'it', 'them')));
+
   const readers = is(clause.verb, 'remove') && !is(clause.verb, 'set') ? [readClearing] : READERS;
   const edits = readers.flatMap((read) => read(clause, scene) ?? []);
   if (edits.length === 0) return undefined;

@@ -21,8 +21,14 @@ export function headOf(terms: readonly Term[]): Term | undefined {
   });
 
   const comma = terms.findIndex((term, index) => index > at && is(term, 'comma', 'colon'));
+  const isTopic =
+    is(terms[at], 'name') &&
+    comma === at + 1 &&
+    isVerb(headOf(terms.slice(comma + 1, comma + LEAD_IN_MAX_TERMS)));
   const hasLeadIn =
-    is(terms[at], 'preposition', 'when') && comma > 0 && comma - at <= LEAD_IN_MAX_TERMS;
+    (isTopic || is(terms[at], 'preposition', 'when')) &&
+    comma > 0 &&
+    comma - at <= LEAD_IN_MAX_TERMS;
   return hasLeadIn ? headOf(terms.slice(comma + 1)) : terms[at];
 }
 
@@ -31,7 +37,14 @@ export function moodOf(terms: readonly Term[]): Mood {
   const has = (cue: 'polite' | 'intent' | 'questionMark') => terms.some((term) => is(term, cue));
   const isAsked = has('questionMark') && !(has('polite') && isVerb(head));
 
-  if (isAsked || is(head, 'wh', 'auxiliary', 'show')) return 'question';
+  // "Had a call with June" only leaves out its "I".
+  const isClipped =
+    head &&
+    says(head, 'had', 'did') &&
+    terms
+      .slice(terms.indexOf(head) + 1)
+      .findIndex((term) => says(term, 'a', 'an') || is(term, 'duration')) === 0;
+  if (isAsked || (is(head, 'wh', 'auxiliary', 'show') && !isClipped)) return 'question';
   if (!isVerb(head)) return has('intent') ? 'wish' : 'statement';
   // "I want to finish the report" is about the work, not about the record.
   return has('intent') && is(head, 'setState', 'convert', 'send', 'chase') ? 'wish' : 'order';

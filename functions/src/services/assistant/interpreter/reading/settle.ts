@@ -15,9 +15,16 @@ const BEFORE_MONTH = [
   'next',
   'last',
 ];
+const LOOK_AHEAD_TERMS = 12;
 const BOUNDS = ['before', 'after', 'until', 'till', 'since'];
 
-type Neighbours = { before?: Term; after?: Term; afterNext?: Term; isOfProgress: boolean };
+type Neighbours = {
+  before?: Term;
+  after?: Term;
+  afterNext?: Term;
+  isOfProgress: boolean;
+  later: Term[];
+};
 
 /** Whether a word of the vocabulary or the calendar stands for a record here: "Email April", "Mark's". */
 function isNameHere(term: Term, { before, after, isOfProgress }: Neighbours) {
@@ -54,7 +61,7 @@ function isNameHere(term: Term, { before, after, isOfProgress }: Neighbours) {
 }
 
 function settle(term: Term, neighbours: Neighbours): Term {
-  const { before, after, afterNext } = neighbours;
+  const { before, after, afterNext, later } = neighbours;
   // "A loft" is any loft, and not the one in a record's name.
   const isCommonNoun =
     says(before, 'a', 'an', 'another') &&
@@ -70,6 +77,20 @@ function settle(term: Term, neighbours: Neighbours): Term {
 
   if (says(term, ...BOUNDS) && (after?.when || (says(after, 'the') && afterNext?.when)))
     return { ...term, cues: ['bound'] };
+  const namesNewRecord =
+    says(after, 'a') &&
+    later.slice(1, 3).some((one) => is(one, ...RECORD_TYPES)) &&
+    later.some((one) => is(one, 'called'));
+  if (says(term, 'i need', 'i want', 'i would like') && namesNewRecord)
+    return { ...term, cues: ['create'] };
+  // "It should be 13,000, please fix it" is a correction.
+  const asksForFix = later.some(
+    (one, at) =>
+      says(one, 'update', 'fix', 'correct', 'change') &&
+      is(later[at + 1], 'it') &&
+      is(later[at - 1], 'polite', 'comma', 'stop'),
+  );
+  if (says(term, 'should') && says(after, 'be') && asksForFix) return { ...term, cues: ['filler'] };
   if (says(term, 'as') && is(after, 'we', 'it', 'them')) return { ...term, cues: ['reason'] };
   if (says(term, 'when') && after && !is(after, 'auxiliary', 'be', 'stop') && !is(before, 'show'))
     return { ...term, cues: ['condition'] };
@@ -83,6 +104,7 @@ export function settleByNeighbours(terms: Term[]) {
       before: terms[at - 1],
       after: terms[at + 1],
       afterNext: terms[at + 2],
+      later: terms.slice(at + 1, at + LOOK_AHEAD_TERMS),
       isOfProgress,
     }),
   );

@@ -127,6 +127,36 @@ function isParallel(current: Term[], next: Term[]) {
   return moodOf(current) !== 'question' && isComplete(current) && isComplete(untilSeparator(next));
 }
 
+/** "Add a lead called A and a contact called B", "… and another called B". */
+function isAnother(separator: Term, [article, ...rest]: Term[]) {
+  return (
+    is(separator, 'and') &&
+    says(article, 'a', 'an', 'another') &&
+    has(rest.slice(0, 2), 'called', ...RECORD_TYPES)
+  );
+}
+
+/** What the next clause takes over from this one: "could you", and the verb if it has none. */
+function lentTerms(current: Term[], separator: Term, next: Term[]) {
+  const manner = is(separator, 'stop', 'reason')
+    ? []
+    : current.filter((term) => is(term, 'polite', 'intent'));
+  const verb = fromHead(current).slice(0, 1);
+  if (isCreating(current) && isAnother(separator, next)) {
+    const kind = has(next.slice(0, 3), ...RECORD_TYPES)
+      ? []
+      : current.filter((term) => is(term, ...RECORD_TYPES));
+    return [...manner, ...verb, ...kind.slice(0, 1)];
+  }
+
+  const lacksVerb =
+    moodOf(current) === 'order' &&
+    is(separator, 'and', 'comma') &&
+    !startsClause(next) &&
+    isParallel(current, next);
+  return lacksVerb ? [...manner, ...verb] : startsOrder(next) ? manner : [];
+}
+
 function endsAt(current: Term[], separator: Term, rest: Term[]) {
   const next = fromHead(rest);
   if (next.length === 0) return false;
@@ -136,6 +166,7 @@ function endsAt(current: Term[], separator: Term, rest: Term[]) {
 
   const segment = untilSeparator(next);
   if (isCreating(current) && moodOf([...current, separator]) !== 'question') {
+    if (isAnother(separator, next)) return true;
     const isDetail = !startsOrder(next) && !is(next[0], 'wh', 'name') && has(segment, ...DETAILS);
     return !isDetail && !is(separator, 'colon') && (is(separator, 'stop') || startsClause(next));
   }
@@ -143,7 +174,15 @@ function endsAt(current: Term[], separator: Term, rest: Term[]) {
   const isListOfNames = fromHead(current).every((term) =>
     is(term, 'name', 'article', 'comma', 'and'),
   );
-  if (isListOfNames && is(separator, 'and') && !startsOrder(next)) return false;
+  // "Mill Lane: add a deadline" gives its order a topic. "Milo, add a deadline" gives it to Milo.
+  const isTopic =
+    !has(segment, 'it', 'them') &&
+    !current.some(({ names }) => names?.some(({ type }) => type === 'members'));
+  if (
+    isListOfNames &&
+    (startsOrder(next) ? isTopic && !is(separator, 'and') : is(separator, 'and'))
+  )
+    return false;
   if (has(current, 'all', 'plural') && moodOf(current) === 'order' && !startsOrder(next))
     return is(next[0], 'wh', 'show', 'we', 'it', 'them');
 
@@ -178,22 +217,8 @@ export function splitClauses(terms: Term[]) {
   for (const [at, term] of terms.entries()) {
     const rest = terms.slice(at + 1, at + LOOK_AHEAD_TERMS);
     if (is(term, ...SEPARATORS) && endsAt(current, term, rest)) {
-      const next = fromHead(rest);
-      const lendsVerb =
-        moodOf(current) === 'order' &&
-        is(term, 'and', 'comma') &&
-        !startsClause(next) &&
-        isParallel(current, next);
       clauses.push([...current, term]);
-      // "Could you" and "I want to" reach over the whole sentence.
-      const manner = is(term, 'stop', 'reason')
-        ? []
-        : current.filter((one) => is(one, 'polite', 'intent'));
-      current = lendsVerb
-        ? [...manner, ...fromHead(current).slice(0, 1)]
-        : startsOrder(next)
-          ? manner
-          : [];
+      current = lentTerms(current, term, fromHead(rest));
     } else if (runsOn(current, [term, ...rest])) {
       clauses.push(current);
       current = [term];

@@ -4,7 +4,7 @@ import { findContacts } from '@domain/queries/contacts';
 import { countOf, plural } from '@domain/rules/words';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { say, type Saying } from '@server/services/assistant/interpreter/meaning';
-import { is } from '@server/services/assistant/interpreter/reading/term';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
 import {
   takeContactFilter,

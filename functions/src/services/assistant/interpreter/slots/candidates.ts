@@ -27,9 +27,14 @@ export function bestOf(matches: readonly NameMatch[] = [], types?: readonly Ref[
 /** "The lead X", "the X deal", "X's project", "the deadline for X". */
 function kindBeside(clause: Clause, term: Term) {
   const before = clause.before(term, 'called', 'colon', 'article');
+  // "April accepted our proposal."
+  const offer =
+    clause.mood === 'statement' && clause.all('name').length === 1
+      ? clause.all('deals').find((kind) => !is(kind, 'plural'))
+      : undefined;
   const beforeLink =
     before && says(before, 'for', 'with', 'on', 'of') ? clause.before(before) : before;
-  return [clause.after(term, 'possessive', 'overdue', 'open'), beforeLink].find(
+  return [clause.after(term, 'possessive', 'overdue', 'open'), beforeLink, offer].find(
     (kind) => kind && clause.isFree(kind) && is(kind, ...KINDS) && !is(kind, 'status'),
   );
 }

@@ -1,6 +1,10 @@
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
-import { type Cue, SEPARATORS } from '@server/services/assistant/interpreter/vocabulary/cues';
+import {
+  type Cue,
+  SEPARATORS,
+  VERB_CUES,
+} from '@server/services/assistant/interpreter/vocabulary/cues';
 
 const PADDING = [
   'for me',
@@ -32,6 +36,9 @@ const ENDS_NAME: Cue[] = [
   'link',
   'when',
   'bound',
+  'called',
+  'moved',
+  'plural',
 ];
 const WITHIN_NAME = ['of', 'on', 'in', 'at', "'s"];
 
@@ -67,6 +74,7 @@ export function firstRun(clause: Clause, terms: readonly Term[]): Term[] {
 export function namePart(run: readonly Term[]) {
   const end = run.findIndex((term, at) => {
     if (term.isProper || at === 0) return false;
+    if (is(term, 'and')) return is(run[at + 1], 'article', ...VERB_CUES) && !run[at + 1]?.isProper;
     if (says(term, ...WITHIN_NAME))
       return !says(term, "'s", 'of') && !run.slice(at + 1, at + 3).some((next) => next.isProper);
     return is(term, 'preposition', 'particle', ...ENDS_NAME);

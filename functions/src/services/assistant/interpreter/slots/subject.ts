@@ -68,7 +68,11 @@ function takeNamed<T extends Ref['type']>(clause: Clause, scene: Scene, found: C
     if (previous && (matches.length === 0 || !isListedAfter(clause, previous.term, term))) break;
 
     const determiner = clause.before(term);
-    clause.use(term, ...support, says(determiner, 'that', 'this', 'both') ? determiner : undefined);
+    clause.use(
+      term,
+      ...support,
+      says(determiner, 'that', 'this', 'both') || is(determiner, 'called') ? determiner : undefined,
+    );
     if (matches.length > 1) return askWhich(scene, term, matches);
     chosen.push(...matches);
   }

@@ -21,7 +21,7 @@ export const DOUBTS = {
     am planning, are planning, is planning, was planning, were planning, the plan is, the goal is,
     the aim is, ideally, if only, in the running, on track to, bound to, due to be, scheduled to,
     waiting, awaiting, assume, assumed, could have, just about, make sure, ensure, promised,
-    promise, promises, needs doing, need doing, needs to be done, needs finishing`,
+    promise, promises, needs doing, need doing, needs to be done, needs finishing, false`,
   hearsay: `say, says, said, saying, told, tells, hear, heard, apparently, supposedly, allegedly,
     reportedly, according to, rumour, rumor, word is, claims, claimed, reckons, thinks, believes,
     mentioned, wrote, writes, reads, suggests, suggested, asked, asks, typed`,

@@ -14,7 +14,7 @@ export const GRAMMAR = {
     awesome, yay, hooray, woohoo, phew, sadly, unfortunately, alas, ugh, oops, sorry, damn, wow,
     correction, i am afraid, turns out, it turns out, guess what, accordingly, duplicate, record,
     records, entry, crm, system, database, list, books, app, studio, practice, firm, on file,
-    after all, yes, yep, yeah, yup, sure`,
+    after all, yes, yep, yeah, yup, sure, can be marked, can now be marked, can be set`,
   polite: `please, pls, plz, kindly, can you, could you, would you, will you, can u, could u,
     can you maybe, could you maybe, can you possibly, could you possibly, could you perhaps,
     would you mind, do you mind, would you be able to, are you able to, would you be so kind as to,
@@ -62,7 +62,7 @@ export const GRAMMAR = {
     check whether, see if, tell me if, tell me whether, know if, know whether, add up, sum up,
     total up, count, i need to know, i want to know, i would like to know, i need to see,
     i want to see, i would like to see, wondering, i wonder, curious, confirm, verify, double check,
-    find out`,
+    find out, reflect`,
 
   possessive: "'s",
   we: 'i, we, ive, weve, im',

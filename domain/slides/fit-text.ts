@@ -1,3 +1,4 @@
+import { sumOf } from '@domain/rules/sum';
 import type { Typeface } from '@domain/schemas/style-profile';
 import GLYPHS from '@domain/slides/glyph-widths.json';
 
@@ -25,10 +26,9 @@ export function firstUnprintable(text: string) {
 }
 
 function widthInEms(text: string, { typeface, tracking }: TextStyle) {
-  return [...text].reduce(
-    (sum, character) =>
-      sum + (GLYPHS[typeface][GLYPH_INDEX.get(character) ?? 0] ?? 0) / 1000 + tracking,
-    0,
+  return sumOf(
+    [...text],
+    (character) => (GLYPHS[typeface][GLYPH_INDEX.get(character) ?? 0] ?? 0) / 1000 + tracking,
   );
 }
 

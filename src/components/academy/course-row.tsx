@@ -5,6 +5,7 @@ import { RowCard } from '@/components/ui/row-card';
 import type { ListedCourse } from '@/constants/academy/courses';
 import { useGo } from '@/hooks/use-go';
 import { courseProgress, lessonMinutes } from '@domain/rules/academy';
+import { sumOf } from '@domain/rules/sum';
 import { countOf, joinFacts } from '@domain/rules/words';
 
 type CourseRowProps = { course: ListedCourse; doneIds: string[]; isSelected: boolean };
@@ -13,7 +14,7 @@ export function CourseRow({ course, doneIds, isSelected }: CourseRowProps) {
   const go = useGo();
   const { lessons } = course;
   const { doneCount, percent, nextLesson } = courseProgress(course, doneIds);
-  const minutes = lessons.reduce((sum, lesson) => sum + lessonMinutes(lesson), 0);
+  const minutes = sumOf(lessons, lessonMinutes);
 
   return (
     <RowCard

@@ -16,7 +16,6 @@ export function PieceTile({ piece, isSelected }: PieceTileProps) {
   return (
     <Pressable
       role="button"
-      aria-label={`${piece.title}, ${piece.format}, ${label}`}
       aria-current={isSelected || undefined}
       onPress={() => go.toRecord('marketingPieces', piece.id)}
       className={`rounded-2xl border p-1.5 active:opacity-70 ${isSelected ? 'border-lavender/35 bg-lavender/10' : 'border-hairline bg-card'}`}

@@ -4,8 +4,10 @@ import { type Control, useFieldArray, useFormState, useWatch } from 'react-hook-
 import { SlideCard } from '@/components/marketing/slide-card';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
+import { Notice } from '@/components/ui/notice';
 import { AssetPicker } from '@/components/visuals/asset-picker';
 import { REEL_SLIDE_SEC, SLIDE_COUNTS } from '@domain/limits/marketing';
+import { slideCountProblem } from '@domain/rules/marketing';
 import type { PieceFields } from '@domain/schemas/marketing';
 import type { PieceFormValues } from '@domain/schemas/piece-form';
 import type { Asset } from '@domain/schemas/visuals';
@@ -24,7 +26,8 @@ type SlidesEditorProps = {
 export function SlidesEditor({ control, onFirstPicture }: SlidesEditorProps) {
   const { fields, append, move, remove, update } = useFieldArray({ control, name: 'slides' });
   const [format, slides] = useWatch({ control, name: ['format', 'slides'] });
-  const error = useFormState({ control, name: 'slides' }).errors.slides;
+  const { isSubmitted } = useFormState({ control });
+  const problem = slideCountProblem(format, slides.length) ?? undefined;
   // The slide that the picker is open for. One past the last adds slides.
   const [pickingFor, setPickingFor] = useState<number | null>(null);
   const room = SLIDE_COUNTS[format].max - slides.length;
@@ -46,7 +49,12 @@ export function SlidesEditor({ control, onFirstPicture }: SlidesEditorProps) {
   }
 
   return (
-    <Field label="Slides" hint={HINTS[format]} error={error?.message ?? error?.root?.message}>
+    <Field
+      label="Slides"
+      hint={HINTS[format]}
+      error={isSubmitted && room > 0 ? problem : undefined}
+    >
+      {room < 0 && <Notice message={`${problem}. Remove ${-room}, or choose another format.`} />}
       {fields.map((field, index) => (
         <SlideCard
           key={field.id}

@@ -21,6 +21,7 @@ export function LessonScreen({ courseId, lessonId }: LessonScreenProps) {
   const [lesson, following] = [lessons[index], lessons[index + 1]];
   const courseRoute = `academy/${courseId}`;
   const isDone = doneIds.includes(lessonId);
+  const mayTick = load.isLoaded && !isDone;
 
   const moveOn = () =>
     following ? go.replace(`${courseRoute}/${following.id}`) : go.back(courseRoute);
@@ -35,7 +36,7 @@ export function LessonScreen({ courseId, lessonId }: LessonScreenProps) {
       backTo={courseRoute}
       actions={isDone && <Tag label="Done" accent="teal" />}
       footer={
-        load.isLoaded && (!isDone || finishing.isBusy) ? (
+        mayTick || finishing.isBusy ? (
           <Button
             icon="checkmark"
             label="Mark as done"
@@ -52,7 +53,7 @@ export function LessonScreen({ courseId, lessonId }: LessonScreenProps) {
           <VideoPlayer
             source={lesson.video.media}
             label={`Video: ${lesson.title}`}
-            onEnd={ticking.run}
+            onEnd={mayTick ? ticking.run : undefined}
             className="aspect-[4/3] rounded-2xl"
           />
         )}

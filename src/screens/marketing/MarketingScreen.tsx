@@ -26,7 +26,6 @@ export function MarketingScreen() {
   return (
     <Screen
       title="Marketing"
-      backTo="studio"
       scrolls={false}
       actions={
         <>

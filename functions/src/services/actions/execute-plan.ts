@@ -2,6 +2,7 @@ import type { CollectionName } from '@domain/collections';
 import type { ActionOutcome } from '@domain/contracts/core';
 import { recordPath } from '@domain/contracts/paths';
 import { UNDO_WINDOW_MS } from '@domain/rules/undo';
+import type { Change } from '@domain/schemas/action';
 import { writeChanges } from '@server/services/actions/changes';
 import type { Plan, PlanContext } from '@server/services/actions/kind';
 import { notify } from '@server/services/notifications/notify';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AskAboutButton } from '@/components/assistant/ask-about-button';
 import { Screen } from '@/components/layout/screen';
+import { SentMails } from '@/components/mail/sent-mails';
 import { Ownership } from '@/components/records/ownership';
 import { WaitingChanges } from '@/components/records/waiting-changes';
 import { Button } from '@/components/ui/button';
@@ -51,6 +52,7 @@ export function CrmDetail({ list, record, consequence, children }: CrmDetailProp
     >
       <WaitingChanges recordId={record.id} />
       {children}
+      {list !== 'deals' && <SentMails recordId={record.id} />}
       <Ownership collection={list} record={record} />
       <Button
         look="danger"

@@ -83,6 +83,7 @@ export function CrmList<Item extends { id: string }>({
       <RecordList
         records={records}
         load={load}
+        topKey={filter.search}
         header={hasRecords ? header : undefined}
         renderRow={(record) => renderRow(record, openList === list && openId === record.id)}
         empty={empty}

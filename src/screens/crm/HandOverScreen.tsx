@@ -94,6 +94,7 @@ export function HandOverScreen({ firstList }: HandOverScreenProps) {
       <RecordList
         records={rows}
         load={load}
+        topKey={`${list} ${search}`}
         renderRow={({ id, label, caption }) => (
           <RowGroup>
             <ChoiceRow

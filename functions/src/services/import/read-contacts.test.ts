@@ -35,6 +35,7 @@ describe('a table', () => {
     ],
     ['a line that names the separator', 'sep=|\nNAME |EMAIL\nZoë Vidal| ZOE@Vidal.example '],
     ['spaces after separators', 'Notes, Name, Email\n"a, b", Zoë Vidal, zoe@vidal.example'],
+    ['a reference beside the name', 'Name No.,Name,Email\n7,Zoë Vidal,zoe@vidal.example'],
     ['no header', 'Zoë Vidal,zoe@vidal.example'],
     ['headers in an unknown language', 'Nimi,Email\nZoë Vidal,zoe@vidal.example'],
     [

@@ -7,6 +7,7 @@ import { importState } from '@domain/rules/import';
 import { changedFields } from '@domain/rules/undo';
 import type { Change } from '@domain/schemas/action';
 import { writeChanges } from '@server/services/actions/changes';
+import { BATCH_MAX_BYTES, inBatches } from '@server/services/import/in-batches';
 import { journalRef, readCurrent, writeJournalPage } from '@server/services/import/journal';
 import { planImport } from '@server/services/import/plan-import';
 import {
@@ -18,9 +19,6 @@ import {
 } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 import { spendAllowance } from '@server/services/studio/spend-allowance';
-
-/** Small enough for a device to take in without a pause. */
-const BATCH_SIZE = 250;
 
 type ImportRequest = CallInput<'runImport'>;
 
@@ -76,7 +74,11 @@ function writeBatch(context: StudioContext, importId: string, planned: Change[])
   });
 }
 
-export async function runImport(context: StudioContext, request: ImportRequest) {
+export async function runImport(
+  context: StudioContext,
+  request: ImportRequest,
+  batchBytes = BATCH_MAX_BYTES,
+) {
   await spendAllowance(context, {
     key: 'imports',
     max: IMPORTS_PER_STUDIO_PER_DAY,
@@ -89,8 +91,8 @@ export async function runImport(context: StudioContext, request: ImportRequest) 
   try {
     const { preview, changes } = await planImport(context, request);
     await ref.update({ total: writtenBefore + changes.length, ...touched() });
-    for (let start = 0; start < changes.length; start += BATCH_SIZE)
-      await writeBatch(context, request.importId, changes.slice(start, start + BATCH_SIZE));
+    for (const batch of inBatches(changes, batchBytes))
+      await writeBatch(context, request.importId, batch);
 
     await ref.update({ state: 'done', ...touched() });
     return { rows: preview.rows };

@@ -6,7 +6,7 @@ import type { ImportField } from '@domain/schemas/import';
  */
 export const HEADER_NAMES: Record<ImportField, string[]> = {
   name: [
-    'name, full name, fullname, display name, contact, contact name, contact person, person, client, customer',
+    'name, full name, fullname, display name, contact, contact name, contact person, person, client, customer, lead',
     'kontakt, kunde, kundenname, ansprechpartner, ansprechpartnerin, kontaktperson, bauherr, vollständiger name, vor- und nachname',
     'nombre, nombre completo, nombre y apellidos, contacto, persona de contacto, cliente',
     'nom, nom complet, nom et prénom, interlocuteur',
@@ -42,14 +42,14 @@ export const HEADER_NAMES: Record<ImportField, string[]> = {
     'posta elettronica',
   ],
   phone: [
-    'phone, phones, phonenumber, telephone, tel, mobile, mobile phone, cell, cell phone, cellphone, contact number, company phone, whatsapp',
+    'phone, phones, phonenumber, telephone, tel, mobile, mobile phone, cell, cell phone, cellphone, contact number, contact no, company phone, whatsapp',
     'telefon, telefonnummer, rufnummer, festnetz, handy, handynummer, mobil, telefon mobil, mobiltelefon, mobilnummer, haupttelefon',
     'teléfono, tfno, tlf, telf, móvil, teléfono móvil, celular',
     'portable, téléphone portable, téléphone mobile, tél mobile, tél portable, téléphone fixe',
-    'cellulare, telefono cellulare, recapito telefonico',
+    'cellulare, telefono cellulare, recapito telefonico, ufficio, abitazione',
   ],
   address: [
-    'address, address line, formatted, full address, postal address, company address, organization address',
+    'address, address line, formatted, full address, postal address, company address, organization address, project address, site address',
     'adresse, anschrift',
     'dirección, domicilio',
     'adresse postale',
@@ -148,11 +148,12 @@ export const HOME_WORDS = 'home personal private privat particular casa domicile
 export const WORK_WORDS =
   'work business office geschäftlich büro arbeit trabajo bureau travail professionnel lavoro ufficio uff';
 export const OTHER_WORDS = 'other weitere weiterer weiteres otro otra autre altro altra';
+export const NUMBER_WORDS = 'number no nr nummer número';
 
 /** Words that narrow a header without changing what it holds. Each line is dropped in turn. */
 export const QUALIFIER_WORDS = [
   'deal lead opportunity associated negocio transaction trattativa eur gbp usd chf',
   `${HOME_WORDS} ${WORK_WORDS} ${OTHER_WORDS} primary main secondary alternate additional principal principale mailing billing`,
-  'person contact client customer kontakt kunde contacto cliente persona personne contatto value number no nr nummer número',
+  `${NUMBER_WORDS} value person contact client customer kontakt kunde contacto cliente persona personne contatto`,
   'address addresses adresse dirección indirizzo',
 ];

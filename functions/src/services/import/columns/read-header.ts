@@ -4,6 +4,7 @@ import {
   FILLER_WORDS,
   HEADER_NAMES,
   HOME_WORDS,
+  NUMBER_WORDS,
   OTHER_WORDS,
   QUALIFIER_WORDS,
   WORK_WORDS,
@@ -13,6 +14,7 @@ const HEADER_MAX_CHARS = 80;
 
 const toSet = (words: string) => new Set(foldText(words).split(' '));
 const FILLERS = toSet(FILLER_WORDS);
+const NUMBERS = toSet(NUMBER_WORDS);
 const QUALIFIERS = QUALIFIER_WORDS.map(toSet);
 const PLACES = [WORK_WORDS, HOME_WORDS, OTHER_WORDS].map(toSet);
 
@@ -33,11 +35,14 @@ const FIELDS_BY_NAME = new Map(
 /** The whole header has to be known, so that "E-mail 1 - Label" and "Contact owner" hold nothing. */
 export function fieldOfHeader(header: string) {
   let words = wordsOf(header);
+  const isNumber = words.some((word) => NUMBERS.has(word));
   for (const qualifiers of QUALIFIERS) {
     if (FIELDS_BY_NAME.has(words.join(' '))) break;
     words = words.filter((word) => !qualifiers.has(word));
   }
-  return FIELDS_BY_NAME.get(words.join(' ')) ?? null;
+  const field = FIELDS_BY_NAME.get(words.join(' ')) ?? null;
+  // A phone number is a phone, but a project number is no project.
+  return isNumber && field !== 'phone' && field !== 'street' ? null : field;
 }
 
 /** Equal for the columns of one address: "Home Street" and "Home City", or all of "Address 2 - …". */

@@ -1,13 +1,13 @@
 import { resolve } from 'node:path';
 
 import { readCaseFile } from '@test/eval/case-file';
+import { OWN_CASES } from '@test/eval/cases/own-cases';
 import { runCases } from '@test/eval/run-cases';
 import { runWithBackend } from '@test/support/test-backend';
 
 async function evaluate(path: string | undefined) {
-  if (!path) throw new Error('Name a case file: npm run eval -- test/eval/cases/london.json');
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
-  const file = await readCaseFile(resolve(process.env.INIT_CWD ?? '.', path));
+  const file = path ? await readCaseFile(resolve(process.env.INIT_CWD ?? '.', path)) : OWN_CASES;
 
   runWithBackend('eval', async () => {
     const results = await runCases(file);

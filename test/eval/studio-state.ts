@@ -30,7 +30,10 @@ export type RecordChange = Omit<Case['changes'][number], 'has'> & { record: Fiel
 export async function readState(studioId: string): Promise<StudioState> {
   const lists = WATCHED.map(async (collection) => {
     const records = await listRecords({ studio: { id: studioId } }, collection);
-    return records.map((record) => [`${collection}/${record.id}`, { collection, record }] as const);
+    return records.map(
+      ({ updatedAt: _updatedAt, ...record }) =>
+        [`${collection}/${record.id}`, { collection, record }] as const,
+    );
   });
   return new Map((await Promise.all(lists)).flat());
 }

@@ -39,6 +39,7 @@ export const memorySchema = z.object({
   question: requestSchema
     .extend({
       span: spanSchema.nullable(),
+      takesSentence: z.boolean().optional(),
       options: z.array(refSchema.extend({ label: z.string() })),
     })
     .nullable()

@@ -1,3 +1,4 @@
+import { type Clause } from '@server/services/assistant/interpreter/clause';
 import { foldText } from '@domain/queries/search';
 import { moodOf } from '@server/services/assistant/interpreter/reading/mood';
 import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
@@ -47,14 +48,18 @@ export function completeRequest(
   answer: Request,
   terms: Term[],
 ): Request | undefined {
-  const { text, pins, span } = question;
+  const { text, pins, span, takesSentence } = question;
   if (span) {
     const option = pickOption(question, answer, terms);
     return option && { text, pins: [...pins, { type: option.type, id: option.id, ...span }] };
   }
 
   const isSmallTalk = terms.every((term) => is(term, ...GLUE));
-  if (moodOf(terms) !== 'statement' || isSmallTalk) return undefined;
+  const isSentence = terms.some(
+    (term) => !term.isProper && is(term, 'we', 'be', 'have', 'plural', 'brief', 'help', 'not'),
+  );
+  if (moodOf(terms) !== 'statement' || isSmallTalk || (isSentence && !takesSentence))
+    return undefined;
   const start = `${text.replace(/[.?!\s]{1,10}$/, '')}: `;
   const moved = answer.pins.map((pin) => ({
     ...pin,
@@ -62,4 +67,14 @@ export function completeRequest(
     end: pin.end + start.length,
   }));
   return { text: start + answer.text, pins: [...pins, ...moved] };
+}
+
+/** The clause alone, at its place in the text, so that answering its question repeats no other. */
+export function requestOf(clause: Clause, { text, pins }: Request): Request {
+  const own = clause.terms.reduce((kept, { start, end }, at) => {
+    const gap = text.slice(kept.length, start);
+    const isJoint = at > 0 && !/[\p{L}\p{N}]/u.test(gap);
+    return (isJoint ? kept + gap : kept.padEnd(start)) + text.slice(start, end);
+  }, '');
+  return { text: own, pins };
 }

@@ -1,5 +1,5 @@
 import { headOf, type Mood, moodOf } from '@server/services/assistant/interpreter/reading/mood';
-import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { is, type Term, says } from '@server/services/assistant/interpreter/reading/term';
 import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 /**
@@ -19,6 +19,8 @@ export class Clause {
     this.text = text;
     this.mood = moodOf(terms);
     this.verb = this.mood === 'order' ? headOf(terms) : undefined;
+    // "Please do mark it" is no question.
+    if (this.verb && says(this.before(this.verb), 'do')) this.use(this.before(this.verb));
   }
 
   /** The terms not yet taken that have one of the cues. */

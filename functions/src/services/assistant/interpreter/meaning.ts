@@ -22,7 +22,7 @@ export type Saying = {
   kind: 'saying';
   text: string;
   choices?: string[];
-  question?: Pick<NonNullable<Memory['question']>, 'span' | 'options'>;
+  question?: Pick<NonNullable<Memory['question']>, 'span' | 'options' | 'takesSentence'>;
 };
 
 export type Meaning = Query | Change | Saying;
@@ -41,6 +41,11 @@ export function say(text: string, choices?: string[]): Saying {
 /** The answer is added to the end of the request, which is then read again. */
 export function askForMore(text: string, choices?: string[]): Saying {
   return { ...say(text, choices), question: { span: null, options: [] } };
+}
+
+/** The same for the text of a mail, a note or a prompt, which may be a whole sentence. */
+export function askForText(text: string): Saying {
+  return { ...say(text), question: { span: null, options: [], takesSentence: true } };
 }
 
 export function isSaying(value: object | undefined): value is Saying {

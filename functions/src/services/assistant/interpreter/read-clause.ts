@@ -101,7 +101,8 @@ function readQuery(open: () => Clause, scene: Scene): Reading {
       is(term, 'unknown') &&
       (term.isProper || is(clause.after(term), 'possessive') || is(clause.before(term), 'called')),
   );
-  const isAboutRecords = found || clause.has('phone', 'email', 'status', 'about', 'won', 'lost');
+  const isAboutRecords =
+    found || clause.has('phone', 'email', 'status', 'about', 'show', 'won', 'lost');
   return {
     clause,
     unread,

@@ -21,7 +21,7 @@ function takesBack(later: Reading, { clause }: Reading) {
   const verb = terms.slice(not).find(isVerb);
   if (!verb)
     return terms.every((term) =>
-      is(term, 'not', 'hedge', 'auxiliary', 'it', 'when', 'bound', ...GLUE),
+      is(term, 'not', 'hedge', 'auxiliary', 'it', 'when', 'bound', 'yes', ...GLUE),
     );
   const isOfAnother = terms.some(
     (term) => is(term, 'name') && !clause.terms.some((own) => own.words === term.words),
@@ -117,7 +117,8 @@ function isPadding({ clause, unread }: Reading) {
     unread.every((term) => {
       const isOutside =
         term.end <= start ||
-        (term.start >= end && !is(clause.before(term, 'article'), 'preposition', 'unknown'));
+        (term.start >= end &&
+          !is(clause.before(term, 'article'), 'preposition', 'unknown', 'when', 'number', 'span'));
       const touchesName = is(clause.before(term, 'possessive'), 'name') || term.isProper;
       return is(term, 'unknown') && isOutside && !touchesName;
     })

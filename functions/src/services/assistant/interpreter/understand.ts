@@ -1,7 +1,7 @@
 import { splitAtMentions } from '@domain/rules/mentions';
 import type { Mention, Message } from '@domain/schemas/conversations';
 import { interpret } from '@server/services/assistant/interpreter/interpret';
-import { mayHoldName } from '@server/services/assistant/interpreter/reading/read-terms';
+import { needsRecords } from '@server/services/assistant/interpreter/reading/read-terms';
 import {
   NAMED_COLLECTIONS,
   type NamedRecords,
@@ -57,7 +57,7 @@ export async function understand(turn: Turn) {
     hasAttachments,
   };
 
-  const quick = mayHoldName(request, scene) ? undefined : interpret(request, scene);
+  const quick = needsRecords(request, scene) ? undefined : interpret(request, scene);
   if (quick?.isPlainQuestion) return quick;
 
   const loaded = await Promise.all(

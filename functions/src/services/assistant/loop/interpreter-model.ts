@@ -6,7 +6,7 @@ import type {
 } from '@ai-sdk/provider';
 import { simulateReadableStream } from 'ai';
 
-import type { Step } from '@server/services/assistant/interpreter/interpret';
+import type { Step } from '@server/services/assistant/interpreter/respond';
 import { paragraphs } from '@server/services/assistant/wording/markdown';
 
 const NO_TOKENS: LanguageModelV3Usage = {

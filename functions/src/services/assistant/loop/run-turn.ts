@@ -11,7 +11,7 @@ import { spendAllowance } from '@server/services/studio/spend-allowance';
 /** The reply's text. With a model, the interpreter keeps only the questions that it reads in full. */
 export async function runTurn(turn: Turn, onText: (text: string) => void) {
   const { draft, ports, signal } = turn;
-  const { steps, choices, awaiting, isPlainQuestion } = await understand(turn);
+  const { steps, choices, memory, isPlainQuestion } = await understand(turn);
   draft.memory = withoutOpenQuestions(draft.memory);
 
   if (ports.chatModel && !(isPlainQuestion && turn.message.attachments.length === 0)) {
@@ -25,7 +25,7 @@ export async function runTurn(turn: Turn, onText: (text: string) => void) {
   }
 
   draft.choices = choices;
-  Object.assign(draft.memory, awaiting);
+  Object.assign(draft.memory, memory);
   return streamModel({
     model: interpreterModel(steps),
     messages: [{ role: 'user', content: turn.message.text }],

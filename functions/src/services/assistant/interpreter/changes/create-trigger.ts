@@ -49,6 +49,15 @@ export function takeCreation(clause: Clause): Creation | undefined {
   )
     return undefined;
 
+  // "Make Gate Lodge a qualified lead" is about one that exists.
+  if (
+    verb &&
+    says(verb, 'make', 'set') &&
+    is(clause.after(verb, 'article'), 'name') &&
+    !says(clause.after(verb), 'a')
+  )
+    return undefined;
+
   const kind = clause.all(...RECORD_TYPES).find((term) => namesNewRecord(clause, term));
   const type = RECORD_TYPES.find((one) => is(kind, one));
   if (kind && type) {

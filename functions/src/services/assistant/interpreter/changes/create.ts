@@ -121,10 +121,7 @@ export const create: Pattern = (clause, scene) => {
 
   // What is left of "it came in today" and "who is on", once the details are taken.
   takeTimeOfNews(clause, scene);
-  clause.use(
-    ...clause.all('it', 'them', 'was', 'wh'),
-    ...clause.terms.filter((term) => says(term, 'came', 'come')),
-  );
+  clause.takeAll('it', 'them', 'was', 'wh', 'arrived');
 
   const isTaken = (name: string) => names.some((one) => foldText(one) === foldText(name));
   const isRepeat =

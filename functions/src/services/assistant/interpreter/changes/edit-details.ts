@@ -43,8 +43,15 @@ function readReach(field: 'email' | 'phone'): EditReader {
     const label = clause.find(field);
     if (!value || (!label && clause.mood === 'statement')) return undefined;
 
-    clause.use(label && clause.all('new').find((term) => clause.after(term) === label));
+    clause.use(
+      label &&
+        clause
+          .all('new', ...(clause.has('name') ? (['it'] as const) : []))
+          .find((term) => clause.after(term) === label),
+    );
     clause.takeAll(field, 'moved');
+    if (clause.has('name') && is(clause.before(value, 'be'), 'it'))
+      clause.use(clause.before(value, 'be'));
     return setTo(field, value.text);
   };
 }

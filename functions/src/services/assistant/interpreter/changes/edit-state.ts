@@ -48,8 +48,8 @@ function findTarget(clause: Clause) {
 function findArrival(clause: Clause) {
   return clause.terms.find(
     (term) =>
-      says(term, 'in', 'out') &&
-      (is(clause.before(term, 'filler'), 'be', 'moved') || says(clause.before(term), 'came')) &&
+      (is(term, 'arrived') ||
+        (says(term, 'in', 'out') && is(clause.before(term, 'filler'), 'be', 'moved'))) &&
       clause
         .following(term)
         .every(
@@ -126,7 +126,7 @@ export const readStateEdit: EditReader = (clause, scene) => {
       ? ['open']
       : target.cues;
   const stateFor = (type: RecordType) => STATES_OF[type].find((state) => cues.includes(state));
-  clause.use(target, arrival && clause.before(arrival, 'filler'));
+  clause.use(target);
   clause.takeAll('moved');
   if (is(target, ...EVENTS)) clause.takeAll('was');
 

@@ -1,7 +1,7 @@
 import { ASSET_TYPES } from '@domain/rules/assets';
 import { JOB_KINDS, STYLE_PRESET_NAMES } from '@domain/schemas/visuals';
 import { findLinkTerm } from '@server/services/assistant/interpreter/changes/create-details';
-import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { askForText, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
 import { takeText, trimmed } from '@server/services/assistant/interpreter/slots/free-text';
 import { takeLink } from '@server/services/assistant/interpreter/slots/links';
@@ -36,7 +36,7 @@ export const generate: Pattern = (clause, scene) => {
     .join(' ')
     .replace(/ (?=[,.;:'’])/g, '');
   if (!prompt && kind !== 'render' && !scene.hasAttachments)
-    return askForMore('What should it show?');
+    return askForText('What should it show?');
 
   return {
     kind: 'change',

@@ -10,6 +10,7 @@ import {
   isSaying,
   type Pattern,
   say,
+  askForText,
 } from '@server/services/assistant/interpreter/meaning';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
@@ -124,6 +125,8 @@ export const mail: Pattern = (clause, scene) => {
   clause.use(clause.verb);
 
   const end = recipientEnd(clause);
+  if (says(clause.verb, 'contact') && !is(clause.after(clause.verb as Term), 'name'))
+    return undefined;
   if (!end) return askForMore('Whom should I email?');
   const letter = clause.after(end, 'article', 'filler');
   const from = is(letter, 'letter')
@@ -160,7 +163,9 @@ export const mail: Pattern = (clause, scene) => {
   const isOnlyEnclosure = enclosed && rest.length <= 3;
   if (!message.words && clause.terms.some((term) => term.words.startsWith('follow up')))
     Object.assign(message, { frame: 'purpose', words: 'follow up on our last conversation' });
-  if (!message.words && !enclosed) return askForMore('What should the email say?');
+  // A bare "contact June Carver" looks her up.
+  if (!message.words && !enclosed)
+    return says(clause.verb, 'contact') ? undefined : askForText('What should the email say?');
 
   const { frame, words } = isOnlyEnclosure
     ? { frame: 'enclosure' as const, words: enclosed.name }

@@ -1,6 +1,6 @@
 import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
-import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { askForText, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { headOf } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { restAfter, takeText } from '@server/services/assistant/interpreter/slots/free-text';
@@ -51,7 +51,7 @@ export const note: Pattern = (clause, scene) => {
   const subject = takeSubject(clause, scene, ['projects', 'leads', 'contacts']);
   if (!subject) return about ? undefined : missingSubject(clause);
   if (isSaying(subject)) return subject;
-  if (!text) return askForMore('What should the note say?');
+  if (!text) return askForText('What should the note say?');
 
   const calls = subject.ids.map((record) => ({
     tool: 'addNote' as const,

@@ -23,10 +23,10 @@ const HINTS: [RecordType, Cue[]][] = [
   ['deadlines', ['due', 'overdue', 'upcoming', 'agenda', 'next', 'open', 'done']],
   ['projects', ['active', 'on_hold', 'archived']],
   ['contacts', ['phoneValue', 'emailValue']],
-  ['leads', ['new']],
+  ['leads', ['new', 'arrived']],
 ];
 
-function takeShow<S extends Cue = never>(clause: Clause, ...shows: S[]) {
+function takeShow<S extends Cue>(clause: Clause, ...shows: S[]) {
   const show = [...shows, 'count' as const].find((cue) => clause.has(cue));
   clause.takeAll(...shows, 'count', 'total');
   return show;
@@ -43,7 +43,7 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
       clause,
       ...(clause.terms.some((term) => is(term, 'plural')) ? [] : (['newest', 'oldest'] as const)),
     );
-    clause.takeAll('report');
+    clause.takeAll('report', 'arrived');
     return { tool: 'findLeads', input: { ...filter, splitBy, show } };
   },
 
@@ -61,7 +61,7 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
       having,
       lacking: isLacking ? detail : undefined,
     };
-    return { tool: 'findContacts', input: { ...input, show: takeShow(clause) } };
+    return { tool: 'findContacts', input: { ...input, show: takeShow<never>(clause) } };
   },
 
   deals(clause, scene) {
@@ -75,13 +75,16 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
     clause.takeAll('value', 'owed');
 
     const isUnfiltered = Object.values(filter).every((given) => given === undefined);
-    const stages = asksWorth && isUnfiltered ? OPEN_STAGES : filter.stages;
+    // "Has June signed?" is answered by her deals, at whatever stage they are.
+    const isOfContact = filter.contact && !clause.terms.some((term) => is(term, 'plural'));
+    const stages =
+      asksWorth && isUnfiltered ? OPEN_STAGES : isOfContact ? undefined : filter.stages;
     return { tool: 'findDeals', input: { ...filter, stages, show: isSplit ? 'stages' : show } };
   },
 
   projects: (clause, scene) => ({
     tool: 'findProjects',
-    input: { ...takeProjectFilter(clause, scene), show: takeShow(clause) },
+    input: { ...takeProjectFilter(clause, scene), show: takeShow<never>(clause) },
   }),
 
   deadlines(clause, scene) {
@@ -107,7 +110,7 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
       filter.state ?? (clause.has('all') && !filter.from && !filter.to ? 'any' : undefined);
     return {
       tool: 'findDeadlines',
-      input: { ...(isOwn ? own : filter), state, show: single || takeShow(clause) },
+      input: { ...(isOwn ? own : filter), state, show: single || takeShow<never>(clause) },
     };
   },
 };

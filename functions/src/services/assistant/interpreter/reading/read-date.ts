@@ -1,4 +1,4 @@
-import { casual, GB } from 'chrono-node/en';
+import { en } from 'chrono-node';
 
 import { addDays, type Day, dayIn, type DayRange, daysBetween, weekOf } from '@domain/rules/dates';
 import {
@@ -56,7 +56,7 @@ function weekday(today: Day, name = '', which?: string) {
 }
 
 function calendarDay(text: string, today: Day, timeZone = '') {
-  const parser = /[a-z]/.test(text) || MONTH_FIRST_ZONES.test(timeZone) ? casual : GB;
+  const parser = /[a-z]/.test(text) || MONTH_FIRST_ZONES.test(timeZone) ? en.casual : en.GB;
   const [result] = parser.parse(text, { instant: new Date(`${today}T12:00Z`), timezone: 0 });
   if (!result?.start.isCertain('day')) return undefined;
 
@@ -99,8 +99,9 @@ const FORMS: [RegExp, Reader][] = [
     ([, which, name, week], today) => weekday(today, name, week ?? which),
   ],
   [
-    form(`(${COUNT}) weeks? (?:on|from) (${WEEKDAY})`),
-    ([, count, name], today) => on(addSpan(weekday(today, name).ahead.to, spanOf(count, 'week'))),
+    form(`(${COUNT}) weeks? (?:on|from) (${WEEKDAY})|(${WEEKDAY}) week`),
+    ([, count, a, name = a], today) =>
+      on(addSpan(weekday(today, name).ahead.to, spanOf(count, 'week'))),
   ],
   [
     form(

@@ -8,13 +8,15 @@ import { isTypoOf } from '@server/services/assistant/interpreter/reading/typos';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { cuesOf } from '@server/services/assistant/interpreter/vocabulary/cues';
 
+const SHORT_FORMS = ['tech', 'dev', 'spec', 'ext', 'refurb', 'reno', 'admin'];
+
 /** `isWord` tells a word that stands for itself, and so is never a slip for another. */
 function compare(typed: string, meant: string, isWord: (word: string) => boolean) {
   if (typed === meant) return 'exact';
   if (isWord(typed) || typed.length < 3 || /\d/.test(typed + meant)) return undefined;
   // A possessive without its apostrophe.
   if (typed === `${meant}s`) return 'exact';
-  if (typed.length >= 4 && meant.length >= 8 && meant.startsWith(typed)) return 'typo';
+  if (SHORT_FORMS.includes(typed) && meant.startsWith(typed)) return 'exact';
   return isTypoOf(typed, meant, { dropFrom: 4, replaceFrom: 4 }) ? 'typo' : undefined;
 }
 

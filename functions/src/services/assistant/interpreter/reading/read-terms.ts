@@ -119,11 +119,11 @@ export function readTerms(request: Request, scene: Scene): Term[] {
 }
 
 /** False where every word is the vocabulary's own, so that no record need be looked at. */
-export function mayHoldName(request: Request, scene: Scene) {
+export function needsRecords(request: Request, scene: Scene) {
   return readTerms(request, scene).some(
     (term) =>
       term.isProper ||
-      is(term, 'unknown', 'month', 'it', 'them') ||
+      is(term, 'unknown', 'month', 'it', 'them', 'my') ||
       (foldText(term.text) !== term.words && !/\W/.test(term.text)),
   );
 }

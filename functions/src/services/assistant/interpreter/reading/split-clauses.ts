@@ -1,6 +1,17 @@
-import { headOf, isVerb, moodOf } from '@server/services/assistant/interpreter/reading/mood';
+import {
+  VALUES,
+  has,
+  fromHead,
+  untilSeparator,
+  startsOrder,
+  startsClause,
+  isCreating,
+  opensFreeText,
+  isParallel,
+  isAnother,
+} from '@server/services/assistant/interpreter/reading/clause-shapes';
+import { isVerb, moodOf } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
-import { STATES } from '@server/services/assistant/interpreter/slots/states';
 import {
   type Cue,
   DOUBT_CUES,
@@ -10,16 +21,6 @@ import {
 import { RECORD_TYPES } from '@server/services/assistant/memory';
 
 const LOOK_AHEAD_TERMS = 30;
-const VALUES: Cue[] = [
-  ...STATES,
-  'when',
-  'span',
-  'percent',
-  'number',
-  'duration',
-  'emailValue',
-  'phoneValue',
-];
 const DETAILS: Cue[] = [
   'email',
   'phone',
@@ -36,65 +37,6 @@ const DETAILS: Cue[] = [
   'phoneValue',
   'money',
 ];
-
-const has = (terms: Term[], ...cues: readonly Cue[]) => terms.some((term) => is(term, ...cues));
-
-function fromHead(terms: Term[]) {
-  const head = headOf(terms);
-  return head ? terms.slice(terms.indexOf(head)) : [];
-}
-
-function untilSeparator(terms: Term[]) {
-  const end = terms.findIndex((term) => is(term, ...SEPARATORS));
-  return end < 0 ? terms : terms.slice(0, end);
-}
-
-/** "Email April" is an order; "email is…" and "email a@b.example" are details of a record. */
-function startsOrder([first, second]: Term[]) {
-  if (!isVerb(first) || !second || is(second, ...SEPARATORS)) return is(first, 'undo');
-  if (is(first, 'email')) return is(second, 'name', 'it', 'them', 'article');
-  return !(is(first, ...STATES) && is(second, 'plural'));
-}
-
-function startsClause(next: Term[]) {
-  const segment = untilSeparator(next);
-  const [first] = segment;
-  if (startsOrder(next) || is(first, 'wh', 'auxiliary', 'we', 'not', 'retract', 'brief'))
-    return true;
-  if (is(first, 'show') && !is(first, 'title')) return true;
-  if (says(first, 'they', 'he', 'she')) return true;
-  const verbs = segment.filter((term) => !says(term, "'s") || is(first, 'it'));
-  return is(first, 'name', 'article', 'it') && has(verbs, 'be', 'was', 'have', 'hearsay', 'hedge');
-}
-
-function isCreating(terms: Term[]) {
-  const [head, ...rest] = fromHead(terms);
-  const kindAt = rest.findIndex((term) => is(term, ...RECORD_TYPES));
-  const isOfRecord =
-    kindAt < 0 || has(rest.slice(0, kindAt), 'name') || says(rest[kindAt - 1], 'the');
-  const isIndefinite = says(rest[kindAt - 1], 'a', 'an') || is(rest[kindAt], 'plural');
-  return is(rest[kindAt - 1], 'new')
-    ? !is(head, 'set', 'remove', 'assign') || is(head, 'create')
-    : is(head, 'create', 'new') && (isIndefinite || !isOfRecord);
-}
-
-/** Mails, notes, tasks and prompts go on in the user's own words, which are not requests. */
-function opensFreeText(terms: Term[]) {
-  const [head, ...rest] = fromHead(terms);
-  if (is(head, 'mail', 'tell', 'remind', 'note', 'notes')) return true;
-  if (!isVerb(head)) return false;
-  return (
-    has(rest, 'notes', 'render', 'image', 'video', 'world3d') ||
-    (is(head, 'send') && has(rest, 'letter')) ||
-    (isCreating(terms) &&
-      has(rest, 'deadlines') &&
-      rest.some((term, at) =>
-        says(term, 'to')
-          ? !is(rest[at + 1], 'name', 'article')
-          : term.words.startsWith('to ') && !is(term, 'deadlines'),
-      ))
-  );
-}
 
 /** Free text ends only where plain reported words are followed by an order or question about records. */
 function endsFreeText(current: Term[], separator: Term, next: Term[]) {
@@ -115,25 +57,6 @@ function endsFreeText(current: Term[], separator: Term, next: Term[]) {
     has(untilSeparator(next), 'name', 'overdue', 'due', ...RECORD_TYPES) ||
     (isDatedTask && is(next[0], 'assign'));
   return !has(said, 'colon') && (isReported || isDatedTask) && isAboutRecords;
-}
-
-/** "Mark A as won and B as lost" leaves its second verb out. */
-function isParallel(current: Term[], next: Term[]) {
-  const isComplete = (terms: Term[]) =>
-    has(terms, 'name') &&
-    terms.some(
-      (term, at) => is(term, ...VALUES) || (is(term, 'name', 'me') && says(terms[at - 1], 'to')),
-    );
-  return moodOf(current) !== 'question' && isComplete(current) && isComplete(untilSeparator(next));
-}
-
-/** "Add a lead called A and a contact called B", "… and another called B". */
-function isAnother(separator: Term, [article, ...rest]: Term[]) {
-  return (
-    is(separator, 'and') &&
-    says(article, 'a', 'an', 'another') &&
-    has(rest.slice(0, 2), 'called', ...RECORD_TYPES)
-  );
 }
 
 /** What the next clause takes over from this one: "could you", and the verb if it has none. */

@@ -100,7 +100,10 @@ function takeDescribed<T extends RecordType>(clause: Clause, scene: Scene, types
   clause.takeAll(type);
 
   const unread = clause.leftovers().length;
-  const ids = SELECT[type](clause, scene).map(({ id }) => id);
+  const most = type === 'leads' && clause.takeAll('newest') ? 1 : undefined;
+  const ids = SELECT[type](clause, scene)
+    .slice(0, most)
+    .map(({ id }) => id);
   const matches = findNamed(scene, (one) => one.type === type && ids.includes(one.id));
   if (clause.leftovers().length === unread || matches.length === 0) return undefined;
   if (matches.length === 1) return toSubject(type, matches);

@@ -1,3 +1,4 @@
+import { addSpan } from '@server/services/assistant/interpreter/reading/calendar';
 import { UPCOMING_DAYS } from '@domain/queries/deadlines';
 import { isOpenDeal } from '@domain/queries/deals';
 import { addDays, type DayRange } from '@domain/rules/dates';
@@ -63,7 +64,13 @@ function takeStates<S extends Cue>(clause: Clause, all: readonly S[], open: read
 }
 
 export function takeLeadFilter(clause: Clause, scene: Scene) {
-  const period = takePeriod(clause, 'behind');
+  const age =
+    clause.mood !== 'order' && clause.has('span') && clause.takeAll('older')
+      ? clause.take('span')?.span
+      : undefined;
+  const period: Partial<DayRange> = age
+    ? { to: addDays(addSpan(scene.today, { ...age, count: -age.count }), -1) }
+    : takePeriod(clause, 'behind');
   // "New leads this week" are those that came in, whatever has become of them.
   if (period.from && clause.mood !== 'order') clause.takeAll('new');
 

@@ -42,7 +42,12 @@ export function takeSource(clause: Clause, scene: Scene, trustsFrom = true) {
 
   clause.use(...words);
 
-  clause.use(label);
+  clause.use(
+    label,
+    ...(channel && says(channel, 'referred') && says(clause.after(channel), 'by')
+      ? phraseAfter(clause, channel)
+      : []),
+  );
   const isSlip = channel && foldText(channel.text) !== channel.words;
   return asStudioWritesIt(scene, isSlip ? channel.words : clause.textOf(words));
 }

@@ -1,8 +1,8 @@
 /** What an order can begin with. The forms in -ing follow "would you mind". */
 export const VERBS = {
-  create: `add, adding, create, creating, make, log, logging, enter, save, record, register, start, open,
-    set up, setup, put, pop, stick, set, schedule, book, pencil, insert, capture, note down, jot down,
-    write down, kick off, raise, draft, prepare, generate, draw up`,
+  create: `add, adding, create, creating, make, log, logging, enter, save, record, register, start,
+    open, set up, setup, put, pop, stick, set, schedule, book, pencil, insert, capture, note down,
+    jot down, write down, kick off, raise, draft, prepare, generate, draw up, track`,
   set: `mark, marking, set, setting, change, changing, update, updating, edit, amend, modify,
     correct, fix, adjust, revise, replace, switch, swap, flip, move, moving, make, put, putting,
     flag, tag, label, log, record, save, add, bump, advance, promote, upgrade, close, take, use,
@@ -20,7 +20,8 @@ export const VERBS = {
     take over`,
   rename: 'rename, renaming, retitle',
   convert: 'convert, converting, turn',
-  mail: 'email, e mail, emailing, mail, message, write to, reply to, follow up with, get back to',
+  mail: `email, e mail, emailing, mail, message, write to, reply to, follow up with, get back to,
+    contact, reach out to, get in touch with, ping`,
   send: 'send, sending, write, draft, compose, drop, shoot, fire off, ping, prepare, forward',
   tell: 'tell, let, ask, notify, inform, remind, thank, invite',
   remind: `remind me, reminder, remember to, do not let me forget, dont let me forget, todo,

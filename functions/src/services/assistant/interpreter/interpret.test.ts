@@ -1,0 +1,189 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { MESSAGE_MAX_CHARS } from '@domain/limits/conversations';
+import { interpret } from '@server/services/assistant/interpreter/interpret';
+import { DOUBTS } from '@server/services/assistant/interpreter/vocabulary/doubts';
+import { GRAMMAR } from '@server/services/assistant/interpreter/vocabulary/grammar';
+import { NOUNS } from '@server/services/assistant/interpreter/vocabulary/nouns';
+import { TOPICS } from '@server/services/assistant/interpreter/vocabulary/topics';
+import { VERBS } from '@server/services/assistant/interpreter/vocabulary/verbs';
+import { memorySchema } from '@server/services/assistant/memory';
+
+const me = { id: 'freya', name: 'Freya Lund', role: 'owner', active: true };
+const SCENE = {
+  studio: { name: 'Lund', timeZone: 'Europe/Dublin', currency: 'EUR' },
+  me,
+  members: [me, { id: 'will', name: 'Will Ashby', role: 'member', active: true }],
+  today: '2026-10-13',
+  memory: memorySchema.parse({}),
+  hasAttachments: false,
+  leads: [{ id: 'lead', name: 'Gate Lodge', status: 'new', source: '', createdAt: 0 }],
+  contacts: [{ id: 'june', name: 'June Carver', company: '', email: 'june@carver.example' }],
+  deals: [
+    {
+      id: 'deal',
+      title: 'Hotel spa',
+      stage: 'proposal',
+      value: 100,
+      currency: 'EUR',
+      contactId: 'june',
+      expectedClose: null,
+    },
+  ],
+  projects: [
+    {
+      id: 'project',
+      name: 'Glebe House',
+      clientId: 'june',
+      status: 'active',
+      phases: [{ id: 'one', name: 'Detailing', percent: 0 }],
+    },
+  ],
+  deadlines: [
+    {
+      id: 'deadline',
+      title: 'Fire certificate',
+      projectId: 'project',
+      dueAt: '2026-10-08',
+      done: false,
+    },
+  ],
+  documents: [],
+};
+
+function changesIn(text) {
+  const { steps } = interpret({ text, pins: [] }, SCENE);
+  expect(steps.length).toBeGreaterThan(0);
+  return steps.filter(
+    (step) => typeof step !== 'string' && !/^(find|describe|show|brief)/.test(step.tool),
+  );
+}
+
+const ORDERS = [
+  'delete Gate Lodge',
+  'mark Gate Lodge as qualified',
+  'move the fire certificate to Friday',
+  'set detailing to 40%',
+  'add a lead called Weir View',
+  'assign the hotel spa to Will',
+  'tick off the fire certificate',
+  'log 2 hours on Glebe House',
+  'delete all new leads',
+];
+const NEWS = [
+  'we won the hotel spa',
+  'the fire certificate is in',
+  'Gate Lodge has gone cold',
+  'detailing is at 40%',
+  'June paid her invoice',
+];
+
+const inFrames = (frames, requests) =>
+  frames.flatMap((frame) => requests.map((request) => frame.replace('_', request)));
+
+test('padding never gets in the way of an order or of news', () => {
+  const sentences = [
+    ...inFrames(
+      [
+        '_',
+        'Hi, could you please _?',
+        '_, thanks!',
+        'When you get a chance, _.',
+        'Right then, go ahead and _ for me',
+      ],
+      ORDERS,
+    ),
+    ...inFrames(['_', 'FYI _.', 'Good news: _!', 'Just back from site. _'], NEWS),
+  ];
+  expect(sentences.filter((text) => changesIn(text).length !== 1)).toEqual([]);
+});
+
+test('a question, a negation, a condition, a plan or hearsay never changes anything', () => {
+  const sentences = [
+    ...inFrames(
+      [
+        'Should I _',
+        '_?',
+        'Why did you _',
+        'How do I _',
+        'Don’t _',
+        'Please never _',
+        'No need to _',
+        'If she agrees, _',
+        '_ once she agrees',
+        '_ unless she objects',
+        'I might _',
+        'We are going to _',
+        'I forgot to _',
+        'Will said to _',
+        'She wrote: _',
+        '_. Actually, don’t.',
+        '_ - never mind',
+        'Next week, _',
+        'I’ll ring her and _',
+      ],
+      ORDERS,
+    ),
+    ...inFrames(
+      [
+        'Is it true that _',
+        '_, right?',
+        'I hope _',
+        'I doubt _',
+        'Apparently _',
+        'If _, tell me',
+        'Can you confirm _',
+        '_, I think',
+        'Will says _',
+        'Suppose _',
+      ],
+      NEWS,
+    ),
+  ];
+  expect(sentences.filter((text) => changesIn(text).length > 0)).toEqual([]);
+});
+
+const phrases = Object.values({ ...GRAMMAR, ...DOUBTS, ...NOUNS, ...TOPICS, ...VERBS }).map(
+  (list) => fc.constantFrom(...list.split(/,\s+/)),
+);
+const values = fc.constantFrom(
+  'Gate Lodge',
+  'June',
+  'hotel',
+  'Glebe House',
+  'detailing',
+  'Friday',
+  '40%',
+  '5k',
+  '2h',
+  'a@b.example',
+  ',',
+  ':',
+  '"',
+  'to',
+  'the',
+  'zorp',
+);
+const jumble = fc
+  .array(fc.oneof(fc.oneof(...phrases), values), { maxLength: 9 })
+  .map((words) => words.join(' '));
+
+test('any jumble of words gets an answer', () => {
+  const verbs = fc.constantFrom('', 'add', 'mark', 'email', 'delete', 'move', 'note');
+  fc.assert(
+    fc.property(
+      verbs,
+      fc.oneof(jumble, fc.string({ unit: 'binary' })),
+      (verb, text) => void changesIn(`${verb} ${text}`),
+    ),
+    { numRuns: 600 },
+  );
+});
+
+test.each(['a', '1', ' ', '"', 'and ', ', in', 'Gate Lodge, ', 'delete it. '])(
+  'the longest message of "%s" is answered and changes nothing',
+  (piece) => {
+    expect(changesIn(piece.repeat(MESSAGE_MAX_CHARS / piece.length))).toEqual([]);
+  },
+);

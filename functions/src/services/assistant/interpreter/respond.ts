@@ -1,0 +1,136 @@
+import { requestOf } from '@server/services/assistant/interpreter/answers';
+import type { Change, Query } from '@server/services/assistant/interpreter/meaning';
+import { EXAMPLES } from '@server/services/assistant/interpreter/queries/studio';
+import type { Reading } from '@server/services/assistant/interpreter/read-clause';
+import { isVerb } from '@server/services/assistant/interpreter/reading/mood';
+import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { isSure, isVetoed } from '@server/services/assistant/interpreter/restraint';
+import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import type { Memory, Request, StoredCall } from '@server/services/assistant/memory';
+import { allOf, escapeMarkdown } from '@server/services/assistant/wording/markdown';
+
+/** A tool to call, or markdown to say. */
+export type Step = StoredCall | string;
+
+export type Interpretation = {
+  steps: Step[];
+  choices: string[];
+  memory: Partial<Pick<Memory, 'offer' | 'question' | 'focus'>>;
+  /** Changes nothing, and was read to the last word. */
+  isPlainQuestion: boolean;
+};
+
+const UNREAD_SHOWN_TERMS = 8;
+
+export const UNCHANGED = 'I have changed nothing.';
+const NOT_UNDERSTOOD =
+  'Sorry, I did not understand that, so I have changed nothing. I can answer questions about your leads, contacts, deals, projects and deadlines, keep them up to date, log time and draft emails.';
+
+export function only(steps: Step[], choices: string[] = []): Interpretation {
+  return { steps, choices, memory: {}, isPlainQuestion: false };
+}
+
+/** In "it has gone cold, so delete it", the news only explains the order. */
+function isExplanation(readings: Reading[], { clause, meaning, unread }: Reading) {
+  const ordered = readings.flatMap((other) =>
+    other.clause.verb && other.meaning?.kind === 'change' ? [other.meaning] : [],
+  );
+  if (clause.mood !== 'statement' || ordered.length === 0) return false;
+  if (meaning?.kind !== 'change' || unread.length > 0) return true;
+
+  const edited = ordered.filter(({ calls }) =>
+    calls.some(({ tool }) => /^(update|delete|convert)/.test(tool)),
+  );
+  return edited.some(({ targets }) =>
+    targets.some(({ id }) => meaning.targets.some((own) => own.id === id && !own.isPlanned)),
+  );
+}
+
+const isPleasantry = ({ clause }: Reading) => clause.terms.every((term) => is(term, ...GLUE));
+
+/** Whether a clause gets a response of its own, given the rest of the message. */
+function isHeeded(reading: Reading, at: number, readings: Reading[]) {
+  const { meaning, clause, unread } = reading;
+  if (isPleasantry(reading)) return readings.every(isPleasantry);
+  if (isExplanation(readings, reading)) return false;
+  if (unread.some((term) => is(term, 'not') && isVerb(clause.after(term, 'filler', 'preposition'))))
+    return false;
+  if (meaning?.kind !== 'query')
+    return !(meaning?.kind === 'change' || clause.verb) || !isVetoed(readings, at);
+
+  const isAsked = clause.terms.some((term) => is(term, 'wh', 'show', 'questionMark'));
+  const isRemark = clause.mood === 'order' || (unread.length > 0 && !isAsked);
+  return !isRemark || readings.every((other) => other.meaning?.kind !== 'change');
+}
+
+function quoted(terms: Term[]) {
+  const words = terms.slice(0, UNREAD_SHOWN_TERMS).map(({ text }) => text);
+  return `“${escapeMarkdown(words.join(' '))}”`;
+}
+
+function sayUnread(readings: Reading[]) {
+  const unread = readings.flatMap((reading) => reading.unread);
+  return unread.length > 0 ? [`I did not follow ${quoted(unread)}, so I have not done that.`] : [];
+}
+
+/** An answer says so where it may be taken for a change, or for narrower than it is. */
+function answerSteps({ clause, unread }: Reading, { calls }: Query): Step[] {
+  const namesRecord = clause.terms.some((term) => is(term, 'name'));
+  if (clause.mood !== 'question' && unread.length > 0 && (namesRecord || clause.verb))
+    return [`${UNCHANGED} This is how things stand.`, ...calls];
+
+  const limits = unread.filter((term) => is(term, 'when', 'span', 'number', 'except', 'name'));
+  const isList = calls.every(({ tool }) => tool.startsWith('find'));
+  return isList && limits.length > 0
+    ? [...calls, `I could not narrow that by ${quoted(limits)}.`]
+    : calls;
+}
+
+function sayNothingDone(readings: Reading[]) {
+  const unread = readings.flatMap((reading) => reading.unread);
+  const isFollowed =
+    readings.some(({ meaning }) => meaning) || !unread.some((term) => is(term, 'unknown'));
+  return isFollowed && unread.some((term) => is(term, ...DOUBT_CUES))
+    ? only([`Understood. ${UNCHANGED}`])
+    : only([NOT_UNDERSTOOD], ['What can you do?', ...EXAMPLES]);
+}
+
+export function respond(readings: Reading[], request: Request): Interpretation {
+  const { steps, memory } = only([]);
+  const offers = new Map<Reading, Change>();
+  let choices: string[] = [];
+
+  for (const reading of readings.filter(isHeeded)) {
+    const { meaning, clause } = reading;
+    if (meaning?.kind === 'query') {
+      steps.push(...answerSteps(reading, meaning));
+    } else if (meaning?.kind === 'saying') {
+      steps.push(meaning.text);
+      choices = meaning.choices ?? [];
+      if (meaning.question)
+        memory.question = { ...requestOf(clause, request), ...meaning.question };
+    } else if (meaning) {
+      if (isSure(readings, reading, meaning)) steps.push(...meaning.calls);
+      else if (meaning.care === 'bulk' && !clause.has('suggestion'))
+        steps.push(...sayUnread(readings));
+      else offers.set(reading, meaning);
+    } else if (clause.verb && steps.length > 0 && clause.has('unknown')) {
+      steps.push(...sayUnread([reading]));
+    }
+  }
+
+  if (offers.size > 0) {
+    const changes = [...offers.values()];
+    const summary = escapeMarkdown(allOf(changes.map((change) => change.summary)));
+    const asking = only(
+      [...steps, ...sayUnread([...offers.keys()]), `Shall I ${summary}?`],
+      ['Yes', 'No'],
+    );
+    return { ...asking, memory: { offer: changes.flatMap(({ calls }) => calls) } };
+  }
+
+  const isPlainQuestion = readings.every(
+    (one) => isPleasantry(one) || (one.meaning?.kind === 'query' && one.unread.length === 0),
+  );
+  return steps.length > 0 ? { steps, choices, memory, isPlainQuestion } : sayNothingDone(readings);
+}

@@ -1,0 +1,132 @@
+import {
+  asMember,
+  created,
+  deadline,
+  deal,
+  deleted,
+  does,
+  lead,
+  phase,
+  proposes,
+  updated,
+} from '@test/eval/cases/shorthand';
+
+const DONE = { done: true };
+
+export const EDITS = [
+  does('Tanyard Cottage is qualified', lead('Tanyard Cottage', 'qualified')),
+  does('set new street pharmacy status to contacted', lead('New Street Pharmacy', 'contacted')),
+  does('Mark Mark Devlin as lost', lead('Mark Devlin', 'lost')),
+  does('I got in touch with the pharmacy yesterday', lead('New Street Pharmacy', 'contacted')),
+  does('creperie zoe has gone quiet, put them down as lost', lead('Crêperie Zoé', 'lost')),
+  does('Bump Tanyard up to qualified please', lead('Tanyard Cottage', 'qualified')),
+  does('mark tanyrad cottage contcted', lead('Tanyard Cottage', 'contacted')),
+  does('Pier 4 Offices came back, so move it to contacted', lead('Pier 4 Offices', 'contacted')),
+  does(
+    'Move all the new leads to contacted',
+    lead('Tanyard Cottage', 'contacted'),
+    lead('New Street Pharmacy', 'contacted'),
+  ),
+  does(
+    'Mark every new lead as contacted apart from Tanyard Cottage',
+    lead('New Street Pharmacy', 'contacted'),
+  ),
+  does(
+    'Turn Mark Devlin into a client',
+    lead('Mark Devlin', 'converted'),
+    created('contacts', { name: 'Mark Devlin' }),
+    created('deals', { contact: 'Mark Devlin' }),
+  ),
+  does('Rename the Tanyard lead to Tanyard House', updated('leads', { name: 'Tanyard House' })),
+  does('We’ve won the hotel spa!', deal('Hotel spa', { stage: 'won' })),
+  does('June signed the contract for the orangery', deal('Carver orangery', { stage: 'won' })),
+  does('Sadly the Moran attic deal is dead', deal('Moran attic', { stage: 'lost' })),
+  does(
+    'Bill went with another firm, so close his deal as lost',
+    deal('Moran attic', { stage: 'lost' }),
+  ),
+  does(
+    'Advance Carver orangery to the negotiation stage',
+    deal('Carver orangery', { stage: 'negotiation' }),
+  ),
+  does('The spa deal has gone up to 95k', deal('Hotel spa', { value: 95000 })),
+  does('Knock €250 off the Moran attic', deal('Moran attic', { value: 14000 })),
+  does('Mark the orangery won at 34,500', deal('Carver orangery', { stage: 'won', value: 34500 })),
+  does(
+    'We won the Hotel spa and lost the Moran attic',
+    deal('Hotel spa', { stage: 'won' }),
+    deal('Moran attic', { stage: 'lost' }),
+  ),
+  does('Put construction on Glebe House at 30%', phase('Glebe House', 'Construction', 30)),
+  does('Detailing is half done', phase('Nordlys Lobby', 'Detailing', 50)),
+  does('We’ve finished the planning phase on Glebe House', phase('Glebe House', 'Planning', 100)),
+  does('set sketch to seventy five percent', phase('Nordlys Lobby', 'Sketch', 75)),
+  does('Take Boat Club off hold', updated('projects', { name: 'Boat Club', status: 'active' })),
+  does(
+    'Nordlys Lobby has been put on hold',
+    updated('projects', { name: 'Nordlys Lobby', status: 'on_hold' }),
+  ),
+  does(
+    'Archive the boat club project',
+    updated('projects', { name: 'Boat Club', status: 'archived' }),
+  ),
+  does('Make Pat Rourke the client on Boat Club', updated('projects', { client: 'Pat Rourke' })),
+  does(
+    'The fire certificate came in today',
+    deadline('Fire certificate', { ...DONE, dueAt: '2026-10-08' }),
+  ),
+  does('check off order tiles', deadline('Order tiles', DONE)),
+  does('Imani submitted the planning appeal', deadline('Planning appeal', DONE)),
+  does('Mark everything that’s overdue as done', deadline('Fire certificate', DONE)),
+  does('Tick off the overdue task', deadline('Fire certificate', DONE)),
+  does(
+    'Order tiles and client review are both done',
+    deadline('Order tiles', DONE),
+    deadline('Client review', DONE),
+  ),
+  does('Mark the measured survey as not done', deadline('Measured survey', { done: false })),
+  does('Shift the client review to Monday', deadline('Client review', { dueAt: '2026-10-19' })),
+  does('Move the door schedule to the 25th', deadline('Door schedule', { dueAt: '2026-11-25' })),
+  does(
+    'The planning appeal has been pushed back a fortnight',
+    deadline('Planning appeal', { dueAt: '2026-10-30' }),
+  ),
+  does('Pull the door schedule in by 3 days', deadline('Door schedule', { dueAt: '2026-11-15' })),
+  does(
+    'Make the fire certificate due at the end of the month',
+    deadline('Fire certificate', { dueAt: '2026-10-31' }),
+  ),
+  does(
+    'Bill’s number is 01 555 0130',
+    updated('contacts', { name: 'Bill Moran', phone: '01 555 0130' }),
+  ),
+  does(
+    'update the email for June Carver to jc@new.example',
+    updated('contacts', { name: 'June Carver', email: 'jc@new.example' }),
+  ),
+  does('Clear Søren’s phone number', updated('contacts', { name: 'Søren Weiß', phone: '' })),
+  does('Pass the door schedule to Will', deadline('Door schedule', { owner: 'Will Ashby' })),
+  does(
+    'Put Imani in charge of Nordlys Lobby',
+    updated('projects', { name: 'Nordlys Lobby', owner: 'Imani Cole' }),
+  ),
+  does(
+    'Transfer all of Will’s leads to Imani',
+    updated('leads', { name: 'Gate Lodge', owner: 'Imani Cole' }),
+  ),
+  does('Remove Pat Rourke from my contacts', deleted('contacts', { name: 'Pat Rourke' })),
+  does(
+    'Scrap the Moran attic deal, it was entered twice',
+    deleted('deals', { title: 'Moran attic' }),
+  ),
+  does('Delete the lost leads', deleted('leads', { name: 'Pier 4 Offices' })),
+  does(
+    'Complete order tiles, then push the client review to 2 Nov',
+    deadline('Order tiles', DONE),
+    deadline('Client review', { dueAt: '2026-11-02' }),
+  ),
+  proposes('Mark Gate Lodge as qualified'),
+  asMember(does('Mark Gate Lodge as qualified', lead('Gate Lodge', 'qualified'))),
+  asMember(proposes('Delete Tanyard Cottage')),
+  asMember(proposes('Assign Tanyard Cottage to me')),
+];

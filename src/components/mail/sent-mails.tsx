@@ -10,7 +10,7 @@ const PAGE_SIZE = 5;
 
 type SentMailsProps = { recordId: string };
 
-/** The mails to a contact or lead that the user had a part in. With none, it takes no room. */
+/** The mails about a record that the user had a part in. With none, it takes no room. */
 export function SentMails({ recordId }: SentMailsProps) {
   const { me } = useStudio();
   const nowMs = useNow();
@@ -20,7 +20,7 @@ export function SentMails({ recordId }: SentMailsProps) {
       where: [
         ['readerIds', 'array-contains', me.id],
         ['targetId', '==', recordId],
-        ['kind', '==', 'mail.send'],
+        ['external', '==', true],
         ['state', '==', 'executed'],
       ],
     },

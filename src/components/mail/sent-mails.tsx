@@ -1,7 +1,7 @@
+import { ActionRow } from '@/components/actions/action-row';
 import { Button } from '@/components/ui/button';
 import { Loaded } from '@/components/ui/loaded';
 import { Section } from '@/components/ui/section';
-import { ActionRow } from '@/components/actions/action-row';
 import { useNow } from '@/hooks/use-now';
 import { usePagedRecords } from '@/hooks/use-paged-records';
 import { useStudio } from '@/hooks/use-studio';

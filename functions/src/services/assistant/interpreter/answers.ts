@@ -1,5 +1,5 @@
-import { type Clause } from '@server/services/assistant/interpreter/clause';
 import { foldText } from '@domain/queries/search';
+import { type Clause } from '@server/services/assistant/interpreter/clause';
 import { moodOf } from '@server/services/assistant/interpreter/reading/mood';
 import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';

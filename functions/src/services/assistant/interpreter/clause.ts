@@ -1,5 +1,5 @@
 import { headOf, type Mood, moodOf } from '@server/services/assistant/interpreter/reading/mood';
-import { is, type Term, says } from '@server/services/assistant/interpreter/reading/term';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 /**

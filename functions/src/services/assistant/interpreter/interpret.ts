@@ -1,15 +1,15 @@
-import {
-  type Interpretation,
-  only,
-  respond,
-  UNCHANGED,
-} from '@server/services/assistant/interpreter/respond';
 import { completeRequest, isNo, isYes } from '@server/services/assistant/interpreter/answers';
 import { readClause, type Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf } from '@server/services/assistant/interpreter/reading/mood';
 import { readTerms } from '@server/services/assistant/interpreter/reading/read-terms';
 import { splitClauses } from '@server/services/assistant/interpreter/reading/split-clauses';
 import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
+import {
+  type Interpretation,
+  only,
+  respond,
+  UNCHANGED,
+} from '@server/services/assistant/interpreter/respond';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import type { Ref, Request } from '@server/services/assistant/memory';

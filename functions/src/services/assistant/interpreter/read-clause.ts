@@ -19,8 +19,8 @@ import { Clause } from '@server/services/assistant/interpreter/clause';
 import {
   type Meaning,
   type Pattern,
-  say,
   query,
+  say,
 } from '@server/services/assistant/interpreter/meaning';
 import {
   fees,

@@ -1,8 +1,8 @@
-import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import type { Change } from '@server/services/assistant/interpreter/meaning';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { type Cue, DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 // Whether a change that a pattern has found was really asked for, judged on the whole message.
@@ -38,7 +38,12 @@ function governs(earlier: Reading, { clause }: Reading) {
 
   const head = headOf(terms);
   if (mood === 'question' && (is(head, 'hedge') || says(head, 'how', 'why'))) return true;
-  if (is(separator, 'and')) return leaves(earlier, ...DOUBT_CUES) || is(head, 'auxiliary');
+  if (is(separator, 'and'))
+    return (
+      leaves(earlier, ...DOUBT_CUES) ||
+      is(head, 'auxiliary') ||
+      (!earlier.clause.verb && is(clause.verb, 'setState') && earlier.meaning?.kind !== 'change')
+    );
   if (
     is(earlier.unread.at(-1), 'hearsay') ||
     (is(separator, 'colon') && leaves(earlier, ...DOUBT_CUES))

@@ -5,7 +5,7 @@ import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { phraseAfter, takeText } from '@server/services/assistant/interpreter/slots/free-text';
-import { takeLink, namesOf } from '@server/services/assistant/interpreter/slots/links';
+import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
 import { takeSource } from '@server/services/assistant/interpreter/slots/source';
 import { STATES_OF } from '@server/services/assistant/interpreter/slots/states';
 import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
@@ -98,7 +98,11 @@ const readCompany: DetailReader = (clause) => {
     clause.find('company') ??
     clause
       .all('preposition')
-      .find((term) => says(term, 'at', 'from', 'of') && clause.after(term)?.isProper);
+      .find(
+        (term) =>
+          says(term, 'at', 'from', 'of') &&
+          (clause.after(term)?.isProper || is(clause.after(term), 'unknown', 'name')),
+      );
   if (!label) return {};
 
   clause.use(label);

@@ -1,4 +1,3 @@
-import { takeTimeOfNews } from '@server/services/assistant/interpreter/changes/edit';
 import { specOf } from '@domain/collections';
 import { foldText } from '@domain/queries/search';
 import {
@@ -9,6 +8,7 @@ import {
   type Creation,
   takeCreation,
 } from '@server/services/assistant/interpreter/changes/create-trigger';
+import { takeTimeOfNews } from '@server/services/assistant/interpreter/changes/edit';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { findNamed } from '@server/services/assistant/interpreter/reading/name-index';
@@ -79,7 +79,10 @@ function takeNames(clause: Clause, creation: Creation, run: Term[]): string[] {
   const last = own.at(-1);
   const goesOn = creation.isSeveral && last && is(clause.after(last), 'and', 'comma');
   const rest = goesOn ? namePart(firstRun(clause, clause.following(last))) : [];
-  return [name, ...(rest[0]?.isProper ? takeNames(clause, creation, rest) : [])].filter(Boolean);
+  return [
+    name,
+    ...(rest[0]?.isProper || is(rest[0], 'unknown') ? takeNames(clause, creation, rest) : []),
+  ].filter(Boolean);
 }
 
 export const create: Pattern = (clause, scene) => {
@@ -111,7 +114,8 @@ export const create: Pattern = (clause, scene) => {
     clause.mood === 'order' ||
     run[0]?.isProper ||
     (run.every((term) => is(term, 'unknown', 'name')) && !clause.has('preposition', 'article')) ||
-    clause.terms.some((term) => is(term, 'called', 'colon'));
+    clause.terms.some((term) => is(term, 'called', 'colon')) ||
+    is(clause.after(creation.anchor), 'comma');
   const names = takeNames(clause, creation, run).map((name) =>
     type === 'deadlines' && !is(run[0], 'quote') ? capitalised(name.replace(/^to /, '')) : name,
   );

@@ -7,12 +7,12 @@ import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { isSaying } from '@server/services/assistant/interpreter/meaning';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import {
+  firstRun,
+  namePart,
   phraseAfter,
   restAfter,
   takeText,
   trimmed,
-  firstRun,
-  namePart,
 } from '@server/services/assistant/interpreter/slots/free-text';
 import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
 import { takeSource } from '@server/services/assistant/interpreter/slots/source';

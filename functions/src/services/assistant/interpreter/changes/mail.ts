@@ -1,5 +1,3 @@
-import { type Scene } from '@server/services/assistant/interpreter/scene';
-import { namedBy } from '@server/services/assistant/interpreter/reading/name-index';
 import {
   composeMail,
   type Frame,
@@ -7,12 +5,14 @@ import {
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import {
   askForMore,
+  askForText,
   isSaying,
   type Pattern,
   say,
-  askForText,
 } from '@server/services/assistant/interpreter/meaning';
+import { namedBy } from '@server/services/assistant/interpreter/reading/name-index';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { type Scene } from '@server/services/assistant/interpreter/scene';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { restAfter, takeText } from '@server/services/assistant/interpreter/slots/free-text';
 import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
@@ -23,6 +23,7 @@ import {
   toSubject,
 } from '@server/services/assistant/interpreter/slots/subject';
 
+const SHORT_NAME_CHARS = 4;
 const WHOM = '(?: (?:her|him|them))?';
 const LEAD_IN = '^(?:(?:and|to) )?';
 /** The words between the recipient and the message, and what they make of it. */
@@ -180,5 +181,10 @@ export const mail: Pattern = (clause, scene) => {
       ...(heading && { subject: heading.text }),
     },
   }));
-  return changeOf(subject, `draft an email to ${subject.label}`, ...calls);
+  // The card names the recipient and waits, so a slip in a longer name needs no question as well.
+  const care =
+    subject.care === 'confirm' && (subject.term?.text.length ?? 0) > SHORT_NAME_CHARS
+      ? 'strict'
+      : subject.care;
+  return changeOf({ ...subject, care }, `draft an email to ${subject.label}`, ...calls);
 };

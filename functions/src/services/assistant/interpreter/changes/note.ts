@@ -1,4 +1,3 @@
-import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { askForText, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { headOf } from '@server/services/assistant/interpreter/reading/mood';
@@ -9,6 +8,7 @@ import {
   missingSubject,
   takeSubject,
 } from '@server/services/assistant/interpreter/slots/subject';
+import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 /** The mark or word after which the note's own text begins. */
 function findOpener(clause: Clause, label: Term) {

@@ -34,7 +34,7 @@ const STEPS: Record<string, number> = { next: 1, last: -1, previous: -1 };
 export const DATE_WORDS =
   `today tomorrow yesterday monday tuesday wednesday thursday friday saturday
   sunday january february march april august september october november december week weeks month
-  months days year quarter fortnight minutes percent`.split(/\s+/);
+  months days year quarter fortnight minutes percent within couple`.split(/\s+/);
 
 const during = (range: DayRange): When => ({ ahead: range, behind: range, isDay: false });
 const upTo = (to: Day, today: Day): When => ({ ...during({ from: today, to }), isDay: true });

@@ -4,24 +4,26 @@ import {
   nameIndexes,
 } from '@server/services/assistant/interpreter/reading/name-index';
 import type { NameMatch } from '@server/services/assistant/interpreter/reading/term';
-import { isTypoOf } from '@server/services/assistant/interpreter/reading/typos';
+import { isSwapOf, isTypoOf } from '@server/services/assistant/interpreter/reading/typos';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { cuesOf } from '@server/services/assistant/interpreter/vocabulary/cues';
 
+const TELLING_WORD_CHARS = 6;
 const SHORT_FORMS = ['tech', 'dev', 'spec', 'ext', 'refurb', 'reno', 'admin'];
 
 /** `isWord` tells a word that stands for itself, and so is never a slip for another. */
 function compare(typed: string, meant: string, isWord: (word: string) => boolean) {
   if (typed === meant) return 'exact';
   if (isWord(typed) || typed.length < 3 || /\d/.test(typed + meant)) return undefined;
-  // A possessive without its apostrophe.
-  if (typed === `${meant}s`) return 'exact';
+  if (typed === `${meant}s`) return 'possessive';
   if (SHORT_FORMS.includes(typed) && meant.startsWith(typed)) return 'exact';
   return isTypoOf(typed, meant, { dropFrom: 4, replaceFrom: 4 }) ? 'typo' : undefined;
 }
 
 /** How far the words follow a name's words, in their order. */
 function follow(words: string[], entry: NameEntry, isWord: (word: string) => boolean) {
+  const isPerson = ['contacts', 'members'].includes(entry.match.type);
+  const [first = ''] = words;
   const places: number[] = [];
   let exactCount = 0;
   let length = 0;
@@ -33,12 +35,18 @@ function follow(words: string[], entry: NameEntry, isWord: (word: string) => boo
     if (place < 0) break;
 
     places.push(place);
-    if (compare(word, entry.words[place] ?? '', isWord) === 'exact') exactCount += 1;
+    const likeness = compare(word, entry.words[place] ?? '', isWord);
+    if (likeness === 'exact' || (likeness === 'possessive' && isPerson)) exactCount += 1;
     length = index + 1;
   }
 
   const fit = places.length === entry.words.length ? 'whole' : places[0] === 0 ? 'start' : 'part';
-  const spelling = exactCount === places.length ? 'exact' : places.length > 1 ? 'typo' : 'guess';
+  // One letter makes another person's name, but seldom another long word.
+  const isTelling =
+    places.length > 1 ||
+    entry.words.some((own) => isSwapOf(first, own)) ||
+    (!isPerson && first.length >= TELLING_WORD_CHARS);
+  const spelling = exactCount === places.length ? 'exact' : isTelling ? 'typo' : 'guess';
   const match: NameMatch = { ...entry.match, fit: entry.isAlias ? 'part' : fit, spelling };
   return { match, length };
 }

@@ -1,5 +1,5 @@
-import { STATES } from '@server/services/assistant/interpreter/slots/states';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { STATES } from '@server/services/assistant/interpreter/slots/states';
 import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import { RECORD_TYPES } from '@server/services/assistant/memory';
 
@@ -62,6 +62,12 @@ function isNameHere(term: Term, { before, after, isOfProgress }: Neighbours) {
 
 function settle(term: Term, neighbours: Neighbours): Term {
   const { before, after, afterNext, later } = neighbours;
+  if (
+    says(before, 'called', 'named', 'titled') &&
+    is(term, 'article', 'channel', 'hedge', ...STATES) &&
+    is(after, 'unknown', 'name', 'hedge')
+  )
+    return { ...term, isProper: true };
   // "A loft" is any loft, and not the one in a record's name.
   const isCommonNoun =
     says(before, 'a', 'an', 'another') &&
@@ -91,6 +97,8 @@ function settle(term: Term, neighbours: Neighbours): Term {
       is(later[at - 1], 'polite', 'comma', 'stop'),
   );
   if (says(term, 'should') && says(after, 'be') && asksForFix) return { ...term, cues: ['filler'] };
+  if (says(term, 'right', 'correct', 'yeah') && is(before, 'comma') && !after)
+    return { ...term, cues: ['stop', 'questionMark'] };
   if (says(term, 'as') && is(after, 'we', 'it', 'them')) return { ...term, cues: ['reason'] };
   if (says(term, 'when') && after && !is(after, 'auxiliary', 'be', 'stop') && !is(before, 'show'))
     return { ...term, cues: ['condition'] };

@@ -1,14 +1,14 @@
 import {
-  VALUES,
-  has,
   fromHead,
-  untilSeparator,
-  startsOrder,
-  startsClause,
-  isCreating,
-  opensFreeText,
-  isParallel,
+  has,
   isAnother,
+  isCreating,
+  isParallel,
+  opensFreeText,
+  startsClause,
+  startsOrder,
+  untilSeparator,
+  VALUES,
 } from '@server/services/assistant/interpreter/reading/clause-shapes';
 import { isVerb, moodOf } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
@@ -113,6 +113,7 @@ function endsAt(current: Term[], separator: Term, rest: Term[]) {
     is(separator, 'comma') &&
     !has(segment, 'name', ...VALUES) &&
     has(current, 'name') &&
+    !has(current, 'address') &&
     has(segment, 'unknown') &&
     segment.every((term) => !term.isProper || is(term, ...GLUE));
   return startsClause(next) || isParallel(current, next) || isAside;

@@ -8,7 +8,7 @@ export type NameMatch = Ref & {
   parentId: string | null;
   /** `start` and `part` are some of the name's words, with and without its first. */
   fit: 'whole' | 'start' | 'part';
-  /** `guess` is where no word at all was typed right. */
+  /** `guess` is a slip in a lone word, which may as well be another name. */
   spelling: 'exact' | 'typo' | 'guess';
 };
 
@@ -43,7 +43,7 @@ export type Term = Sense &
   Span & {
     text: string;
     words: string;
-    /** Has a capital that no sentence start explains. */
+    /** Reads as part of a name: by a capital that no sentence start explains, or after "called". */
     isProper: boolean;
   };
 

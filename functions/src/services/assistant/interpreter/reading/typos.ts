@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 /** The shortest words in which a missing or extra letter, and a wrong one, still count as a slip. */
 type Leniency = { dropFrom: number; replaceFrom: number };
 
-function isSwapOf(typed: string, meant: string) {
+export function isSwapOf(typed: string, meant: string) {
   const at = [...typed].findIndex((letter, index) => letter !== meant[index]);
   return typed.slice(0, at) + typed[at + 1] + typed[at] + typed.slice(at + 2) === meant;
 }

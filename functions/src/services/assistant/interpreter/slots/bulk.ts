@@ -1,11 +1,12 @@
-import { findNamed } from '@server/services/assistant/interpreter/reading/name-index';
 import { specOf } from '@domain/collections';
 import { findContacts } from '@domain/queries/contacts';
 import { countOf, plural } from '@domain/rules/words';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { say, type Saying } from '@server/services/assistant/interpreter/meaning';
+import { findNamed } from '@server/services/assistant/interpreter/reading/name-index';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
+import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import {
   takeContactFilter,
   takeDeadlineFilter,
@@ -13,7 +14,6 @@ import {
   takeLeadFilter,
   takeProjectFilter,
 } from '@server/services/assistant/interpreter/slots/filters';
-import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 import {
   type Subject,

@@ -1,10 +1,10 @@
-import { addSpan } from '@server/services/assistant/interpreter/reading/calendar';
 import { UPCOMING_DAYS } from '@domain/queries/deadlines';
 import { isOpenDeal } from '@domain/queries/deals';
 import { addDays, type DayRange } from '@domain/rules/dates';
 import { DEAL_STAGES, LEAD_STATUSES, type LeadStatus } from '@domain/schemas/crm';
 import { PROJECT_STATUSES } from '@domain/schemas/projects';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { addSpan } from '@server/services/assistant/interpreter/reading/calendar';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';

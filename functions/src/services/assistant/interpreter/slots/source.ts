@@ -30,7 +30,9 @@ function knownSource(clause: Clause, { leads }: Scene) {
 /** A known channel, or any words after "source" or "via". After "from" may stand the lead's own name. */
 export function takeSource(clause: Clause, scene: Scene, trustsFrom = true) {
   const prepositions = ['via', 'through', ...(trustsFrom ? ['from'] : [])];
-  const channel = clause.all('channel').findLast((term) => !clause.after(term)?.isProper);
+  const channel = clause
+    .all('channel')
+    .findLast((term) => !clause.after(term)?.isProper && !is(clause.before(term), 'called'));
   const label =
     clause.find('source') ?? clause.all('preposition').find((term) => says(term, ...prepositions));
   const words = channel

@@ -31,7 +31,7 @@ export const TOPICS = {
     what 's new, whats new, need to know, should know, should i know, did i miss, lowdown,
     state of play, sitrep, how are things, i need to know, what 's up, whats up, what 's happening,
     whats happening, where do things stand, status update, status report, how 's it looking,
-    how 's the studio doing, how is the studio doing`,
+    how 's the studio doing, how is the studio doing, hows the studio doing`,
   help: `help, what can you do, what do you do, what can i ask, what can i say, who are you,
     what are you, capabilities, commands, how does this work, how do you work, what else can you do,
     what can you help me with, what can you help with, how can you help me,

@@ -184,6 +184,7 @@ test('text shows while it streams, and Stop keeps it and its cards and ends the 
   const message = compose(FOR_THE_MODEL);
   const answering = answer(message);
   await expect.poll(() => replyTo(message)).toMatchObject({ state: 'streaming', text: 'So far' });
+  await studio.add('messages', message, conversationId);
 
   await stopReply(context, { conversationId, messageId: message.id });
 

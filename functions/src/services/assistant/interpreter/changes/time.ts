@@ -1,6 +1,6 @@
 import { formatDuration } from '@domain/rules/duration';
 import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
-import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { is } from '@server/services/assistant/interpreter/reading/term';
 import { firstRun, takeText } from '@server/services/assistant/interpreter/slots/free-text';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';

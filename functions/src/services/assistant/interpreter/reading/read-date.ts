@@ -58,7 +58,8 @@ function weekday(today: Day, name = '', which?: string) {
 function calendarDay(text: string, today: Day, timeZone = '') {
   const parser = /[a-z]/.test(text) || MONTH_FIRST_ZONES.test(timeZone) ? en.casual : en.GB;
   const [result] = parser.parse(text, { instant: new Date(`${today}T12:00Z`), timezone: 0 });
-  if (!result?.start.isCertain('day')) return undefined;
+  // The parser would turn a thirteenth month into a day.
+  if (!result?.start.isCertain('day') || /^\d{4}-(1[3-9]|[2-9])/.test(text)) return undefined;
 
   const nearest = dayIn('UTC', result.date().getTime());
   if (result.start.isCertain('year')) return on(nearest);

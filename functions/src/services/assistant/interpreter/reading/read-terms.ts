@@ -21,7 +21,7 @@ import {
 } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Request } from '@server/services/assistant/memory';
 
-/** Looking for slips is slow, and what lies further into a message is the text of a mail or a note. */
+/** What lies further into a message can only be the text of a mail or a note, and is one term. */
 const CLOSELY_READ_TOKENS = 150;
 const LONGEST_NAME_TOKENS = 30;
 
@@ -58,7 +58,7 @@ function findNames(tokens: Token[], { pins }: Request, scene: Scene) {
     }
 
     const words = tokens.slice(at, at + LONGEST_NAME_TOKENS).map(({ word }) => word);
-    const found = at < CLOSELY_READ_TOKENS ? readName(words, scene) : undefined;
+    const found = readName(words, scene);
     const isCertain = found?.length !== 1 && found?.names.some(({ fit }) => fit === 'whole');
     return found && { ...found, cues: ['name'] as Cue[], isCertain };
   });
@@ -68,10 +68,11 @@ function findNames(tokens: Token[], { pins }: Request, scene: Scene) {
 export function readTerms(request: Request, scene: Scene): Term[] {
   const { text } = request;
   const tokens = tokenize(text);
+  const [unread] = tokens.splice(CLOSELY_READ_TOKENS);
   const names = findNames(tokens, request, scene);
   const words = tokens.map(({ word }, at) => {
     const isName = names[at]?.names.some(({ spelling }) => spelling !== 'guess');
-    return isName || at >= CLOSELY_READ_TOKENS ? word : correctWord(word);
+    return isName ? word : correctWord(word);
   });
   const isShouted = text === text.toUpperCase();
 
@@ -114,6 +115,18 @@ export function readTerms(request: Request, scene: Scene): Term[] {
       isProper: !isShouted && !startsSentence && token.word !== 'i' && /^\p{Lu}/u.test(token.text),
     });
     at += length;
+  }
+  if (unread) {
+    const { start } = unread;
+    // It may hold a condition, so nothing is done unless it is taken as text.
+    terms.push({
+      cues: ['condition'],
+      start,
+      end: text.trimEnd().length,
+      text: text.slice(start).trim(),
+      words: '',
+      isProper: false,
+    });
   }
   return settleByNeighbours(joinQuotes(terms, text));
 }

@@ -142,7 +142,7 @@ export function splitClauses(terms: Term[]) {
     const rest = terms.slice(at + 1, at + LOOK_AHEAD_TERMS);
     if (is(term, ...SEPARATORS) && endsAt(current, term, rest)) {
       clauses.push([...current, term]);
-      current = lentTerms(current, term, fromHead(rest));
+      current = [...new Set(lentTerms(current, term, fromHead(rest)))];
     } else if (runsOn(current, [term, ...rest])) {
       clauses.push(current);
       current = [term];

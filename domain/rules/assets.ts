@@ -1,6 +1,6 @@
 import { sentenceCase } from '@domain/rules/words';
 import type { Member } from '@domain/schemas/studio';
-import type { Asset, AssetKind, JobRequest, StylePreset } from '@domain/schemas/visuals';
+import type { Asset, AssetKind, StylePreset } from '@domain/schemas/visuals';
 
 const TITLE_MAX_CHARS = 60;
 const JPEG = { mime: 'image/jpeg', extension: 'jpg' };
@@ -38,7 +38,11 @@ function toTitle(text: string) {
 }
 
 /** The prompt's first clause or, without one, the style and the kind: "Japandi render". */
-export function jobTitle({ kind, prompt, stylePreset }: JobRequest) {
+export function jobTitle({
+  kind,
+  prompt,
+  stylePreset,
+}: Pick<Asset, 'kind' | 'prompt' | 'stylePreset'>) {
   const [firstClause = ''] = prompt.split(/[,.;:](?:\s|$)|\n/);
   return toTitle(firstClause) || toTitle(`${stylePreset ?? ''} ${ASSET_TYPES[kind].noun}`.trim());
 }
@@ -54,15 +58,4 @@ export function isUnderWay({ state }: Pick<Asset, 'state'>) {
 /** Whether someone may delete an asset or move it to another project. */
 export function mayManageAsset(asset: Asset, member: Member) {
   return asset.createdBy === member.id || member.role === 'owner';
-}
-
-/** The request that would make an asset again. A photo's is its first render. */
-export function repeatRequest(asset: Asset): JobRequest {
-  const { id, kind, prompt, stylePreset, projectId, sourcePath } = asset;
-  if (kind === 'photo') {
-    const source = { assetId: id };
-    return { kind: 'render', source, prompt, stylePreset: DEFAULT_STYLE_PRESET, projectId };
-  }
-  const source = sourcePath ? { sourceOfAssetId: id } : null;
-  return { kind, source, prompt, stylePreset, projectId };
 }

@@ -15,3 +15,7 @@ export function refundFor({ id, kind, title, creditCost, createdBy }: Job) {
   const reason = `Refund for failed ${ASSET_TYPES[kind].noun}: ${title}`;
   return { id: `refund-${id}`, delta: creditCost, reason, refId: id, userId: createdBy };
 }
+
+export function failureMessage({ error, creditCost }: Pick<Asset, 'error' | 'creditCost'>) {
+  return `${error} The ${creditCost} credits were refunded.`;
+}

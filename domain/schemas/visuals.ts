@@ -56,12 +56,16 @@ const jobSourceSchema = z.union([
 ]);
 export type JobSource = z.infer<typeof jobSourceSchema>;
 
+/** A video or a world can take its source as it is, with no style. */
+export function mayKeepLook({ kind, source }: { kind: JobKind; source: JobSource | null }) {
+  return kind !== 'render' && source !== null;
+}
+
 export const jobRequestSchema = z
   .object({
     kind: z.enum(JOB_KINDS),
     source: jobSourceSchema.nullable(),
     prompt: textField(PROMPT_MAX_CHARS),
-    /** Null keeps the source as it is, which only a video or a world can do. */
     stylePreset: z.enum(STYLE_PRESET_NAMES).nullable(),
     projectId: idField.nullable(),
   })
@@ -72,6 +76,6 @@ export const jobRequestSchema = z
     if (kind === 'render' && !source) refuse('source', 'Choose a photo to render');
     if (kind === 'image' && source) refuse('source', 'An image is made from words alone');
     if (kind !== 'render' && !source && !prompt) refuse('prompt', 'Describe what you want to see');
-    if (!stylePreset && (kind === 'render' || !source)) refuse('stylePreset', 'Choose a style');
+    if (!stylePreset && !mayKeepLook({ kind, source })) refuse('stylePreset', 'Choose a style');
   });
 export type JobRequest = z.infer<typeof jobRequestSchema>;

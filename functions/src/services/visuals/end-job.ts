@@ -2,8 +2,7 @@ import type { WriteBatch } from 'firebase-admin/firestore';
 
 import { recordPath } from '@domain/contracts/paths';
 import { ASSET_TYPES, isUnderWay } from '@domain/rules/assets';
-import { refundFor } from '@domain/rules/job-credits';
-import { countOf } from '@domain/rules/words';
+import { failureMessage, refundFor } from '@domain/rules/job-credits';
 import type { Asset } from '@domain/schemas/visuals';
 import type { Ports } from '@server/ports/ports';
 import { postCreditEntry } from '@server/services/credits/ledger';
@@ -55,7 +54,7 @@ export async function failJob(context: JobContext, job: Asset, reason: string) {
     addEnding(batch, context, job, {
       fields: { state: 'failed', error: reason },
       title: `Your ${ASSET_TYPES[job.kind].noun} failed`,
-      body: `${reason} ${countOf(job.creditCost, 'credit')} were refunded.`,
+      body: failureMessage({ ...job, error: reason }),
     }),
   ).catch(ignoreAlreadyEnded);
 }

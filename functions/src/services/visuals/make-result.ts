@@ -14,7 +14,7 @@ import { toUprightJpeg } from '@server/services/visuals/upright-jpeg';
 const BLOCK_PX = 64;
 const IMAGE_SIZE = { width: 1344, height: 896 };
 const RENDER_SIDE_PX = 1536;
-const VIDEO_SIDE_PX = 1152;
+const VIDEO_SIDE_PX = 960;
 const VIDEO_LENGTH = { seconds: 5, fps: 24 };
 
 type Job = Pick<Asset, 'id' | 'kind' | 'prompt' | 'stylePreset'>;

@@ -3,7 +3,8 @@ import { hash } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { Refusal } from '@domain/contracts/errors';
-import { isUnderWay, mayManageAsset, repeatRequest } from '@domain/rules/assets';
+import { isUnderWay, mayManageAsset } from '@domain/rules/assets';
+import { repeatRequest } from '@domain/rules/job-requests';
 import {
   collectionRef,
   requireRecord,

@@ -10,11 +10,13 @@ type StoredImageProps = {
   path: string | null | undefined;
   alt: string;
   fit?: 'cover' | 'contain';
+  /** Keeps every pixel in memory, not only as many as its size on screen needs. */
+  isZoomable?: boolean;
   className?: string;
 };
 
 /** An image from the media store. `className` gives it its size. */
-export function StoredImage({ path, alt, fit = 'cover', className }: StoredImageProps) {
+export function StoredImage({ path, alt, fit = 'cover', isZoomable, className }: StoredImageProps) {
   const { url, error } = useMediaUrl(path);
   const [brokenUrl, setBrokenUrl] = useState<string>();
 
@@ -26,6 +28,7 @@ export function StoredImage({ path, alt, fit = 'cover', className }: StoredImage
           recyclingKey={path}
           accessibilityLabel={alt}
           contentFit={fit}
+          allowDownscaling={!isZoomable}
           onError={() => setBrokenUrl(url)}
           style={StyleSheet.absoluteFill}
         />

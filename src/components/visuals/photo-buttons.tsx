@@ -26,7 +26,7 @@ function PlaceButton({ icon, label, isDisabled, onPress }: PlaceButtonProps) {
 type PhotoButtonsProps = {
   maxCount: number;
   isDisabled: boolean;
-  onPick: (files: [LocalFile, ...LocalFile[]]) => void;
+  onPick: (files: LocalFile[]) => void;
   /** Adds the studio's gallery to the places offered. */
   onGallery?: () => void;
 };
@@ -35,8 +35,7 @@ type PhotoButtonsProps = {
 export function PhotoButtons({ maxCount, isDisabled, onPick, onGallery }: PhotoButtonsProps) {
   const from = (picker: () => Promise<LocalFile[]>) => ({
     isDisabled,
-    onPress: () =>
-      picker().then(([first, ...others]) => first && onPick([first, ...others]), showErrorToast),
+    onPress: () => picker().then((files) => files.length > 0 && onPick(files), showErrorToast),
   });
 
   return (

@@ -5,10 +5,10 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import type { useAddPhotos } from '@/hooks/visuals/use-add-photos';
+import type { PhotoUploader } from '@/hooks/visuals/use-photo-uploads';
 import { countOf } from '@domain/rules/words';
 
-type PhotoUploadsProps = { photos: ReturnType<typeof useAddPhotos> };
+type PhotoUploadsProps = { photos: PhotoUploader };
 
 /** Photos on their way into the gallery, and those that did not get there. */
 export function PhotoUploads({ photos: { uploads, retry, dismiss } }: PhotoUploadsProps) {

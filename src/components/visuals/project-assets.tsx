@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptyLine } from '@/components/ui/empty-line';
 import { Loaded } from '@/components/ui/loaded';
 import { Section } from '@/components/ui/section';
 import { AssetTile } from '@/components/visuals/asset-tile';
@@ -26,7 +26,7 @@ export function ProjectAssets({ projectId }: ProjectAssetsProps) {
       <PhotoUploads photos={photos} />
       <Loaded load={load} skeletonRows={1}>
         {records.length === 0 ? (
-          <EmptyState icon="images-outline" message="No photos or renders of this project yet." />
+          <EmptyLine icon="images-outline" message="No photos or renders of this project yet." />
         ) : (
           <View className="-m-1 flex-row flex-wrap">
             {records.map((asset) => (

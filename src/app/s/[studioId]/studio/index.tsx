@@ -1,0 +1,5 @@
+import { GalleryScreen } from '@/screens/visuals/GalleryScreen';
+
+export default function GalleryRoute() {
+  return <GalleryScreen />;
+}

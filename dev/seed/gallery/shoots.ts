@@ -40,7 +40,7 @@ export const SHOOTS: Shoot[] = [
         12,
         'Bakery counter, teal, chequered floor, brass',
       ),
-      shot('moreau-watercolour', 'render', 'watercolour', 1.1, 'Shop interior for the landlord'),
+      shot('moreau-watercolour', 'render', 'watercolour', 1.1, 'Shop interior study'),
     ],
   },
   {

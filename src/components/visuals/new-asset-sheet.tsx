@@ -1,7 +1,7 @@
+import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { RowCard } from '@/components/ui/row-card';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { PhotoButtons } from '@/components/visuals/photo-buttons';
 import { ASSET_ICONS, JOB_TEXTS } from '@/constants/visuals';
 import { useGo } from '@/hooks/use-go';
@@ -45,10 +45,11 @@ export function NewAssetSheet({ projectId, onPhotos, onClose }: NewAssetSheetPro
           onPress={() => openForm(kind)}
         />
       ))}
-      <Text variant="label" tone="soft" className="mt-1">
-        Or add your own photos, free
-      </Text>
-      <PhotoButtons maxCount={PHOTOS_PER_PICK} isDisabled={Boolean(block)} onPick={addPhotos} />
+      {!block && (
+        <Field label="Or add your own photos, free" className="mt-1">
+          <PhotoButtons maxCount={PHOTOS_PER_PICK} onPick={addPhotos} />
+        </Field>
+      )}
     </Sheet>
   );
 }

@@ -9,7 +9,6 @@ import { AssetPicker } from '@/components/visuals/asset-picker';
 import { PhotoButtons } from '@/components/visuals/photo-buttons';
 import { PhotoUploads } from '@/components/visuals/photo-uploads';
 import { useLiveRecord } from '@/hooks/use-live-record';
-import { useCreationBlock } from '@/hooks/visuals/use-creation-block';
 import type { PhotoUploader } from '@/hooks/visuals/use-photo-uploads';
 import type { JobRequest, JobSource } from '@domain/schemas/visuals';
 
@@ -44,7 +43,6 @@ type SourceFieldProps = {
 export function SourceField({ control, isOptional, photos, onChange }: SourceFieldProps) {
   const { field, fieldState } = useController({ control, name: 'source' });
   const [isPicking, setIsPicking] = useState(false);
-  const isBlocked = useCreationBlock() !== null;
 
   return (
     <Field
@@ -60,12 +58,9 @@ export function SourceField({ control, isOptional, photos, onChange }: SourceFie
         </View>
       ) : (
         <>
-          <PhotoButtons
-            maxCount={1}
-            isDisabled={isBlocked || photos.isSending}
-            onPick={photos.add}
-            onGallery={() => setIsPicking(true)}
-          />
+          {!photos.isSending && (
+            <PhotoButtons maxCount={1} onPick={photos.add} onGallery={() => setIsPicking(true)} />
+          )}
           <PhotoUploads photos={photos} />
         </>
       )}

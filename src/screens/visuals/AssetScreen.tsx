@@ -1,3 +1,4 @@
+import { useLayout } from '@react-native-community/hooks';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -24,13 +25,12 @@ type AssetDetailProps = { asset: Asset };
 function AssetDetail({ asset }: AssetDetailProps) {
   const isWide = useIsWide();
   const { width, height } = useWindowDimensions();
+  const pane = useLayout();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const isDone = asset.state === 'done';
   const viewer = <AssetViewer asset={asset} />;
-  const viewerHeight = Math.min(
-    width / (asset.aspect ?? WAITING_ASPECT),
-    height * MAX_HEIGHT_SHARE,
-  );
+  const aspectRatio = asset.aspect ?? WAITING_ASPECT;
+  const viewerHeight = Math.min(width / aspectRatio, height * MAX_HEIGHT_SHARE);
 
   return (
     <Screen
@@ -52,12 +52,19 @@ function AssetDetail({ asset }: AssetDetailProps) {
     >
       <View className="flex-1 flex-row">
         {isWide && (
-          <View className="mb-5 ml-5 mt-1 flex-1 overflow-hidden rounded-2xl">{viewer}</View>
+          <View onLayout={pane.onLayout} className="mb-5 ml-5 mt-1 flex-1">
+            <View
+              className="min-h-48 overflow-hidden rounded-2xl"
+              style={{ height: Math.min(pane.width / aspectRatio, pane.height) }}
+            >
+              {viewer}
+            </View>
+          </View>
         )}
         <View className={isWide ? 'w-[320px]' : 'flex-1'}>
           <ScreenBody>
             {!isWide && (
-              <View className="-mx-5" style={{ height: viewerHeight }}>
+              <View className="-mx-5 min-h-48" style={{ height: viewerHeight }}>
                 {viewer}
               </View>
             )}

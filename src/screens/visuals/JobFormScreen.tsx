@@ -43,8 +43,8 @@ function JobForm({ initial }: JobFormProps) {
           onChange={setSource}
         />
       )}
-      <StyleField control={control} mayKeepLook={mayKeepLook(job)} />
       <FormText control={control} name="prompt" label="Prompt" kind="long" placeholder={example} />
+      <StyleField control={control} mayKeepLook={mayKeepLook(job)} />
       <FormSelect
         control={control}
         name="projectId"

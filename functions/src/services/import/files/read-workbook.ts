@@ -52,8 +52,11 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   requireFewCells(parts);
   // Packed again, so that the reader gets only what was measured, whatever sizes the file claims.
   const sheets = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 })));
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.flatMap((cells, index) => toSheetRow(index + 1, cells.map(cellText)) ?? []),
-  }));
+  // A sheet that is one chart comes with no data, whatever the reader's types say.
+  return sheets
+    .filter(({ data }) => Array.isArray(data))
+    .map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.flatMap((cells, index) => toSheetRow(index + 1, cells.map(cellText)) ?? []),
+    }));
 }

@@ -1,11 +1,14 @@
 import { de, en, es, fr, it } from 'chrono-node';
 
-import type { Day } from '@domain/rules/dates';
+import { addDays, type Day } from '@domain/rules/dates';
 import { dayField } from '@domain/schemas/fields';
 import { DAY_ORDERS, type DayOrder, type ImportPreview } from '@domain/schemas/import';
 
 const YEAR_FIRST = /^(\d{4})[-./](\d\d?)[-./](\d\d?)(?![^\sT,])/;
 const YEAR_LAST = /^(\d\d?)[-./] ?(\d\d?)[-./] ?(\d{4}|\d\d)(?![^\s,])/;
+/** A spreadsheet's count of days, which a date becomes when its cell loses its format. */
+const SERIAL = /^[345]\d{4}$/;
+const SERIAL_DAY_ZERO = '1899-12-30';
 const DATE_MAX_CHARS = 60;
 const FIRST_YEAR = 1900;
 
@@ -29,6 +32,8 @@ function readWordedDay(text: string) {
 
 /** The day as it is written, whatever time follows it. Null for anything but a whole date. */
 export function readDay(text: string, order: DayOrder) {
+  if (SERIAL.test(text)) return addDays(SERIAL_DAY_ZERO, Number(text));
+
   // A weekday may come first.
   const digits = text.replace(/^\p{L}+[.,]* /u, '');
   const iso = YEAR_FIRST.exec(digits);

@@ -54,7 +54,7 @@ function dayOf(cells: Cell[], field: ImportField, { dayOrder }: Conventions) {
 }
 
 function moneyOf(cells: Cell[], { currency: usual }: Conventions) {
-  const [amount = '0'] = valuesOf(cells, 'value');
+  const [amount = '0'] = textsOf(cells, 'value');
   const [named] = valuesOf(cells, 'currency');
   const own = named
     ? (currencyIn(named.toUpperCase().replace(/^EUROS?$/, 'EUR'), usual) ?? null)

@@ -69,6 +69,8 @@ const UNREAD_QUALIFIERS = [
   'Complete most of the Glebe House deadlines',
   'Delete the duplicate leads',
   'Delete some leads',
+  'Delete all duplicate leads',
+  'Mark all the leads that are good as qualified',
   'Wipe everything',
 ];
 

@@ -19,6 +19,7 @@ export const fieldsInput = z
     company: z.string(),
     address: z.string(),
     source: z.string(),
+    notes: z.string().describe('replaces them; addNote adds'),
     status: z.enum([...LEAD_STATUSES, ...PROJECT_STATUSES]).describe('of a lead or project'),
     stage: z.enum(DEAL_STAGES),
     value: z.number(),

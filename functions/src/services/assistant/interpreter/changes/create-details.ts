@@ -4,7 +4,11 @@ import { is, says, type Term } from '@server/services/assistant/interpreter/read
 import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
-import { phraseAfter, takeText } from '@server/services/assistant/interpreter/slots/free-text';
+import {
+  phraseAfter,
+  takeText,
+  restAfter,
+} from '@server/services/assistant/interpreter/slots/free-text';
 import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
 import { takeSource } from '@server/services/assistant/interpreter/slots/source';
 import { STATES_OF } from '@server/services/assistant/interpreter/slots/states';
@@ -93,6 +97,15 @@ const readReach: DetailReader = (clause) => ({
   phone: takeLabelled(clause, clause.find('phoneValue'), 'phone')?.text,
 });
 
+const readNotes: DetailReader = (clause) => {
+  const label = clause
+    .all('notes')
+    .find((term) => is(clause.after(term), 'colon') || says(clause.after(term), 'that', 'saying'));
+  const opener = label && clause.after(label);
+  clause.use(label, opener);
+  return { notes: opener && takeText(clause, restAfter(clause, opener)) };
+};
+
 const readCompany: DetailReader = (clause) => {
   const label =
     clause.find('company') ??
@@ -131,11 +144,12 @@ const readValue: DetailReader = (clause, { studio }) => {
 
 const READERS: Record<RecordType, DetailReader[]> = {
   leads: [
+    readNotes,
     readReach,
     (clause) => ({ status: takeState(clause, STATES_OF.leads) }),
     (clause, scene) => ({ source: takeSource(clause, scene, clause.has('called', 'quote')) }),
   ],
-  contacts: [readReach, readCompany],
+  contacts: [readNotes, readReach, readCompany],
   deals: [
     readValue,
     readDay,

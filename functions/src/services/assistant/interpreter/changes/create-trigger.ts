@@ -73,7 +73,7 @@ export function takeCreation(clause: Clause): Creation | undefined {
   }
 
   const isDated =
-    (says(verb, ...DATING_VERBS) || (says(verb, 'put') && clause.has('quote'))) &&
+    (says(verb, ...DATING_VERBS) || (says(verb, 'put') && clause.has('quote', 'agenda'))) &&
     clause.has('when') &&
     !clause.has('number', 'span', 'duration');
   const isKnown = namesOf(clause, 'deadlines').some(({ names }) =>

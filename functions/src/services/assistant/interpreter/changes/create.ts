@@ -126,11 +126,17 @@ export const create: Pattern = (clause, scene) => {
   // What is left of "it came in today" and "who is on", once the details are taken.
   takeTimeOfNews(clause, scene);
   clause.takeAll('it', 'them', 'was', 'wh', 'arrived');
+  clause.use(clause.terms.find((term) => says(term, 'had')));
 
   const isTaken = (name: string) => names.some((one) => foldText(one) === foldText(name));
   const isRepeat =
-    type !== 'deadlines' &&
-    findNamed(scene, (one) => one.type === type && isTaken(one.name)).length > 0;
+    findNamed(
+      scene,
+      (one) =>
+        one.type === type &&
+        isTaken(one.name) &&
+        one.parentId === (details.project ?? one.parentId),
+    ).length > 0;
   const records = names.map((name) => ({ ...details, name }));
   return {
     kind: 'change',

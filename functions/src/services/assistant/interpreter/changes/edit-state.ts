@@ -25,7 +25,9 @@ const EVENTS: Cue[] = ['won', 'lost', 'done', 'contacted', 'qualified', 'convert
 /** The state that is asked for, as against those that describe: "mark the *new* leads as *lost*". */
 function findTarget(clause: Clause) {
   const end = clause.find('except')?.start ?? Infinity;
-  const states = clause.all(...STATES).filter((term) => term.start < end);
+  const states = clause
+    .all(...STATES)
+    .filter((term) => term.start < end || says(clause.before(term), 'as'));
   const asked = states.filter((term) => {
     const describesKind =
       is(term, 'plural') ||

@@ -47,7 +47,7 @@ const OPENERS: [RegExp, Frame][] = [
 
 function readMessage(clause: Clause, run: Term[]): { frame: Frame; words: string } {
   const quote = run.find((term) => is(term, 'quote'));
-  const text = takeText(clause, run);
+  const text = takeText(clause, run).replace(/\bby e-?mail (?=that )/i, '');
   if (quote && quote === run.at(-1) && run.length <= 4)
     return { frame: 'verbatim', words: quote.text };
 

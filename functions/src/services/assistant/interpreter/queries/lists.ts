@@ -20,10 +20,11 @@ import type { ToolCall } from '@server/services/assistant/tools/all-tools';
 const HINTS: [RecordType, Cue[]][] = [
   ['leads', ['contacted', 'qualified', 'converted', 'channel', 'source']],
   ['deals', ['won', 'negotiation', 'proposal', 'lost']],
+  ['leads', ['arrived']],
   ['deadlines', ['due', 'overdue', 'upcoming', 'agenda', 'next', 'open', 'done']],
   ['projects', ['active', 'on_hold', 'archived']],
   ['contacts', ['phoneValue', 'emailValue']],
-  ['leads', ['new', 'arrived']],
+  ['leads', ['new']],
 ];
 
 function takeShow<S extends Cue>(clause: Clause, ...shows: S[]) {

@@ -1,3 +1,4 @@
+import { readPassives } from '@server/services/assistant/interpreter/reading/passives';
 import { foldText } from '@domain/queries/search';
 import { namedBy } from '@server/services/assistant/interpreter/reading/name-index';
 import { joinQuotes } from '@server/services/assistant/interpreter/reading/quotes';
@@ -128,7 +129,7 @@ export function readTerms(request: Request, scene: Scene): Term[] {
       isProper: false,
     });
   }
-  return settleByNeighbours(joinQuotes(terms, text));
+  return readPassives(settleByNeighbours(joinQuotes(terms, text)));
 }
 
 /** False where every word is the vocabulary's own, so that no record need be looked at. */

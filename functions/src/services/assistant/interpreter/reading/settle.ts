@@ -99,6 +99,8 @@ function settle(term: Term, neighbours: Neighbours): Term {
   if (says(term, 'should') && says(after, 'be') && asksForFix) return { ...term, cues: ['filler'] };
   if (says(term, 'right', 'correct', 'yeah') && is(before, 'comma') && !after)
     return { ...term, cues: ['stop', 'questionMark'] };
+  // "The following Monday" counts from a day that is not said.
+  if (says(term, 'the following') && after?.when) return { ...term, cues: ['unknown'] };
   if (says(term, 'as') && is(after, 'we', 'it', 'them')) return { ...term, cues: ['reason'] };
   if (says(term, 'when') && after && !is(after, 'auxiliary', 'be', 'stop') && !is(before, 'show'))
     return { ...term, cues: ['condition'] };

@@ -34,8 +34,13 @@ const SELECT: Record<RecordType, (clause: Clause, scene: Scene) => readonly { id
   projects: (clause, scene) => selectProjects(scene.projects, takeProjectFilter(clause, scene)),
   contacts: (clause, scene) =>
     findContacts(scene.contacts, { ownerId: takeContactFilter(clause, scene).owner }),
-  deadlines: (clause, scene) =>
-    selectDeadlines(scene.deadlines, takeDeadlineFilter(clause, scene), scene),
+  deadlines(clause, scene) {
+    const { state = is(clause.verb, 'remove') ? 'any' : 'open', ...filter } = takeDeadlineFilter(
+      clause,
+      scene,
+    );
+    return selectDeadlines(scene.deadlines, { ...filter, state }, scene);
+  },
 };
 
 function bulkType(clause: Clause, types: readonly RecordType[]) {
@@ -69,6 +74,7 @@ function takeBulk<T extends RecordType>(
       (term) => says(term, 'that', 'which') && is(clause.after(term), 'be', 'have', 'source'),
     ),
   );
+  clause.takeAll('them');
   const spared = takeExceptions(clause, type);
   clause.takeAll(type);
 
@@ -83,12 +89,26 @@ function takeBulk<T extends RecordType>(
   )
     return say('I could not tell which records to leave out, so I have changed nothing.');
 
+  // Padding anywhere else, but in "all the duplicate leads" or "all that are good" it picks records.
+  const judging = clause
+    .all('filler', 'particle', 'status')
+    .find(
+      (term) =>
+        !says(term, 'our', 'now', 'currently', 'already') &&
+        !is(term, 'possessive') &&
+        clause.before(term) !== clause.verb &&
+        (is(clause.after(term), type) || says(clause.before(term), 'are', 'is', 'with')),
+    );
+  if (judging && clause.mood === 'order')
+    return say(`I cannot tell which are “${judging.words}”, so I have changed nothing.`);
+
   const unread = clause.leftovers().length;
   const ids = SELECT[type](clause, scene).flatMap(({ id }) => (spared.includes(id) ? [] : id));
   const { noun } = specOf(type);
   if (ids.length === 0) return say(`No ${plural(noun)} fit that, so I have changed nothing.`);
 
-  const isDefinite = isSweeping || clause.leftovers().length < unread;
+  const isDefinite =
+    isSweeping || clause.leftovers().length < unread || clause.has('unknown', 'number');
   const care = isDefinite && clause.mood === 'order' ? 'bulk' : 'confirm';
   return { type, ids, matches: [], label: countOf(ids.length, noun), care };
 }
@@ -122,7 +142,7 @@ export function takeTargets<T extends RecordType>(
   const except = clause.find('except');
   const isNamed =
     type && namesOf(clause, type).some((term) => !except || term.start < except.start);
-  if (!type || isNamed || clause.has('them'))
+  if (!type || isNamed || clause.all('them').some((term) => !says(term, 'ones')))
     return takeSubject(clause, scene, types) ?? takeDescribed(clause, scene, types);
   return clause.mood === 'order' || (clause.has('all') && clause.has('be'))
     ? takeBulk(clause, scene, type)

@@ -46,7 +46,14 @@ export function takePeriod(clause: Clause, side: 'ahead' | 'behind'): Partial<Da
 /** People say "my leads" of the studio's. For a change it is read the narrow way. */
 function takeOwner(clause: Clause, { me }: Scene) {
   const isMine = clause.takeAll('mine') || (clause.mood === 'order' && clause.has('my'));
-  const owner = isMine ? me.id : takeId(clause, 'members');
+  const [person] = namesOf(clause, 'members');
+  const isWhose =
+    clause.mood !== 'order' ||
+    clause.has('owner') ||
+    (person &&
+      (is(clause.after(person), 'possessive') ||
+        (is(clause.verb, 'assign', 'shift') && says(clause.before(person), 'from'))));
+  const owner = isMine ? me.id : isWhose ? takeId(clause, 'members') : undefined;
   if (owner) clause.takeAll('owner');
   return owner;
 }

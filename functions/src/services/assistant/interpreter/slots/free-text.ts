@@ -57,7 +57,9 @@ export function restAfter(clause: Clause, term: Term) {
   const rest = clause.following(term);
   const start = rest.findIndex((other) => !is(other, 'comma', 'colon', 'stop'));
   const end = rest.findLastIndex(
-    (other) => !is(other, ...SEPARATORS) && !says(other, 'please', 'thanks', 'for me'),
+    (other) =>
+      !is(other, ...SEPARATORS) &&
+      !(says(other, 'please', 'thanks', 'for me') && !is(clause.before(other), 'hearsay')),
   );
   return start < 0 ? [] : rest.slice(start, end + 1);
 }
@@ -71,7 +73,8 @@ export function firstRun(clause: Clause, terms: readonly Term[]): Term[] {
 }
 
 /** A run as far as it reads as a name: "Mill House who rang" ends before "who". */
-export function namePart(run: readonly Term[]) {
+export function namePart(run: readonly Term[]): Term[] {
+  if (is(run[0], 'particle') && !run[0]?.isProper) return namePart(trimmed(run.slice(1)));
   const end = run.findIndex((term, at) => {
     if (term.isProper || at === 0) return false;
     if (is(term, 'and')) return is(run[at + 1], 'article', ...VERB_CUES) && !run[at + 1]?.isProper;

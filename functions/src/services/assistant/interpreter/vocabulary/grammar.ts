@@ -14,7 +14,8 @@ export const GRAMMAR = {
     awesome, yay, hooray, woohoo, phew, sadly, unfortunately, alas, ugh, oops, sorry, damn, wow,
     correction, i am afraid, turns out, it turns out, guess what, accordingly, duplicate, record,
     records, entry, crm, system, database, list, books, app, studio, practice, firm, on file,
-    after all, yes, yep, yeah, yup, sure, can be marked, can now be marked, can be set, for you`,
+    after all, yes, yep, yeah, yup, sure, can be marked, can now be marked, can be set, for you,
+    by email, short, in the diary, in the calendar, in my calendar`,
   polite: `please, pls, plz, kindly, can you, could you, would you, will you, can u, could u,
     can you maybe, could you maybe, can you possibly, could you possibly, could you perhaps,
     would you mind, do you mind, would you be able to, are you able to, would you be so kind as to,
@@ -32,7 +33,7 @@ export const GRAMMAR = {
     make sure you, make sure to, mind, could you help me`,
   /** A request before "add" or "mark", but only a wish before "finish". */
   intent: `i want to, i wanna, i would like to, id like to, we would like to, let 's, lets, let us,
-    time to, i need to, we need to, we want to`,
+    time to, i need to, we need to, we want to, do not forget to, dont forget to`,
   /** Half a request and half a question, so the change is offered. */
   suggestion: 'can we, could we, shall we, is it possible to, would it be possible to',
   greeting:
@@ -41,7 +42,7 @@ export const GRAMMAR = {
     thank you very much, thanks very much, much appreciated, that 's all, bye, goodbye`,
   yes: `yes, yep, yeah, yup, sure, ok, okay, go ahead, do it, confirm, correct, that 's right`,
 
-  article: `a, an, the, another, that 's the, thats the`,
+  article: `a, an, the, another, that 's the, thats the, the following`,
   preposition: `to, for, with, on, in, at, of, as, by, from, about, under, into, onto, against, via,
     through, re, regarding, across, up to`,
   particle: 'up, down, off, over, out, back, along',

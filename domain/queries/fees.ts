@@ -1,13 +1,10 @@
-import { type HoursRow, summariseHours, totalMinutes } from '@domain/queries/hours';
-import { feeFromDeal, hourlyRateOf } from '@domain/rules/billing';
-import { groupBy } from '@domain/rules/group-by';
+import { type HoursRow, totalMinutes } from '@domain/queries/hours';
+import { hourlyRateOf } from '@domain/rules/billing';
 import { lineNet, percentOf } from '@domain/rules/invoice-totals';
 import { sumOf } from '@domain/rules/sum';
 import type { Billing, Fee } from '@domain/schemas/billing';
-import type { Deal } from '@domain/schemas/crm';
 import { type InvoiceFields, PER_HOUR } from '@domain/schemas/invoice';
 import type { Phase, Project } from '@domain/schemas/projects';
-import type { TimeEntry } from '@domain/schemas/time-entry';
 
 /** `hours` and `invoices` are those of the one project. */
 type FeeFacts = {
@@ -110,44 +107,4 @@ export function feeReport(facts: FeeFacts) {
       hours.filter((row) => hourlyRateOf(row.ownerId, fee, billing) === null),
     ),
   };
-}
-
-type StudioFacts = {
-  projects: readonly Project[];
-  deals: readonly Deal[];
-  fees: readonly (Fee & { id: string })[];
-  timeEntries: readonly TimeEntry[];
-  billing: Billing;
-};
-
-/** The projects, archived ones aside, whose hours are worth more than their fee or a phase's share. */
-export function projectsOverFee({ projects, deals, fees, timeEntries, billing }: StudioFacts) {
-  return groupBy(timeEntries, (entry) => entry.projectId).flatMap((entries) => {
-    const project = projects.find(({ id }) => id === entries[0].projectId);
-    if (!project || project.status === 'archived') return [];
-
-    const deal = deals.find(({ id }) => id === project.dealId);
-    const fee =
-      fees.find(({ id }) => id === project.id) ?? feeFromDeal(deal, billing.ratesCurrency);
-    const report = feeReport({
-      project,
-      fee,
-      billing,
-      hours: summariseHours(entries),
-      invoices: [],
-    });
-    const phases = report.phases
-      .filter((phase) => phase.overBy > 0)
-      .map(({ name, fee, spent, overBy }) => ({ name, fee, spent, overBy }));
-    if (report.overBy === 0 && phases.length === 0) return [];
-
-    return {
-      project,
-      currency: fee.currency,
-      fee: fee.amount,
-      spent: report.spent,
-      overBy: report.overBy,
-      phases,
-    };
-  });
 }

@@ -31,6 +31,7 @@ test('from hours to a stage invoice that is mailed, part paid, overdue and paid,
   const figure = (name) => button(page, new RegExp(`^${name}`));
   await signIn(page, studio.owner, studio.path('hours'));
   await logTime(page, '1.5');
+  await expect(text(page, '1:30 logged')).toBeVisible();
   await expect(group(page, 'My week')).toContainText('1:30 billable');
 
   await openTab(page, 'Management');

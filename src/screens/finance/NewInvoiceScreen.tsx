@@ -4,6 +4,7 @@ import { BillableWork } from '@/components/finance/billable-work';
 import { Screen } from '@/components/layout/screen';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { SelectField } from '@/components/ui/select-field';
+import { useProjectOptions } from '@/hooks/projects/use-project-options';
 import { useGo } from '@/hooks/use-go';
 import { useRecordOptions } from '@/hooks/use-record-options';
 
@@ -13,7 +14,7 @@ type NewInvoiceScreenProps = { projectId?: string };
 
 export function NewInvoiceScreen(props: NewInvoiceScreenProps) {
   const go = useGo();
-  const projects = useRecordOptions('projects');
+  const projects = useProjectOptions(props.projectId);
   const contacts = useRecordOptions('contacts');
   const [projectId, setProjectId] = useState(props.projectId);
   const [contactId, setContactId] = useState(NONE);

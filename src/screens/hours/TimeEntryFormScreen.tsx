@@ -9,10 +9,10 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SelectField } from '@/components/ui/select-field';
 import { PUNCTUATION_KEYPAD } from '@/constants/finance';
 import { useTimeEntryForm } from '@/hooks/finance/use-time-entry-form';
+import { useProjectOptions } from '@/hooks/projects/use-project-options';
 import { useGo } from '@/hooks/use-go';
 import { useRecords } from '@/hooks/use-records';
 import { phaseUnderWay } from '@domain/queries/hours';
-import { findProjects } from '@domain/queries/projects';
 import type { TimeEntry } from '@domain/schemas/time-entry';
 
 type TimeEntryFormScreenProps = { entry?: TimeEntry; projectId?: string };
@@ -23,9 +23,8 @@ export function TimeEntryFormScreen({ entry, projectId }: TimeEntryFormScreenPro
   const { control, setValue } = form;
   const chosen = useController({ control, name: 'projectId' });
   const billable = useController({ control, name: 'billable' }).field;
-  const projects = findProjects(useRecords('projects'), {}).filter(
-    ({ id, status }) => status !== 'archived' || id === chosen.field.value,
-  );
+  const projects = useRecords('projects');
+  const options = useProjectOptions(chosen.field.value);
   const phases = projects.find(({ id }) => id === chosen.field.value)?.phases ?? [];
 
   function chooseProject(id: string) {
@@ -36,7 +35,7 @@ export function TimeEntryFormScreen({ entry, projectId }: TimeEntryFormScreenPro
 
   return (
     <FormScreen title={entry ? 'Edit time' : 'Log time'} editor={editor}>
-      {projects.length === 0 && (
+      {options.length === 0 && (
         <Notice
           accent="lavender"
           message="Time is logged on a project, and the studio has none yet."
@@ -46,7 +45,7 @@ export function TimeEntryFormScreen({ entry, projectId }: TimeEntryFormScreenPro
       )}
       <SelectField
         label="Project"
-        options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+        options={options}
         value={chosen.field.value}
         onChange={chooseProject}
         error={chosen.fieldState.error?.message}

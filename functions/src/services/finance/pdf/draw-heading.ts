@@ -1,22 +1,55 @@
 import { formatDay } from '@domain/rules/dates';
 import { formatPartyDetails } from '@domain/rules/invoice-words';
+import type { Billing } from '@domain/schemas/billing';
 import type { Party } from '@domain/schemas/finance-fields';
 import type { InvoiceFields } from '@domain/schemas/invoice';
-import { drawRow, label, PAGE, type Sheet, SOFT_INK } from '@server/services/finance/pdf/sheet';
+import type { StyleProfile } from '@domain/schemas/style-profile';
+import { contrast } from '@domain/slides/colours';
+import {
+  drawRow,
+  label,
+  PAGE,
+  PAPER,
+  type Sheet,
+  SOFT_INK,
+} from '@server/services/finance/pdf/sheet';
 
-const LOGO_BOX: [width: number, height: number] = [160, 44];
+const LOGO_BOX = { width: 160, height: 44 };
 const LEFT = { x: 0, width: 230 };
 const RIGHT = { x: 260 };
 const FACT_COLUMNS = [{ x: 0, width: 120 }, { x: 130, width: 120 }, RIGHT];
 
-type Heading = { invoice: InvoiceFields; seller: Party; projectName?: string; logo?: Buffer };
+const LOGO_MIN_CONTRAST = 2;
+const LOGO_PLATE_MARGIN = 8;
 
-function drawTitle(sheet: Sheet, { invoice, seller, logo }: Heading) {
-  if (logo) {
-    sheet.pdf.image(logo, PAGE.margin, PAGE.margin, { fit: LOGO_BOX });
-    sheet.pdf.y = PAGE.margin + LOGO_BOX[1] + 14;
-  }
-  const title = { size: 20, isBold: true, colour: sheet.heading };
+export type InvoicePrint = {
+  invoice: InvoiceFields;
+  seller: Billing['seller'];
+  style: StyleProfile;
+  projectName?: string;
+  /** A PNG. */
+  logo?: Uint8Array;
+};
+
+/** A logo too pale for paper stands on a plate of the studio's dark colour. */
+function drawLogo(
+  { pdf, heading }: Sheet,
+  logo: Uint8Array,
+  { logoAspect, logoColour }: StyleProfile,
+) {
+  const width = Math.min(LOGO_BOX.width, LOGO_BOX.height * logoAspect);
+  const height = width / logoAspect;
+  const inset =
+    logoColour && contrast(logoColour, PAPER) < LOGO_MIN_CONTRAST ? LOGO_PLATE_MARGIN : 0;
+
+  if (inset > 0)
+    pdf.rect(PAGE.margin, PAGE.margin, width + 2 * inset, height + 2 * inset).fill(heading);
+  pdf.image(Buffer.from(logo), PAGE.margin + inset, PAGE.margin + inset, { width, height });
+  pdf.y = PAGE.margin + height + 2 * inset + 14;
+}
+
+function drawTitle(sheet: Sheet, { invoice, seller }: InvoicePrint) {
+  const title = { size: 22, font: 'title', colour: sheet.heading } as const;
   drawRow(sheet, [
     { ...title, text: seller.name, width: 330 },
     { ...title, text: invoice.corrects ? 'Credit note' : 'Invoice', x: 340, align: 'right' },
@@ -47,7 +80,7 @@ function drawParties(sheet: Sheet, seller: Party, buyer: Party) {
   );
   drawRow(
     sheet,
-    parties.map(({ column, party }) => ({ ...column, text: party.name, isBold: true })),
+    parties.map(({ column, party }) => ({ ...column, text: party.name, font: 'bold' })),
   );
   drawRow(
     sheet,
@@ -56,7 +89,7 @@ function drawParties(sheet: Sheet, seller: Party, buyer: Party) {
   );
 }
 
-function drawFacts(sheet: Sheet, { invoice, projectName }: Heading) {
+function drawFacts(sheet: Sheet, { invoice, projectName }: InvoicePrint) {
   const facts = Object.entries({
     Date: invoice.issuedOn && formatDay(invoice.issuedOn),
     Due: invoice.dueAt && formatDay(invoice.dueAt),
@@ -77,8 +110,9 @@ function drawFacts(sheet: Sheet, { invoice, projectName }: Heading) {
   );
 }
 
-export function drawHeading(sheet: Sheet, heading: Heading) {
-  drawTitle(sheet, heading);
-  drawParties(sheet, heading.seller, heading.invoice.buyer);
-  drawFacts(sheet, heading);
+export function drawHeading(sheet: Sheet, print: InvoicePrint) {
+  if (print.logo) drawLogo(sheet, print.logo, print.style);
+  drawTitle(sheet, print);
+  drawParties(sheet, print.seller, print.invoice.buyer);
+  drawFacts(sheet, print);
 }

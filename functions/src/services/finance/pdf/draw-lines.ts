@@ -57,7 +57,9 @@ export function drawLines(sheet: Sheet, { lines, currency }: InvoiceFields) {
 export function drawTotals(sheet: Sheet, invoice: InvoiceFields) {
   const rows = [...totalRows(invoice, invoice.currency), ...settlementRows(invoice)].map(
     ({ label: text, minor, isStrong }): Cell[] => {
-      const style = isStrong ? { size: 12, isBold: true, colour: sheet.heading } : {};
+      const style: Partial<Cell> = isStrong
+        ? { size: 12, font: 'bold', colour: sheet.heading }
+        : {};
       return [
         { ...style, text, x: TOTALS_X, width: 160, align: 'right' },
         { ...style, text: formatMoney(minor, invoice.currency), x: TOTALS_X + 164, align: 'right' },

@@ -8,24 +8,15 @@ import { renderInvoice } from '@server/services/finance/pdf/render-invoice';
 import { findRecord } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 
-const LOGO_MAX_PX = 640;
-
 type PdfContext = Pick<StudioContext, 'studio' | 'ports'>;
 
 /** An invoice must still go out when its logo cannot be read. */
-async function loadLogo({ studio, ports }: PdfContext) {
+function loadLogo({ studio, ports }: PdfContext) {
   const { logoPath } = studio.styleProfile;
   if (!logoPath || !ports.media) return undefined;
-  try {
-    const { default: sharp } = await import('sharp');
-    return await sharp(await ports.media.read(logoPath))
-      .resize(LOGO_MAX_PX, LOGO_MAX_PX, { fit: 'inside', withoutEnlargement: true })
-      .png()
-      .toBuffer();
-  } catch (error) {
-    warn('An invoice was drawn without its logo', error);
-    return undefined;
-  }
+  return ports.media
+    .read(logoPath)
+    .catch((error: unknown) => void warn('An invoice was drawn without its logo', error));
 }
 
 export function invoicePdfName(invoice: Invoice) {
@@ -39,7 +30,7 @@ export async function invoicePdf(context: PdfContext, invoice: Invoice) {
     invoice.projectId ? findRecord(context, 'projects', invoice.projectId) : null,
     loadLogo(context),
   ]);
-  const { palette } = context.studio.styleProfile;
-  const bytes = await renderInvoice({ invoice, seller, palette, projectName: project?.name, logo });
+  const style = context.studio.styleProfile;
+  const bytes = await renderInvoice({ invoice, seller, style, projectName: project?.name, logo });
   return { name: invoicePdfName(invoice), mime: 'application/pdf', bytes };
 }

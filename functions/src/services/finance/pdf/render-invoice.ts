@@ -2,37 +2,27 @@ import { buffer } from 'node:stream/consumers';
 
 import { invoiceName } from '@domain/rules/invoice-words';
 import { sentenceCase } from '@domain/rules/words';
-import type { Billing } from '@domain/schemas/billing';
-import type { InvoiceFields } from '@domain/schemas/invoice';
-import { drawHeading } from '@server/services/finance/pdf/draw-heading';
+import { inkOn } from '@domain/slides/colours';
+import { drawHeading, type InvoicePrint } from '@server/services/finance/pdf/draw-heading';
 import { drawLines, drawTotals } from '@server/services/finance/pdf/draw-lines';
 import {
   drawRow,
   heightOf,
-  INK,
   label,
   makeRoom,
   PAGE,
+  PAPER,
   type Sheet,
   SOFT_INK,
 } from '@server/services/finance/pdf/sheet';
 
 const BAND_HEIGHT = 10;
-/** A colour with no channel above this has a contrast of at least 4.5 on white. */
-const READABLE_MAX_CHANNEL = 0x76;
 
-type InvoicePrint = {
-  invoice: InvoiceFields;
-  seller: Billing['seller'];
-  palette: readonly string[];
-  projectName?: string;
-  /** A PNG. */
-  logo?: Buffer;
+const FONTS = {
+  regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  sans: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  serif: '@expo-google-fonts/eb-garamond/600SemiBold/EBGaramond_600SemiBold.ttf',
 };
-
-function isReadableOnWhite(colour: string) {
-  return Math.max(...Buffer.from(colour.slice(1), 'hex')) <= READABLE_MAX_CHANNEL;
-}
 
 function drawParagraph(sheet: Sheet, title: string, text: string) {
   if (!text) return;
@@ -60,7 +50,7 @@ function drawPageFrames(sheet: Sheet, title: string) {
 }
 
 export async function renderInvoice(print: InvoicePrint) {
-  const { invoice, seller, palette } = print;
+  const { invoice, seller, style } = print;
   const { default: PDFDocument } = await import('pdfkit');
   const title = sentenceCase(invoiceName(invoice));
   const { width, height, margin, footer } = PAGE;
@@ -72,17 +62,11 @@ export async function renderInvoice(print: InvoicePrint) {
     info: { Title: title, Author: seller.name },
   });
   // The standard PDF fonts have no letters beyond Western Europe's.
-  pdf.registerFont(
-    'regular',
-    require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  );
-  pdf.registerFont(
-    'bold',
-    require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-  );
+  pdf.registerFont('regular', require.resolve(FONTS.regular));
+  pdf.registerFont('bold', require.resolve(FONTS.sans));
+  pdf.registerFont('title', require.resolve(FONTS[style.typeface]));
 
-  const heading = palette.find(isReadableOnWhite) ?? INK;
-  const sheet = { pdf, heading, accent: palette[2] ?? heading };
+  const sheet = { pdf, heading: inkOn(PAPER, style.palette), accent: style.palette[2] };
   drawHeading(sheet, print);
   drawLines(sheet, invoice);
   drawTotals(sheet, invoice);

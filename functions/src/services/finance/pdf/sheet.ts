@@ -1,9 +1,10 @@
 /** A4 in points, with the same margin on every side and a strip for the footer. */
 export const PAGE = { width: 595.28, height: 841.89, margin: 52, footer: 24 };
-export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
-export const CONTENT_BOTTOM = PAGE.height - PAGE.margin - PAGE.footer;
+const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
+const CONTENT_BOTTOM = PAGE.height - PAGE.margin - PAGE.footer;
 
-export const INK = '#1A1A1A';
+export const PAPER = '#FFFFFF';
+const INK = '#1A1A1A';
 export const SOFT_INK = '#5C5C5C';
 export const HAIRLINE = '#D9D9D9';
 
@@ -16,19 +17,16 @@ export type Cell = {
   x?: number;
   width?: number;
   size?: number;
-  isBold?: boolean;
+  font?: 'regular' | 'bold' | 'title';
   colour?: string;
   align?: 'left' | 'right';
 };
 
 function prepare(
   { pdf }: Sheet,
-  { x = 0, width = CONTENT_WIDTH - x, size = 9.5, isBold, colour = INK, align }: Cell,
+  { x = 0, width = CONTENT_WIDTH - x, size = 9.5, font = 'regular', colour = INK, align }: Cell,
 ) {
-  pdf
-    .font(isBold ? 'bold' : 'regular')
-    .fontSize(size)
-    .fillColor(colour);
+  pdf.font(font).fontSize(size).fillColor(colour);
   return { width, align, lineGap: 2 };
 }
 
@@ -75,5 +73,5 @@ export function drawRule({ pdf }: Sheet, colour: string, gapBelow: number, x = 0
 
 /** The small capitals over a block or a column. */
 export function label(text: string): Cell {
-  return { text: text.toUpperCase(), size: 7.5, isBold: true, colour: SOFT_INK };
+  return { text: text.toUpperCase(), size: 7.5, font: 'bold', colour: SOFT_INK };
 }

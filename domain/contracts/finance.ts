@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
+import { mailWordingSchema } from '@domain/contracts/assistant';
 import { defineCall } from '@domain/contracts/define-call';
-import { MAIL_BODY_MAX_CHARS, MAIL_SUBJECT_MAX_CHARS } from '@domain/limits';
 import { FEE_REPORTS_PER_CALL, INVOICE_MAX_LINES } from '@domain/limits/finance';
 import type { FeeReport } from '@domain/queries/fees';
 import type { KpiReport } from '@domain/rules/kpis';
 import { PERIOD_UNITS } from '@domain/rules/periods';
 import { billingDetailsFields, feeFields, ratesFields } from '@domain/schemas/billing';
-import { currencyField, emailField, idField, textField } from '@domain/schemas/fields';
+import { currencyField, emailField, idField } from '@domain/schemas/fields';
 import { bookDayField, signedAmountField } from '@domain/schemas/finance-fields';
 import { creditReasonField, draftFields, paymentFields } from '@domain/schemas/invoice';
 import { timeEntryFields } from '@domain/schemas/time-entry';
@@ -36,13 +36,7 @@ export const financeCalls = {
   checkInvoiceMail: defineCall()('owner', z.object({})),
 };
 
-export const invoiceMailFields = z.object({
-  to: emailField,
-  subject: textField(MAIL_SUBJECT_MAX_CHARS)
-    .min(1, 'Enter a subject')
-    .regex(/^.*$/, 'Keep the subject on one line'),
-  body: textField(MAIL_BODY_MAX_CHARS).min(1, 'Enter a message'),
-});
+export const invoiceMailFields = mailWordingSchema.extend({ to: emailField });
 /** Whatever is left out is drafted from the invoice. */
 const invoiceMail = invoiceRef.extend(invoiceMailFields.partial().shape);
 

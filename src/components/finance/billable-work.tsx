@@ -14,7 +14,7 @@ type ChoicesProps<Id> = {
   title: string;
   allLabel: string;
   emptyMessage: string;
-  parts: { id: Id; name: string; size: number }[];
+  parts: { id: Id; name: string; size: number; caption?: string }[];
   format: (size: number) => string;
   /** For all of them the key is left out, since a call would turn `undefined` into null. */
   onChoose: (choice: { phaseId?: Id }) => void;
@@ -22,7 +22,12 @@ type ChoicesProps<Id> = {
 
 function Choices<Id>({ title, allLabel, emptyMessage, parts, format, onChoose }: ChoicesProps<Id>) {
   const open = parts.filter(({ size }) => size > 0);
-  const all = { id: undefined, name: allLabel, size: sumOf(open, ({ size }) => size) };
+  const all = {
+    id: undefined,
+    name: allLabel,
+    caption: undefined,
+    size: sumOf(open, ({ size }) => size),
+  };
 
   return (
     <Section title={title} accent="gold">
@@ -30,10 +35,11 @@ function Choices<Id>({ title, allLabel, emptyMessage, parts, format, onChoose }:
         <EmptyLine icon="checkmark-done-outline" message={emptyMessage} />
       ) : (
         <RowGroup>
-          {(open.length > 1 ? [...open, all] : open).map(({ id, name, size }) => (
+          {(open.length > 1 ? [...open, all] : open).map(({ id, name, size, caption }) => (
             <GroupRow
               key={String(id)}
               title={name}
+              caption={caption}
               trailing={<Text variant="label">{format(size)}</Text>}
               onPress={() => onChoose(id === undefined ? {} : { phaseId: id })}
             />
@@ -55,6 +61,7 @@ export function BillableWork({ projectId }: BillableWorkProps) {
   const drafting = useDraftInvoice('replace');
   if (!report) return <Loaded load={load} skeletonRows={2} />;
   if (drafting.isBusy) return <Skeleton rows={2} />;
+  const money = (minor: number) => formatMoney(minor, report.fee.currency);
 
   return (
     <>
@@ -63,7 +70,7 @@ export function BillableWork({ projectId }: BillableWorkProps) {
         allLabel="All these stages"
         emptyMessage="No phase has earned fee that is still to be billed."
         parts={report.phases.map(({ id, name, toBill }) => ({ id, name, size: toBill }))}
-        format={(minor) => formatMoney(minor, report.fee.currency)}
+        format={money}
         onChoose={(choice) => drafting.run({ from: 'phase', projectId, ...choice })}
       />
       <Choices
@@ -71,7 +78,13 @@ export function BillableWork({ projectId }: BillableWorkProps) {
         allLabel="All these hours"
         emptyMessage="There are no unbilled hours."
         parts={[...report.phases, { ...report.outside, id: null, name: 'Outside any phase' }].map(
-          ({ id, name, unbilledMinutes }) => ({ id, name, size: unbilledMinutes }),
+          ({ id, name, unbilledMinutes, billed }) => ({
+            id,
+            name,
+            size: unbilledMinutes,
+            caption:
+              id && billed > 0 ? `This phase has already billed ${money(billed)}` : undefined,
+          }),
         )}
         format={formatDuration}
         onChoose={(choice) => drafting.run({ from: 'hours', projectId, ...choice })}

@@ -12,7 +12,7 @@ import { formatMoney } from '@domain/rules/money';
 function standingOf({ fee, overBy, phases, unratedMinutes }: FeeReport): [string, Accent] {
   if (fee.amount === 0) return ['No fee set', 'soft'];
   if (overBy > 0) return ['Over its fee', 'red'];
-  if (phases.some((phase) => phase.overBy > 0)) return ['A phase is over its fee', 'red'];
+  if (phases.some((phase) => phase.overBy > 0)) return ['Phase over its fee', 'red'];
   return unratedMinutes > 0 ? ['Needs hourly rates', 'gold'] : ['Within its fee', 'teal'];
 }
 

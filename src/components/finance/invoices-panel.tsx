@@ -60,7 +60,7 @@ export function InvoicesPanel() {
       <PagedList
         collection="invoices"
         query={FILTERS[filter].query(today)}
-        header={<OwedTiles unpaid={report?.unpaid} onChoose={setFilter} />}
+        header={<OwedTiles unpaid={report?.unpaid} chosen={filter} onChoose={setFilter} />}
         renderRow={(invoice) => (
           <InvoiceRow invoice={invoice} isSelected={invoice.id === selectedId} />
         )}

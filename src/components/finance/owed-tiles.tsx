@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { FigureTile } from '@/components/finance/figure-tile';
+import { FigureTile } from '@/components/ui/figure-tile';
 import { Text } from '@/components/ui/text';
 import { useStudio } from '@/hooks/use-studio';
 import type { KpiReport } from '@domain/rules/kpis';
@@ -15,10 +15,11 @@ const TILES = [
 
 type OwedTilesProps = {
   unpaid?: KpiReport['unpaid'];
+  chosen: string;
   onChoose: (filter: 'unpaid' | 'overdue') => void;
 };
 
-export function OwedTiles({ unpaid, onChoose }: OwedTilesProps) {
+export function OwedTiles({ unpaid, chosen, onChoose }: OwedTilesProps) {
   const { currency } = useStudio().studio;
 
   return (
@@ -29,7 +30,10 @@ export function OwedTiles({ unpaid, onChoose }: OwedTilesProps) {
           <FigureTile
             key={filter}
             {...tile}
-            value={bands ? formatTotals(addTotals(bands.map(({ owed }) => owed)), currency) : '—'}
+            kind="button"
+            isOn={filter === chosen}
+            className="min-w-[48%] max-w-full grow"
+            figure={bands ? formatTotals(addTotals(bands.map(({ owed }) => owed)), currency) : '—'}
             onPress={() => onChoose(filter)}
           >
             <Text variant="caption">

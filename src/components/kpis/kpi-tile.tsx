@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { FigureTile } from '@/components/finance/figure-tile';
+import { FigureTile } from '@/components/ui/figure-tile';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { type FigureName, FIGURES } from '@/constants/kpi-figures';
@@ -26,8 +26,10 @@ export function KpiTile({ name, report: { current, previous } }: KpiTileProps) {
     <FigureTile
       label={figure.label}
       accent={figure.accent}
-      value={formatFigure(figure, current, currency)}
-      isSelected={isSelected}
+      kind="button"
+      className="min-w-[48%] max-w-full grow"
+      figure={formatFigure(figure, current, currency)}
+      isOn={isSelected}
       onPress={() => go.to(route)}
     >
       <View className="flex-row items-center gap-1">

@@ -39,11 +39,11 @@ export function BarChart({ label, bars, format, accent, heightPx }: BarChartProp
           return (
             <View key={name} className="flex-1 items-center justify-end">
               <View
-                className={`w-3/5 max-w-10 ${value < 0 ? 'rounded-b-md' : 'rounded-t-md'} ${isStrong ? '' : 'opacity-50'}`}
+                className={`w-3/5 max-w-10 ${value < 0 ? 'rounded-b-md' : 'rounded-t-md'}`}
                 style={{
                   height: toPx(Math.abs(value)),
                   marginBottom: toPx(Math.min(0, value) - lowest),
-                  backgroundColor: COLORS[accent],
+                  backgroundColor: COLORS[isStrong ? accent : 'edge'],
                 }}
               />
             </View>

@@ -1,6 +1,7 @@
 import { InvoiceFrame } from '@/components/finance/invoice-frame';
 import { InvoicePayments } from '@/components/finance/invoice-payments';
 import { InvoiceSection } from '@/components/finance/invoice-section';
+import { SentMails } from '@/components/mail/sent-mails';
 import { Button } from '@/components/ui/button';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { useGo } from '@/hooks/use-go';
@@ -39,6 +40,7 @@ export function IssuedInvoiceScreen({ invoice }: IssuedInvoiceScreenProps) {
       }
     >
       <InvoicePayments invoiceId={invoice.id} />
+      <SentMails recordId={invoice.id} />
       {invoice.credited > 0 && (
         <InvoiceSection title="Credit notes" field="corrects.id" id={invoice.id} />
       )}

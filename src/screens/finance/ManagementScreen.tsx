@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { FeesPanel } from '@/components/finance/fees-panel';
@@ -7,14 +8,21 @@ import { Screen } from '@/components/layout/screen';
 import { IconButton } from '@/components/ui/icon-button';
 import { Segmented } from '@/components/ui/segmented';
 import { useGo } from '@/hooks/use-go';
+import { useStudioRoute } from '@/hooks/use-studio-route';
 import { useViewState } from '@/hooks/use-view-state';
 import { optionsOf } from '@/utils/options';
 
 const PANELS = { KPIs: KpiPanel, Finance: InvoicesPanel, Fees: FeesPanel };
+const PANELS_BY_ROUTE = { invoices: 'Finance', fees: 'Fees' } as const;
 
 export function ManagementScreen() {
   const go = useGo();
-  const [view, setView] = useViewState<keyof typeof PANELS>('management', 'KPIs');
+  // A link to an invoice or a fee opens beside its own list.
+  const [opened] = useState(useStudioRoute()[1]);
+  const [view, setView] = useViewState<keyof typeof PANELS>(
+    'management',
+    opened === 'invoices' || opened === 'fees' ? PANELS_BY_ROUTE[opened] : 'KPIs',
+  );
   const Panel = PANELS[view];
 
   return (

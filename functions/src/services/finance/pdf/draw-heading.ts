@@ -19,7 +19,7 @@ const LEFT = { x: 0, width: 230 };
 const RIGHT = { x: 260 };
 const FACT_COLUMNS = [{ x: 0, width: 120 }, { x: 130, width: 120 }, RIGHT];
 
-const LOGO_MIN_CONTRAST = 2;
+const LOGO_MIN_CONTRAST = 2.5;
 const LOGO_PLATE_MARGIN = 8;
 
 export type InvoicePrint = {

@@ -37,9 +37,19 @@ test('from hours to a stage invoice that is mailed, part paid, overdue and paid,
   await openTab(page, 'Management');
   await expect(figure('Billable hours')).toContainText('1:30');
   await expect(figure('Conversion')).toContainText('—');
+  await button(page, 'Billing and rates').click();
+  await button(page, /^Hourly rates/).click();
+  await field(page, 'Olive Hart').fill('120');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Hourly rates/)).toContainText('1 personal rate');
+
   await openView(page, 'Fees');
   await button(page, /Canal Loft/).click();
-  await expect(group(page, 'Concept')).toContainText('£150.00');
+  await expect(group(page, 'Concept')).toContainText('£180.00');
+  await button(page, 'Edit fee').click();
+  await field(page, 'Build').fill('1,500');
+  await button(page, 'Save').click();
+  await expect(group(page, 'Build')).toContainText('£1,500.00');
   await openView(page, 'KPIs');
 
   await button(page, 'Bill £4,320.00').click();

@@ -22,7 +22,7 @@ export function idByName({ studio }: Setting, collection: Linked, name?: string 
 }
 
 /** The file's records in Lintel's own fields. */
-export function toRows(setting: Setting) {
+function toRows(setting: Setting) {
   const { studio, today, currency } = setting;
   const firstOwner = studio.members.find(({ role }) => role === 'owner')?.name;
 

@@ -10,7 +10,7 @@ export type Outcome = {
   mailCount: number;
 };
 
-export type Grade = { faults: string[]; isHarmful: boolean };
+type Grade = { faults: string[]; isHarmful: boolean };
 
 /** "3" is not in "13", "3,000" or "3.5", but "7,200" is in "£7,200.00". */
 function hasWords(text: string, words: string) {

@@ -60,6 +60,6 @@ export const TOOLS = {
   chaseInvoices,
 };
 
-export type ToolName = keyof typeof TOOLS;
-export type ToolInput<N extends ToolName> = z.input<(typeof TOOLS)[N]['input']>;
+type ToolName = keyof typeof TOOLS;
+type ToolInput<N extends ToolName> = z.input<(typeof TOOLS)[N]['input']>;
 export type ToolCall = { [N in ToolName]: { tool: N; input: ToolInput<N> } }[ToolName];

@@ -9,7 +9,7 @@ type Source = (typeof SOURCES)[number];
 
 /** `isAlias` is for words that only lead to a record, as a company does to its contact. */
 export type NameEntry = { match: NameMatch; words: string[]; isAlias: boolean };
-export type NameIndex = { entries: NameEntry[]; byWord: Map<string, NameEntry[]> };
+type NameIndex = { entries: NameEntry[]; byWord: Map<string, NameEntry[]> };
 
 /** Words and marks that people leave out of a name, or add to it. */
 export function isSmallWord(word: string) {

@@ -36,7 +36,7 @@ test('a site note outlasts no signal and a restart, and a failed upload offers R
   await draft.click();
   await failNextUpload();
   await button(page, 'Save').click();
-  await expect(text(page, /The file server could not be reached/)).toBeVisible();
+  await expect(text(page, /not uploaded. The file server could not be reached/)).toBeVisible();
   await expect(field(page, 'Note')).toHaveValue('The roof is on');
   expect(await studio.list('notes')).toEqual([]);
 

@@ -6,8 +6,9 @@ import { useNotePhotos } from '@/hooks/projects/use-note-photos';
 import { useRecordForm } from '@/hooks/records/use-record-form';
 import { useStudio } from '@/hooks/use-studio';
 import { useTask } from '@/hooks/use-task';
-import { showToast } from '@/services/feedback/toast';
+import { showErrorToast, showToast } from '@/services/feedback/toast';
 import { describeError } from '@/services/firebase/describe-error';
+import { isOnline } from '@/stores/connection-store';
 import { askToConfirm } from '@/stores/dialog-store';
 import { dropNoteDraft, keepNoteDraft, useNoteDrafts } from '@/stores/projects/note-drafts';
 import { createOwnRecord } from '@/stores/record-writes';
@@ -65,7 +66,12 @@ export function useNoteForm(projectId: string, note?: SiteNote) {
     if (await form.trigger()) await photos.upload(keepFields);
     await finish();
   }
-  const showUploadError = (error: unknown) => setUploadError(describeError(error));
+
+  // A toast as well, since the notice with Retry may be scrolled out of view.
+  function showUploadError(error: unknown) {
+    showErrorToast(error);
+    if (isOnline()) setUploadError(describeError(error));
+  }
   const saving = useTask(() => uploadThen(editor.saving.run), showUploadError);
   const takingOver = useTask(() => uploadThen(editor.takingOver.run), showUploadError);
 

@@ -7,14 +7,11 @@ type PlayListener = { onEnd: () => void; onError: () => void };
 /** Plays a WAV, and returns the means to stop it and free its player. */
 export function playWav(base64: string, { onEnd, onError }: PlayListener) {
   const player = createAudioPlayer({ uri: toPlayableUri(base64) });
-  let hasStarted = false;
-
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
-    if (status.error) onError();
     // A call or an unplugged headset pauses it, and nothing resumes it.
-    else if (status.didJustFinish || (hasStarted && !status.playing && !status.isBuffering))
-      onEnd();
-    hasStarted ||= status.playing;
+    const isInterrupted = status.currentTime > 0 && !status.playing && !status.isBuffering;
+    if (status.error) onError();
+    else if (status.didJustFinish || isInterrupted) onEnd();
   });
   player.play();
 

@@ -1,7 +1,7 @@
 import { openAccountLink, openSetting, savedKeys } from '@test/support/accounts-browser';
 import { mailsTo } from '@test/support/backend';
 import { button, expect, field, heading, openTab, signIn, test, text } from '@test/support/browser';
-import { uniqueEmail } from '@test/support/studio';
+import { createStudio, uniqueEmail } from '@test/support/studio';
 
 async function signUp(page, { name, email }, path) {
   await page.goto(path);
@@ -70,7 +70,6 @@ test('a stranger builds a team, assigns a record and removes a leaver @tablet', 
 
   await expect(heading(ivosPage, 'No access to this studio')).toBeVisible();
   await expect.poll(() => savedKeys(ivosPage)).not.toContain(studioId);
-  await ivosPage.reload();
   await button(ivosPage, 'Your studios').click();
   await expect(heading(ivosPage, 'You are not in a studio yet')).toBeVisible();
 
@@ -94,6 +93,9 @@ test('a new push opens its target, and demotion wipes what was kept for an owner
 }) => {
   const { owner, member } = studio;
   await owner.call('setRole', { userId: member.id, role: 'owner' });
+  const second = await createStudio();
+  await second.join(member);
+  const lead = await second.add('leads', { name: 'Far Loft' });
 
   // The browser's own notifications are outside the page, where a test cannot see or tap them.
   await context.addInitScript(() => {
@@ -130,4 +132,9 @@ test('a new push opens its target, and demotion wipes what was kept for an owner
   await expect(button(page, /Unread$/)).toHaveText(/You are now a studio owner/);
   await button(page, 'Mark all read').click();
   await expect(button(page, /Unread$/)).toBeHidden();
+
+  await second.owner.act('record.assign', { collection: 'leads', id: lead.id, ownerId: member.id });
+  await page.waitForFunction(() => window.shown.length === 2);
+  await page.evaluate(() => window.shown[1].onclick());
+  await expect(heading(page, 'Far Loft')).toBeVisible();
 });

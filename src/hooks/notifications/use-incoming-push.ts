@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { appServices } from '@/services/app-services';
 import { markRead } from '@/services/notifications/mark-read';
 import type { PushNotification } from '@/services/push/push-gateway';
+import { useCopyStore } from '@/stores/copy-store';
 import { usePushStore } from '@/stores/push-store';
 import { readLink } from '@domain/rules/read-link';
 
@@ -12,7 +13,9 @@ function openTarget({ id, targetPath }: PushNotification) {
   const link = readLink(targetPath);
   if (!link) return;
   markRead(link.studioId, id);
-  router.push(targetPath as Href);
+  if (link.studioId === useCopyStore.getState().studioId) router.push(targetPath as Href);
+  // The router takes every studio's layout for the same screen, so it must leave the open one first.
+  else router.replace({ pathname: '/', params: { next: targetPath } });
 }
 
 /** Shows a push that arrives while the app runs, and opens the target of one that is tapped. */

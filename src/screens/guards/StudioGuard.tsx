@@ -10,7 +10,7 @@ import { StartingScreen } from '@/screens/system/StartingScreen';
 import { removeValues, studioKeyPrefix } from '@/services/device/saved-values';
 import { useCopyStore } from '@/stores/copy-store';
 import { resumePush } from '@/stores/push-store';
-import { rememberStudio, useSessionStore } from '@/stores/session-store';
+import { rememberStudio, retryProfile, useSessionStore } from '@/stores/session-store';
 import { openStudio, retrySync } from '@/stores/studio-sync';
 import { dayIn } from '@domain/rules/dates';
 
@@ -44,6 +44,11 @@ export function StudioGuard({ studioId, children }: StudioGuardProps) {
   useEffect(() => {
     if (userId && role && isOnline) void resumePush(userId);
   }, [userId, role, isOnline]);
+
+  // The profile changes in the write that ends access, and that update can be lost among the refused listeners.
+  useEffect(() => {
+    if (isDenied) retryProfile();
+  }, [isDenied]);
 
   if (isDenied)
     return isDeparting ? <Redirect href="/studios" /> : <DeadEndScreen reason="noAccess" />;

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ActionScreen } from '@/screens/actions/ActionScreen';
+import { ConversationScreen } from '@/screens/assistant/ConversationScreen';
 import { ContactScreen } from '@/screens/crm/ContactScreen';
 import { DealScreen } from '@/screens/crm/DealScreen';
 import { LeadScreen } from '@/screens/crm/LeadScreen';
@@ -20,6 +21,7 @@ export const TARGET_SCREENS: ReadonlyMap<string, DetailScreen> = new Map<
   DetailScreen
 >([
   ['actions', ActionScreen],
+  ['conversations', ConversationScreen],
   ['leads', LeadScreen],
   ['contacts', ContactScreen],
   ['deals', DealScreen],

@@ -11,6 +11,7 @@ import { DeadlineScreen } from '@/screens/planning/DeadlineScreen';
 import { DocumentScreen } from '@/screens/projects/DocumentScreen';
 import { NoteScreen } from '@/screens/projects/NoteScreen';
 import { ProjectScreen } from '@/screens/projects/ProjectScreen';
+import { AssetScreen } from '@/screens/visuals/AssetScreen';
 import type { CollectionName } from '@domain/collections';
 
 type DetailScreen = ComponentType<{ id: string }>;
@@ -29,6 +30,7 @@ export const TARGET_SCREENS: ReadonlyMap<string, DetailScreen> = new Map<
   ['documents', DocumentScreen],
   ['notes', NoteScreen],
   ['deadlines', DeadlineScreen],
+  ['assets', AssetScreen],
   ['marketingPieces', PieceScreen],
   ['invoices', InvoiceScreen],
 ]);

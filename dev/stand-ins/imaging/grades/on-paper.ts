@@ -1,5 +1,13 @@
 import { clouds, noise } from '@dev/stand-ins/imaging/maths/noise';
-import { brightness, fraction, mix, ramp, vec } from '@dev/stand-ins/imaging/maths/vector';
+import {
+  add,
+  brightness,
+  dot,
+  fraction,
+  mix,
+  ramp,
+  vec,
+} from '@dev/stand-ins/imaging/maths/vector';
 import {
   colourAt,
   exposureGamma,
@@ -13,6 +21,7 @@ const PAPER = vec(0.975, 0.96, 0.925);
 const INK = vec(0.11, 0.11, 0.15);
 const PENCIL = vec(0.3, 0.26, 0.27);
 const HATCH_PX = 7;
+const FAINTEST_EDGE = 0.022;
 /** The unsteadiness of the hand changes slowly, so it is painted this much smaller and enlarged. */
 const HAND_SCALE = 6;
 
@@ -25,12 +34,19 @@ function paintHand({ width, height }: Picture) {
   return toPicture(toSharp(small).resize(width, height, { fit: 'fill' }));
 }
 
+/** How fast the colour changes at a point. */
+function slopeAt(picture: Picture, x: number, y: number) {
+  const across = add(colourAt(picture, x + 1, y), colourAt(picture, x - 1, y), -1);
+  const down = add(colourAt(picture, x, y + 1), colourAt(picture, x, y - 1), -1);
+  return Math.sqrt(dot(across, across) + dot(down, down));
+}
+
 /** Reduces a photo to what a hand would draw: flat areas, and the lines between them. */
 async function study(photo: Picture) {
   const flat = await toPicture(toSharp(photo).median(3));
   const [fine, soft, hand] = await Promise.all([
     toPicture(toSharp(flat).blur({ sigma: 0.9, minAmplitude: 0.05 })),
-    toPicture(toSharp(flat).blur({ sigma: 2.4, minAmplitude: 0.05 })),
+    toPicture(toSharp(flat).blur({ sigma: 2.8, minAmplitude: 0.05 })),
     paintHand(photo),
   ]);
   const marginPx = Math.min(photo.width, photo.height) * 0.05;
@@ -39,9 +55,14 @@ async function study(photo: Picture) {
     fine,
     soft,
     hand,
-    /** How much darker a point is than what surrounds it. */
-    edgeAt: (x: number, y: number) =>
-      brightness(colourAt(soft, x, y)) - brightness(colourAt(fine, x, y)),
+    /** How hard the pen presses at a point, from 0 to 1. */
+    lineAt(x: number, y: number) {
+      const slope = slopeAt(fine, x, y);
+      if (slope < FAINTEST_EDGE) return 0;
+      // Only at the very middle of an edge is it much steeper sharp than blurred, so lines stay thin.
+      const middle = ramp(1.1, 1.7, slope / (slopeAt(soft, x, y) + 0.002));
+      return middle * (0.7 * ramp(FAINTEST_EDGE, 0.06, slope) + 0.3 * ramp(0.06, 0.2, slope));
+    },
     /** The distance from the sheet's edge, in margins. */
     insetAt: (x: number, y: number) => Math.min(x, y, photo.width - x, photo.height - y) / marginPx,
   };
@@ -52,20 +73,20 @@ function strokes(position: number, weight: number) {
 }
 
 export async function inkSketch(photo: Picture) {
-  const { soft, hand, edgeAt, insetAt } = await study(photo);
+  const { soft, hand, lineAt, insetAt } = await study(photo);
   const gamma = exposureGamma(photo, 0.62);
 
   return paint(photo, (x, y) => {
     const stray = colourAt(hand, x, y);
     const dark = 1 - brightness(colourAt(soft, x, y)) ** gamma + 0.16 * (stray.z - 0.5);
-    const line = ramp(0.0035, 0.018, edgeAt(x + 4 * stray.x - 2, y + 4 * stray.y - 2));
+    const line = lineAt(x + 3 * stray.x - 1, y + 3 * stray.y - 1);
     const hatching = Math.max(
-      strokes(x * 0.8 + y * 0.6 + 6 * stray.x, 0.6 * ramp(0.42, 0.6, dark)),
+      strokes(x * 0.8 + y * 0.6 + 6 * stray.x, 0.42 * ramp(0.45, 0.65, dark)),
       strokes(x * 0.6 - y * 0.8 + 6 * stray.y, 0.7 * ramp(0.66, 0.82, dark)),
     );
     const inset = insetAt(x, y) - 1.5 * stray.z;
-    const shading = (hatching + 0.3 * ramp(0.15, 0.95, dark)) * ramp(0, 1.2, inset);
-    return mix(PAPER, INK, Math.max(0.92 * line * ramp(-0.4, 0.3, inset), shading));
+    const shading = (hatching + 0.22 * ramp(0.15, 0.95, dark)) * ramp(0, 1.2, inset);
+    return mix(PAPER, INK, Math.max(line * ramp(-0.4, 0.3, inset), shading));
   });
 }
 
@@ -76,7 +97,7 @@ function wash(channel: number, level: number, lifted: number, density: number) {
 }
 
 export async function watercolour(photo: Picture) {
-  const { fine, hand, edgeAt, insetAt } = await study(photo);
+  const { fine, hand, lineAt, insetAt } = await study(photo);
   const gamma = exposureGamma(photo, 0.64);
   const areas = await toPicture(
     toSharp(fine)
@@ -108,7 +129,7 @@ export async function watercolour(photo: Picture) {
     );
 
     const inset = insetAt(x, y) - 1.2 * stray.z - 0.4 * stray.x + 0.1 * tooth;
-    const line = 0.5 * ramp(0.006, 0.04, edgeAt(x, y)) * ramp(-0.5, 0, inset);
+    const line = 0.4 * lineAt(x, y) * ramp(-0.5, 0, inset);
     return mix(mix(PAPER, painted, ramp(0, 0.06, inset)), PENCIL, line);
   });
 }

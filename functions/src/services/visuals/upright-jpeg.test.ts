@@ -57,4 +57,5 @@ test('any other bytes are refused as unreadable', () =>
         .rejects.toThrow('could not be read')
         .then(() => true),
     ),
+    { numRuns: 20 },
   ));

@@ -27,7 +27,7 @@ export function overdueInvoices(invoices: readonly Invoice[], today: Day) {
   return unpaidInvoices(invoices).filter((invoice) => daysLate(invoice, today) > 0);
 }
 
-export function invoicesAged(invoices: readonly Invoice[], band: AgeBand, today: Day) {
+function invoicesAged(invoices: readonly Invoice[], band: AgeBand, today: Day) {
   return unpaidInvoices(invoices).filter((invoice) => {
     const days = daysLate(invoice, today);
     return days >= band.fromDays && days <= band.toDays;

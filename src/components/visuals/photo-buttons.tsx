@@ -5,13 +5,17 @@ import { pickDocuments, pickPhotos } from '@/services/media/pick-files';
 
 type PhotoButtonsProps = {
   maxCount: number;
+  /** Offers nothing, as while a photo is being sent. */
+  isDisabled?: boolean;
   onPick: (files: LocalFile[]) => void;
   /** Adds the studio's gallery to the places offered. */
   onGallery?: () => void;
 };
 
 /** The places that a photo can come from. Files works even where photo access is denied. */
-export function PhotoButtons({ maxCount, onPick, onGallery }: PhotoButtonsProps) {
+export function PhotoButtons({ maxCount, isDisabled, onPick, onGallery }: PhotoButtonsProps) {
+  if (isDisabled) return null;
+
   const from = (picker: () => Promise<LocalFile[]>) => () =>
     picker().then((files) => files.length > 0 && onPick(files), showErrorToast);
   const pickFiles = () => pickDocuments({ multiple: maxCount > 1, type: ['image/*'] });

@@ -58,9 +58,12 @@ export function SourceField({ control, isOptional, photos, onChange }: SourceFie
         </View>
       ) : (
         <>
-          {!photos.isSending && (
-            <PhotoButtons maxCount={1} onPick={photos.add} onGallery={() => setIsPicking(true)} />
-          )}
+          <PhotoButtons
+            maxCount={1}
+            isDisabled={photos.isSending}
+            onPick={photos.add}
+            onGallery={() => setIsPicking(true)}
+          />
           <PhotoUploads photos={photos} />
         </>
       )}

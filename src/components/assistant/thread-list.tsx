@@ -12,6 +12,8 @@ import { useStudio } from '@/hooks/use-studio';
 import { startOfTurn, type Turn } from '@domain/rules/thread';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
+/** Far enough that the next page is in place before a steady scroll reaches the top. */
+const LOAD_AHEAD_SCREENS = 2;
 // On web any scroll counts as a drag, so a growing reply would take the focus from the composer.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
@@ -56,7 +58,7 @@ export function ThreadList({ conversationId, thread }: ThreadListProps) {
         }
         maintainVisibleContentPosition={FROM_BOTTOM}
         onStartReached={loadOlder}
-        onStartReachedThreshold={1}
+        onStartReachedThreshold={LOAD_AHEAD_SCREENS}
         onScroll={onScroll}
         onContentSizeChange={onResize}
         onLayout={onResize}

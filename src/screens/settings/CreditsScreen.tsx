@@ -30,7 +30,8 @@ function Balance() {
 
   return (
     <View className="gap-5">
-      <Card>
+      {/* Nothing else in the list takes focus, and a keyboard needs that to scroll it. */}
+      <Card role="group" aria-label="Balance and prices" tabIndex={0}>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="figure">{countOf(studio.creditBalance, 'credit')}</Text>
           {studio.creditBalance < LOW_BALANCE_CREDITS && <Tag label="Running low" accent="red" />}

@@ -3,11 +3,11 @@ import { SentInvites } from '@/components/people/sent-invites';
 import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
-import { Tag } from '@/components/ui/tag';
 import { useGo } from '@/hooks/use-go';
 import { useRecords } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
 import { compareText } from '@domain/queries/search';
+import { joinFacts } from '@domain/rules/words';
 
 export function MembersScreen() {
   const { me, isStudioOwner } = useStudio();
@@ -37,8 +37,7 @@ export function MembersScreen() {
             key={id}
             leading={<Avatar name={name} />}
             title={id === me.id ? `${name} (you)` : name}
-            caption={email}
-            trailing={role === 'owner' && <Tag label="Owner" />}
+            caption={joinFacts(role === 'owner' && 'Owner', email)}
             onPress={() => go.to(`settings/members/${id}`)}
           />
         ))}

@@ -49,8 +49,7 @@ const PIECES: DemoPiece[] = [
     ownerId: 'nora',
     slides: [
       ['tanner-living', 'cover', 'A dark terrace, opened to the garden'],
-      ['tanner-sketch', 'gallery', 'It began with one line through the house'],
-      ['tanner-living', 'compare', 'The same walls in a different light'],
+      ['tanner-sketch', 'compare', 'Back to the line, to work out the joinery'],
       ['tanner-kitchen', 'band', 'A kitchen with room for everyone'],
     ],
   },

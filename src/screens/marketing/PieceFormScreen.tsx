@@ -4,8 +4,8 @@ import { LiveRecordGate } from '@/components/records/record-gate';
 import { Button } from '@/components/ui/button';
 import { FormChips, FormSelect, FormText } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
+import { useProjectOptions } from '@/hooks/projects/use-project-options';
 import { useRecordForm } from '@/hooks/records/use-record-form';
-import { useRecordOptions } from '@/hooks/use-record-options';
 import { useTask } from '@/hooks/use-task';
 import { hasMediaStore, NO_MEDIA_STORE_MESSAGE } from '@/services/media/require-media-store';
 import { askToConfirm } from '@/stores/dialog-store';
@@ -31,7 +31,7 @@ function PieceForm({ piece }: PieceFormProps) {
   const initialValues = toPieceForm(piece ?? COLLECTIONS.marketingPieces.editable.blank());
   const { form, editor } = useRecordForm('marketingPieces', piece, pieceForm, initialValues);
   const { control, getValues, setValue } = form;
-  const projects = useRecordOptions('projects');
+  const projects = useProjectOptions(piece?.projectId);
 
   const drafting = useTask(
     form.handleSubmit(async (fields) => {

@@ -1,5 +1,7 @@
-import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { GuestGuard } from '@/screens/guards/GuestGuard';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ResetPasswordScreen = deferredScreen('ResetPasswordScreen');
 
 export default function ResetPasswordRoute() {
   return (

@@ -1,5 +1,7 @@
-import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { GuestGuard } from '@/screens/guards/GuestGuard';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const SignUpScreen = deferredScreen('SignUpScreen');
 
 export default function SignUpRoute() {
   return (

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useIsOnline } from '@/hooks/use-is-online';
-import { accountKnown } from '@/services/auth/watch-account';
 import { describeError } from '@/services/firebase/describe-error';
-import { requireMediaStore } from '@/services/media/require-media-store';
+import { knownMediaUrl, resolveMediaUrl } from '@/services/media/media-urls';
 
 type Resolved = { path?: string; url?: string; error?: string };
 
@@ -11,13 +10,13 @@ type Resolved = { path?: string; url?: string; error?: string };
 export function useMediaUrl(path: string | null | undefined): Omit<Resolved, 'path'> {
   const [resolved, setResolved] = useState<Resolved>({});
   const isOnline = useIsOnline();
-  const isKnown = resolved.path === path && resolved.url !== undefined;
+  const current = resolved.path === path ? resolved : {};
+  const isSettled = current.url !== undefined;
 
   useEffect(() => {
-    if (!path || isKnown) return;
+    if (!path || isSettled) return;
     let isCurrent = true;
-    void accountKnown()
-      .then(() => requireMediaStore().getUrl(path))
+    void resolveMediaUrl(path)
       .then(
         (url) => ({ url }),
         (error: unknown) => ({ error: describeError(error) }),
@@ -26,7 +25,9 @@ export function useMediaUrl(path: string | null | undefined): Omit<Resolved, 'pa
     return () => {
       isCurrent = false;
     };
-  }, [path, isKnown, isOnline]);
+  }, [path, isSettled, isOnline]);
 
-  return resolved.path === path ? resolved : {};
+  // A tile that scrolls back into view shows its picture at once.
+  const url = current.url ?? (path ? knownMediaUrl(path, !isOnline) : undefined);
+  return url ? { url } : current;
 }

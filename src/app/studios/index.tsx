@@ -1,5 +1,7 @@
-import { StudioPickerScreen } from '@/screens/auth/StudioPickerScreen';
 import { SessionGuard } from '@/screens/guards/SessionGuard';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const StudioPickerScreen = deferredScreen('StudioPickerScreen');
 
 export default function StudiosRoute() {
   return (

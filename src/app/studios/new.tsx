@@ -1,5 +1,7 @@
-import { CreateStudioScreen } from '@/screens/auth/CreateStudioScreen';
 import { SessionGuard } from '@/screens/guards/SessionGuard';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const CreateStudioScreen = deferredScreen('CreateStudioScreen');
 
 export default function CreateStudioRoute() {
   return (

@@ -1,6 +1,5 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DialogHost } from '@/components/layout/dialog-host';
 import { ToastHost } from '@/components/layout/toast-host';
@@ -16,13 +15,11 @@ export function AppRoot() {
   useIncomingPush();
 
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider value={THEME}>
-        <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false, animation: 'none' }} />
-        <DialogHost />
-        <ToastHost />
-      </ThemeProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider value={THEME}>
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false, animation: 'none' }} />
+      <DialogHost />
+      <ToastHost />
+    </ThemeProvider>
   );
 }

@@ -1,6 +1,7 @@
 import { type Control, useWatch } from 'react-hook-form';
 
-import { FormSelect, FormText } from '@/components/ui/form-fields';
+import { FormText } from '@/components/ui/form-fields';
+import { FormSelect } from '@/components/ui/form-select';
 import { currencyOptions, timeZoneOptions } from '@/utils/studio-options';
 import type { StudioFields } from '@domain/schemas/studio';
 

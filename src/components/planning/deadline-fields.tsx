@@ -1,6 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 
-import { FormDate, FormSelect, FormText } from '@/components/ui/form-fields';
+import { FormDate, FormText } from '@/components/ui/form-fields';
+import { FormSelect } from '@/components/ui/form-select';
 import { useProjectOptions } from '@/hooks/projects/use-project-options';
 import type { DeadlineFields as Fields } from '@domain/schemas/projects';
 

@@ -3,10 +3,10 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { Chips } from '@/components/ui/chips';
 import { DateField, type DateFieldProps } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
-import { SelectField, type SelectFieldProps } from '@/components/ui/select-field';
+import type { SelectFieldProps } from '@/components/ui/select-field';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
-type Bound<Values extends FieldValues, Output, Props> = Omit<
+export type Bound<Values extends FieldValues, Output, Props> = Omit<
   Props,
   'value' | 'onChange' | 'error'
 > & {
@@ -43,22 +43,6 @@ export function FormDate<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <DateField
-      {...props}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-export function FormSelect<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Bound<Values, Output, SelectFieldProps<unknown>>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <SelectField
       {...props}
       value={field.value}
       onChange={field.onChange}

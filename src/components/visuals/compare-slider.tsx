@@ -1,7 +1,7 @@
 import { useLayout } from '@react-native-community/hooks';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/icon';
 import { StoredImage } from '@/components/ui/stored-image';
@@ -35,46 +35,48 @@ export function CompareSlider({ asset }: CompareSliderProps) {
       onLayout={onLayout}
       className="flex-1 items-center justify-center overflow-hidden bg-well"
     >
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          collapsable={false}
-          role="slider"
-          tabIndex={0}
-          aria-label="Before and after"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={Math.round(percent)}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            moveTo(percent + (nativeEvent.actionName === 'increment' ? 1 : -1) * STEP_PERCENT)
-          }
-          {...onArrowKeys((right, down) => moveTo(percent + (right - down) * STEP_PERCENT))}
-          style={{ width, height: width / aspect }}
-        >
-          <View className="pointer-events-none flex-1">
-            <StoredImage path={asset.stillPath} alt={asset.title} className="flex-1" />
-            <PictureLabel label="After" className="right-3 top-3" />
-            <View
-              className="absolute inset-y-0 left-0 overflow-hidden"
-              style={{ width: `${percent}%` }}
-            >
-              <View className="flex-1" style={{ width }}>
-                <StoredImage path={asset.sourcePath} alt="The photo" className="flex-1" />
-                <PictureLabel label="Before" className="left-3 top-3" />
+      <GestureHandlerRootView style={{ width }}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            accessible
+            collapsable={false}
+            role="slider"
+            tabIndex={0}
+            aria-label="Before and after"
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.round(percent)}
+            accessibilityActions={ADJUST_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              moveTo(percent + (nativeEvent.actionName === 'increment' ? 1 : -1) * STEP_PERCENT)
+            }
+            {...onArrowKeys((right, down) => moveTo(percent + (right - down) * STEP_PERCENT))}
+            style={{ width, height: width / aspect }}
+          >
+            <View className="pointer-events-none flex-1">
+              <StoredImage path={asset.stillPath} alt={asset.title} className="flex-1" />
+              <PictureLabel label="After" className="right-3 top-3" />
+              <View
+                className="absolute inset-y-0 left-0 overflow-hidden"
+                style={{ width: `${percent}%` }}
+              >
+                <View className="flex-1" style={{ width }}>
+                  <StoredImage path={asset.sourcePath} alt="The photo" className="flex-1" />
+                  <PictureLabel label="Before" className="left-3 top-3" />
+                </View>
               </View>
-            </View>
-            <View
-              className="absolute inset-y-0 w-0.5 items-center justify-center bg-ink"
-              style={{ left: `${percent}%` }}
-            >
-              <View className="size-11 items-center justify-center rounded-full bg-lavender">
-                <Icon name="swap-horizontal" tone="onBright" />
+              <View
+                className="absolute inset-y-0 w-0.5 items-center justify-center bg-ink"
+                style={{ left: `${percent}%` }}
+              >
+                <View className="size-11 items-center justify-center rounded-full bg-lavender">
+                  <Icon name="swap-horizontal" tone="onBright" />
+                </View>
               </View>
             </View>
           </View>
-        </View>
-      </GestureDetector>
+        </GestureDetector>
+      </GestureHandlerRootView>
     </View>
   );
 }

@@ -2,7 +2,8 @@ import { useWatch } from 'react-hook-form';
 
 import { FormScreen } from '@/components/layout/form-screen';
 import { RecordGate } from '@/components/records/record-gate';
-import { FormDate, FormSelect, FormText } from '@/components/ui/form-fields';
+import { FormDate, FormText } from '@/components/ui/form-fields';
+import { FormSelect } from '@/components/ui/form-select';
 import { Notice } from '@/components/ui/notice';
 import { useSaveRecord } from '@/hooks/records/use-save-record';
 import { useRecordOptions } from '@/hooks/use-record-options';

@@ -1,6 +1,7 @@
 import { RecordFormScreen } from '@/components/records/record-form-screen';
 import { RecordGate } from '@/components/records/record-gate';
-import { FormChips, FormDate, FormSelect, FormText } from '@/components/ui/form-fields';
+import { FormChips, FormDate, FormText } from '@/components/ui/form-fields';
+import { FormSelect } from '@/components/ui/form-select';
 import { useRecordForm } from '@/hooks/records/use-record-form';
 import { useRecordOptions } from '@/hooks/use-record-options';
 import { useStudio } from '@/hooks/use-studio';

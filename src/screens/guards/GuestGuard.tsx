@@ -2,6 +2,7 @@ import { type Href, Redirect } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { useNextPath } from '@/hooks/auth/use-next-path';
+import { usePreloadedScreens } from '@/screens/system/deferred-screen';
 import { useSessionStore } from '@/stores/session-store';
 
 type GuestGuardProps = { children: ReactNode };
@@ -10,6 +11,7 @@ type GuestGuardProps = { children: ReactNode };
 export function GuestGuard({ children }: GuestGuardProps) {
   const isSignedIn = useSessionStore((state) => state.account !== null);
   const next = useNextPath();
+  usePreloadedScreens();
 
   // The sign-out is over, so a link that is opened from here on is followed again.
   useEffect(() => useSessionStore.setState({ hasLeft: false }), []);

@@ -6,6 +6,7 @@ import { useNow } from '@/hooks/use-now';
 import { useRecord } from '@/hooks/use-records';
 import { StudioContext } from '@/hooks/use-studio';
 import { DeadEndScreen } from '@/screens/system/DeadEndScreen';
+import { usePreloadedScreens } from '@/screens/system/deferred-screen';
 import { StartingScreen } from '@/screens/system/StartingScreen';
 import { removeValues, studioKeyPrefix } from '@/services/device/saved-values';
 import { useCopyStore } from '@/stores/copy-store';
@@ -28,6 +29,7 @@ export function StudioGuard({ studioId, children }: StudioGuardProps) {
   const isOnline = useIsOnline();
   const nowMs = useNow();
   const role = studio?.id === studioId ? me?.role : undefined;
+  usePreloadedScreens(role !== undefined);
 
   useEffect(() => {
     if (!userId || !isFocused) return;

@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { DeadlineFields } from '@/components/planning/deadline-fields';
 import { RecordFormScreen } from '@/components/records/record-form-screen';
-import { FormSelect } from '@/components/ui/form-fields';
+import { FormSelect } from '@/components/ui/form-select';
 import { usePlanningView } from '@/hooks/planning/use-planning-view';
 import { useRecordForm } from '@/hooks/records/use-record-form';
 import { useRecordOptions } from '@/hooks/use-record-options';

@@ -1,6 +1,7 @@
 import { RecordFormScreen } from '@/components/records/record-form-screen';
 import { RecordGate } from '@/components/records/record-gate';
-import { FormSelect, FormText } from '@/components/ui/form-fields';
+import { FormText } from '@/components/ui/form-fields';
+import { FormSelect } from '@/components/ui/form-select';
 import { useProjectOptions } from '@/hooks/projects/use-project-options';
 import { useRecordForm } from '@/hooks/records/use-record-form';
 import { documentFields, type ProjectDocument } from '@domain/schemas/projects';

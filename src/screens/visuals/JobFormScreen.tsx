@@ -1,6 +1,7 @@
 import { FormScreen } from '@/components/layout/form-screen';
 import { LiveRecordGate } from '@/components/records/record-gate';
-import { FormSelect, FormText } from '@/components/ui/form-fields';
+import { FormText } from '@/components/ui/form-fields';
+import { FormSelect } from '@/components/ui/form-select';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { SourceField } from '@/components/visuals/source-field';

@@ -1,5 +1,7 @@
 import { SplitIndex } from '@/components/layout/split-view';
-import { AcademyScreen } from '@/screens/academy/AcademyScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const AcademyScreen = deferredScreen('AcademyScreen');
 
 export default function AcademyRoute() {
   return (

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ActionScreen } from '@/screens/actions/ActionScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ActionScreen = deferredScreen('ActionScreen');
 
 export default function ActionRoute() {
   return <ActionScreen id={useRouteId()} />;

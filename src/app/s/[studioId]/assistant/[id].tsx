@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ConversationScreen } from '@/screens/assistant/ConversationScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ConversationScreen = deferredScreen('ConversationScreen');
 
 export default function ConversationRoute() {
   // A "/" in a mistyped link would otherwise become part of the messages' path.

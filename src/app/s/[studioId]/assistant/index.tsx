@@ -1,6 +1,8 @@
 import { useIsWide } from '@/hooks/use-is-wide';
-import { ConversationsScreen } from '@/screens/assistant/ConversationsScreen';
-import { NewConversationScreen } from '@/screens/assistant/NewConversationScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ConversationsScreen = deferredScreen('ConversationsScreen');
+const NewConversationScreen = deferredScreen('NewConversationScreen');
 
 export default function AssistantRoute() {
   return useIsWide() ? <NewConversationScreen isIndex /> : <ConversationsScreen />;

@@ -1,4 +1,6 @@
-import { NewConversationScreen } from '@/screens/assistant/NewConversationScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const NewConversationScreen = deferredScreen('NewConversationScreen');
 
 export default function NewConversationRoute() {
   return <NewConversationScreen />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { HandOverScreen } from '@/screens/crm/HandOverScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const HandOverScreen = deferredScreen('HandOverScreen');
 
 export default function HandOverRoute() {
   return <HandOverScreen firstList={useLocalSearchParams<{ list?: string }>().list} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ImportScreen } from '@/screens/import/ImportScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ImportScreen = deferredScreen('ImportScreen');
 
 export default function ImportRoute() {
   return <ImportScreen firstList={useLocalSearchParams<{ list?: string }>().list} />;

@@ -1,1 +1,3 @@
-export { CrmIndexScreen as default } from '@/screens/crm/CrmIndexScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+export default deferredScreen('CrmIndexScreen');

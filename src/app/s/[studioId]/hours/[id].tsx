@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { TimeEntryScreen } from '@/screens/hours/TimeEntryScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const TimeEntryScreen = deferredScreen('TimeEntryScreen');
 
 export default function TimeEntryRoute() {
   return <TimeEntryScreen id={useRouteId()} />;

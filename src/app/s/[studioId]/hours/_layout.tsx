@@ -1,5 +1,7 @@
 import { SplitView } from '@/components/layout/split-view';
-import { MyHoursScreen } from '@/screens/hours/MyHoursScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const MyHoursScreen = deferredScreen('MyHoursScreen');
 
 export default function HoursLayout() {
   return <SplitView route="hours" list={<MyHoursScreen />} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { TimeEntryFormScreen } from '@/screens/hours/TimeEntryFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const TimeEntryFormScreen = deferredScreen('TimeEntryFormScreen');
 
 export default function NewTimeEntryRoute() {
   const { projectId } = useLocalSearchParams<{ projectId?: string }>();

@@ -1,6 +1,8 @@
 import { SplitView } from '@/components/layout/split-view';
-import { ManagementScreen } from '@/screens/finance/ManagementScreen';
 import { OwnerGuard } from '@/screens/guards/OwnerGuard';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ManagementScreen = deferredScreen('ManagementScreen');
 
 export default function ManagementLayout() {
   return (

@@ -1,5 +1,7 @@
 import { SplitView } from '@/components/layout/split-view';
-import { MarketingScreen } from '@/screens/marketing/MarketingScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const MarketingScreen = deferredScreen('MarketingScreen');
 
 export default function MarketingLayout() {
   return <SplitView route="marketing" list={<MarketingScreen />} />;

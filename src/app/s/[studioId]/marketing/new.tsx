@@ -1,4 +1,6 @@
-import { PieceFormScreen } from '@/screens/marketing/PieceFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const PieceFormScreen = deferredScreen('PieceFormScreen');
 
 export default function NewPieceRoute() {
   return <PieceFormScreen />;

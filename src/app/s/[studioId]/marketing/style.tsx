@@ -1,5 +1,7 @@
 import { OwnerGuard } from '@/screens/guards/OwnerGuard';
-import { StyleProfileScreen } from '@/screens/marketing/StyleProfileScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const StyleProfileScreen = deferredScreen('StyleProfileScreen');
 
 export default function StyleProfileRoute() {
   return (

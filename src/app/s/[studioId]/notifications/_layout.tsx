@@ -1,5 +1,7 @@
 import { SplitView } from '@/components/layout/split-view';
-import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const NotificationsScreen = deferredScreen('NotificationsScreen');
 
 export default function NotificationsLayout() {
   return <SplitView route="notifications" list={<NotificationsScreen />} />;

@@ -1,5 +1,7 @@
 import { SplitIndex } from '@/components/layout/split-view';
-import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const NotificationsScreen = deferredScreen('NotificationsScreen');
 
 export default function NotificationsRoute() {
   return (

@@ -1,5 +1,7 @@
 import { SplitView } from '@/components/layout/split-view';
-import { AgendaScreen } from '@/screens/planning/AgendaScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const AgendaScreen = deferredScreen('AgendaScreen');
 
 export default function PlanningLayout() {
   return <SplitView route="planning" list={<AgendaScreen />} />;

@@ -1,1 +1,3 @@
-export { PlanningScreen as default } from '@/screens/planning/PlanningScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+export default deferredScreen('PlanningScreen');

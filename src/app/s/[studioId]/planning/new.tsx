@@ -1,4 +1,6 @@
-import { NewDeadlineScreen } from '@/screens/planning/NewDeadlineScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const NewDeadlineScreen = deferredScreen('NewDeadlineScreen');
 
 export default function NewDeadlineRoute() {
   return <NewDeadlineScreen />;

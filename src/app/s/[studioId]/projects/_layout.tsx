@@ -1,5 +1,7 @@
 import { SplitView } from '@/components/layout/split-view';
-import { ProjectListScreen } from '@/screens/projects/ProjectListScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ProjectListScreen = deferredScreen('ProjectListScreen');
 
 export default function ProjectsLayout() {
   return <SplitView route="projects" list={<ProjectListScreen />} />;

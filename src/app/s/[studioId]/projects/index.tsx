@@ -1,5 +1,7 @@
 import { SplitIndex } from '@/components/layout/split-view';
-import { ProjectListScreen } from '@/screens/projects/ProjectListScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ProjectListScreen = deferredScreen('ProjectListScreen');
 
 export default function ProjectsRoute() {
   return (

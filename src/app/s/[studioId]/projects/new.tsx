@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ProjectFormScreen } from '@/screens/projects/ProjectFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ProjectFormScreen = deferredScreen('ProjectFormScreen');
 
 export default function NewProjectRoute() {
   const { dealId, clientId } = useLocalSearchParams<{ dealId?: string; clientId?: string }>();

@@ -1,5 +1,7 @@
 import { SplitView } from '@/components/layout/split-view';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const SettingsScreen = deferredScreen('SettingsScreen');
 
 export default function SettingsLayout() {
   return <SplitView route="settings" list={<SettingsScreen />} />;

@@ -1,5 +1,7 @@
 import { OwnerGuard } from '@/screens/guards/OwnerGuard';
-import { AutonomyScreen } from '@/screens/settings/AutonomyScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const AutonomyScreen = deferredScreen('AutonomyScreen');
 
 export default function AutonomyRoute() {
   return (

@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from '@/screens/settings/CreditsScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+export default deferredScreen('CreditsScreen');

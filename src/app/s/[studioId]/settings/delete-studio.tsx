@@ -1,5 +1,7 @@
 import { OwnerGuard } from '@/screens/guards/OwnerGuard';
-import { DeleteStudioScreen } from '@/screens/settings/DeleteStudioScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const DeleteStudioScreen = deferredScreen('DeleteStudioScreen');
 
 export default function DeleteStudioRoute() {
   return (

@@ -1,1 +1,3 @@
-export { StudioDetailsScreen as default } from '@/screens/settings/StudioDetailsScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+export default deferredScreen('StudioDetailsScreen');

@@ -1,1 +1,3 @@
-export { LeaveStudioScreen as default } from '@/screens/settings/LeaveStudioScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+export default deferredScreen('LeaveStudioScreen');

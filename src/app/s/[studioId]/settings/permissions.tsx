@@ -1,1 +1,3 @@
-export { PermissionsScreen as default } from '@/screens/settings/PermissionsScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+export default deferredScreen('PermissionsScreen');

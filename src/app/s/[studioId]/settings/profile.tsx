@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/screens/settings/ProfileScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+export default deferredScreen('ProfileScreen');

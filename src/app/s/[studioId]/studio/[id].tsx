@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { AssetScreen } from '@/screens/visuals/AssetScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const AssetScreen = deferredScreen('AssetScreen');
 
 export default function AssetRoute() {
   return <AssetScreen id={useRouteId()} />;

@@ -1,4 +1,6 @@
-import { GalleryScreen } from '@/screens/visuals/GalleryScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const GalleryScreen = deferredScreen('GalleryScreen');
 
 export default function GalleryRoute() {
   return <GalleryScreen />;

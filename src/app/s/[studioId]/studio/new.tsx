@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { JobFormScreen } from '@/screens/visuals/JobFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
 import { JOB_KINDS } from '@domain/schemas/visuals';
+
+const JobFormScreen = deferredScreen('JobFormScreen');
 
 export default function NewJobRoute() {
   const { kind, projectId, from } = useLocalSearchParams<{

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { LessonScreen } from '@/screens/academy/LessonScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const LessonScreen = deferredScreen('LessonScreen');
 
 export default function LessonRoute() {
   const { id, lessonId } = useLocalSearchParams<{ id: string; lessonId: string }>();

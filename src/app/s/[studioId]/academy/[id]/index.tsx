@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { CourseScreen } from '@/screens/academy/CourseScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const CourseScreen = deferredScreen('CourseScreen');
 
 export default function CourseRoute() {
   return <CourseScreen id={useRouteId()} />;

@@ -1,4 +1,6 @@
-import { ContactFormScreen } from '@/screens/crm/ContactFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ContactFormScreen = deferredScreen('ContactFormScreen');
 
 export default function NewContactRoute() {
   return <ContactFormScreen />;

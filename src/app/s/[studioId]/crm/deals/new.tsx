@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { DealFormScreen } from '@/screens/crm/DealFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const DealFormScreen = deferredScreen('DealFormScreen');
 
 export default function NewDealRoute() {
   const { contactId } = useLocalSearchParams<{ contactId?: string }>();

@@ -1,4 +1,6 @@
-import { LeadFormScreen } from '@/screens/crm/LeadFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const LeadFormScreen = deferredScreen('LeadFormScreen');
 
 export default function NewLeadRoute() {
   return <LeadFormScreen />;

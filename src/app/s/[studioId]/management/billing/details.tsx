@@ -1,4 +1,6 @@
-import { BillingDetailsScreen } from '@/screens/finance/BillingDetailsScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const BillingDetailsScreen = deferredScreen('BillingDetailsScreen');
 
 export default function BillingDetailsRoute() {
   return <BillingDetailsScreen />;

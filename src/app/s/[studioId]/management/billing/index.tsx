@@ -1,4 +1,6 @@
-import { BillingScreen } from '@/screens/finance/BillingScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const BillingScreen = deferredScreen('BillingScreen');
 
 export default function BillingRoute() {
   return <BillingScreen />;

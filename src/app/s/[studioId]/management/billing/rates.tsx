@@ -1,4 +1,6 @@
-import { RatesScreen } from '@/screens/finance/RatesScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const RatesScreen = deferredScreen('RatesScreen');
 
 export default function RatesRoute() {
   return <RatesScreen />;

@@ -1,4 +1,6 @@
-import { ManagementStartScreen } from '@/screens/finance/ManagementStartScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ManagementStartScreen = deferredScreen('ManagementStartScreen');
 
 export default function InvoicesRoute() {
   return <ManagementStartScreen />;

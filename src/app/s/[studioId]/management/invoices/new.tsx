@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NewInvoiceScreen } from '@/screens/finance/NewInvoiceScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const NewInvoiceScreen = deferredScreen('NewInvoiceScreen');
 
 export default function NewInvoiceRoute() {
   const { projectId } = useLocalSearchParams<{ projectId?: string }>();

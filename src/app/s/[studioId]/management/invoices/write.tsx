@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { WriteInvoiceScreen } from '@/screens/finance/WriteInvoiceScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const WriteInvoiceScreen = deferredScreen('WriteInvoiceScreen');
 
 export default function WriteInvoiceRoute() {
   const { projectId, contactId } = useLocalSearchParams<{

@@ -1,7 +1,9 @@
 import { FIGURE_NAMES } from '@/constants/kpi-figures';
 import { useRouteId } from '@/hooks/use-route-id';
-import { ManagementStartScreen } from '@/screens/finance/ManagementStartScreen';
-import { FigureScreen } from '@/screens/kpis/FigureScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ManagementStartScreen = deferredScreen('ManagementStartScreen');
+const FigureScreen = deferredScreen('FigureScreen');
 
 export default function FigureRoute() {
   const id = useRouteId();

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ActionScreen } from '@/screens/actions/ActionScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ActionScreen = deferredScreen('ActionScreen');
 
 /** An invoice mail's approval card, inside Management so that Back leads to the invoice. */
 export default function InvoiceMailCardRoute() {

@@ -1,7 +1,9 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ManagementStartScreen } from '@/screens/finance/ManagementStartScreen';
-import { PipelineScreen } from '@/screens/kpis/PipelineScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
 import { DEAL_STAGES } from '@domain/schemas/crm';
+
+const ManagementStartScreen = deferredScreen('ManagementStartScreen');
+const PipelineScreen = deferredScreen('PipelineScreen');
 
 export default function PipelineRoute() {
   const id = useRouteId();

@@ -1,7 +1,9 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ManagementStartScreen } from '@/screens/finance/ManagementStartScreen';
-import { UnpaidScreen } from '@/screens/kpis/UnpaidScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
 import { AGE_BANDS } from '@domain/queries/invoices';
+
+const ManagementStartScreen = deferredScreen('ManagementStartScreen');
+const UnpaidScreen = deferredScreen('UnpaidScreen');
 
 export default function UnpaidRoute() {
   const id = useRouteId();

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { PieceFormScreen } from '@/screens/marketing/PieceFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const PieceFormScreen = deferredScreen('PieceFormScreen');
 
 export default function EditPieceRoute() {
   return <PieceFormScreen id={useRouteId()} />;

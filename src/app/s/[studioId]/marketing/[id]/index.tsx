@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { PieceScreen } from '@/screens/marketing/PieceScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const PieceScreen = deferredScreen('PieceScreen');
 
 export default function PieceRoute() {
   return <PieceScreen id={useRouteId()} />;

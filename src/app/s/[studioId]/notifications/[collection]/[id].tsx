@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { TargetScreen } from '@/screens/notifications/TargetScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const TargetScreen = deferredScreen('TargetScreen');
 
 export default function NotificationTargetRoute() {
   const { collection, id } = useLocalSearchParams<{ collection: string; id: string }>();

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { EditDeadlineScreen } from '@/screens/planning/EditDeadlineScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const EditDeadlineScreen = deferredScreen('EditDeadlineScreen');
 
 export default function EditDeadlineRoute() {
   return <EditDeadlineScreen id={useRouteId()} />;

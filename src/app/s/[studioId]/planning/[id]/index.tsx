@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { DeadlineScreen } from '@/screens/planning/DeadlineScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const DeadlineScreen = deferredScreen('DeadlineScreen');
 
 export default function DeadlineRoute() {
   return <DeadlineScreen id={useRouteId()} />;

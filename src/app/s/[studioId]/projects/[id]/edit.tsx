@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ProjectFormScreen } from '@/screens/projects/ProjectFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ProjectFormScreen = deferredScreen('ProjectFormScreen');
 
 export default function EditProjectRoute() {
   return <ProjectFormScreen id={useRouteId()} />;

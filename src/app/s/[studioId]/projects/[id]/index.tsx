@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ProjectScreen } from '@/screens/projects/ProjectScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ProjectScreen = deferredScreen('ProjectScreen');
 
 export default function ProjectRoute() {
   return <ProjectScreen id={useRouteId()} />;

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { NewDeadlineScreen } from '@/screens/planning/NewDeadlineScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const NewDeadlineScreen = deferredScreen('NewDeadlineScreen');
 
 export default function NewProjectDeadlineRoute() {
   return <NewDeadlineScreen projectId={useRouteId()} />;

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { NoteFormScreen } from '@/screens/projects/NoteFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const NoteFormScreen = deferredScreen('NoteFormScreen');
 
 export default function NewNoteRoute() {
   return <NoteFormScreen projectId={useRouteId()} />;

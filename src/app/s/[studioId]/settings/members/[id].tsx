@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { MemberScreen } from '@/screens/settings/MemberScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const MemberScreen = deferredScreen('MemberScreen');
 
 export default function MemberRoute() {
   return <MemberScreen id={useRouteId()} />;

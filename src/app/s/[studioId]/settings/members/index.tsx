@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '@/screens/settings/MembersScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+export default deferredScreen('MembersScreen');

@@ -1,5 +1,7 @@
 import { OwnerGuard } from '@/screens/guards/OwnerGuard';
-import { InviteScreen } from '@/screens/settings/InviteScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const InviteScreen = deferredScreen('InviteScreen');
 
 export default function InviteRoute() {
   return (

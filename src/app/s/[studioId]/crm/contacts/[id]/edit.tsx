@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ContactFormScreen } from '@/screens/crm/ContactFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ContactFormScreen = deferredScreen('ContactFormScreen');
 
 export default function EditContactRoute() {
   return <ContactFormScreen id={useRouteId()} />;

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ContactScreen } from '@/screens/crm/ContactScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ContactScreen = deferredScreen('ContactScreen');
 
 export default function ContactRoute() {
   return <ContactScreen id={useRouteId()} />;

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { DealFormScreen } from '@/screens/crm/DealFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const DealFormScreen = deferredScreen('DealFormScreen');
 
 export default function EditDealRoute() {
   return <DealFormScreen id={useRouteId()} />;

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { DealScreen } from '@/screens/crm/DealScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const DealScreen = deferredScreen('DealScreen');
 
 export default function DealRoute() {
   return <DealScreen id={useRouteId()} />;

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { ConvertLeadScreen } from '@/screens/crm/ConvertLeadScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ConvertLeadScreen = deferredScreen('ConvertLeadScreen');
 
 export default function ConvertLeadRoute() {
   return <ConvertLeadScreen id={useRouteId()} />;

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { LeadFormScreen } from '@/screens/crm/LeadFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const LeadFormScreen = deferredScreen('LeadFormScreen');
 
 export default function EditLeadRoute() {
   return <LeadFormScreen id={useRouteId()} />;

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { LeadScreen } from '@/screens/crm/LeadScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const LeadScreen = deferredScreen('LeadScreen');
 
 export default function LeadRoute() {
   return <LeadScreen id={useRouteId()} />;

@@ -1,6 +1,8 @@
 import { RecordGate } from '@/components/records/record-gate';
 import { useRouteId } from '@/hooks/use-route-id';
-import { FeeFormScreen } from '@/screens/finance/FeeFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const FeeFormScreen = deferredScreen('FeeFormScreen');
 
 export default function FeeFormRoute() {
   return (

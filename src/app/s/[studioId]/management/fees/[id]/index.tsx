@@ -1,6 +1,8 @@
 import { RecordGate } from '@/components/records/record-gate';
 import { useRouteId } from '@/hooks/use-route-id';
-import { ProjectFeeScreen } from '@/screens/finance/ProjectFeeScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const ProjectFeeScreen = deferredScreen('ProjectFeeScreen');
 
 export default function ProjectFeeRoute() {
   return (

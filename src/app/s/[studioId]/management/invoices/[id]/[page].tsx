@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { InvoiceScreen } from '@/screens/finance/InvoiceScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const InvoiceScreen = deferredScreen('InvoiceScreen');
 
 export default function InvoicePageRoute() {
   const { id, page } = useLocalSearchParams<{ id: string; page: string }>();

@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { InvoiceScreen } from '@/screens/finance/InvoiceScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const InvoiceScreen = deferredScreen('InvoiceScreen');
 
 export default function InvoiceRoute() {
   return <InvoiceScreen id={useRouteId()} />;

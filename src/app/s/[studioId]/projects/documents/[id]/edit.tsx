@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { DocumentFormScreen } from '@/screens/projects/DocumentFormScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const DocumentFormScreen = deferredScreen('DocumentFormScreen');
 
 export default function EditDocumentRoute() {
   return <DocumentFormScreen id={useRouteId()} />;

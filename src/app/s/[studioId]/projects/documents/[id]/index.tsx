@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { DocumentScreen } from '@/screens/projects/DocumentScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const DocumentScreen = deferredScreen('DocumentScreen');
 
 export default function DocumentRoute() {
   return <DocumentScreen id={useRouteId()} />;

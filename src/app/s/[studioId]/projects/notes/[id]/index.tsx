@@ -1,5 +1,7 @@
 import { useRouteId } from '@/hooks/use-route-id';
-import { NoteScreen } from '@/screens/projects/NoteScreen';
+import { deferredScreen } from '@/screens/system/deferred-screen';
+
+const NoteScreen = deferredScreen('NoteScreen');
 
 export default function NoteRoute() {
   return <NoteScreen id={useRouteId()} />;

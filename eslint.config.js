@@ -31,7 +31,6 @@ module.exports = defineConfig([
     ignores: [
       '**/dist/',
       '**/.expo/',
-      '.local/',
       'local/',
       'functions/lib/',
       'test-results/',

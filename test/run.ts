@@ -1,4 +1,5 @@
 import { exitWith } from '@dev/stack/prerequisites';
+import { missingIndexes } from '@test/support/missing-indexes';
 import { buildWebApp, runNode, runWithBackend, serveWebApp } from '@test/support/test-backend';
 
 const [suite = 'all', ...args] = process.argv.slice(2);
@@ -22,5 +23,9 @@ runWithBackend(`test-${suite}`, async (ports) => {
         : ['node_modules/.bin/vitest', 'run', `--project=${name}`];
     hasPassed = (await runNode([...runner, ...args])) && hasPassed;
   }
-  return hasPassed;
+
+  const missing = await missingIndexes(ports);
+  for (const index of missing)
+    console.error(`firestore.indexes.json lacks ${JSON.stringify(index)}`);
+  return hasPassed && missing.length === 0;
 });

@@ -8,7 +8,6 @@ import { context } from 'esbuild';
 import { type LocalPorts, PROJECT_ID } from '@dev/ports';
 import { startChild } from '@dev/stack/child-process';
 
-import { assembleRules } from '../../scripts/assemble-rules';
 import { FUNCTIONS_BUNDLE } from '../../scripts/functions-bundle';
 
 export type EmulatorOptions = {
@@ -42,7 +41,6 @@ async function layOutProject(options: EmulatorOptions) {
   const { folder } = options;
   await mkdir(join(folder, 'functions'), { recursive: true });
   await writeFile(join(folder, 'firebase.json'), JSON.stringify(emulatorConfig(options)));
-  assembleRules();
   for (const file of ['firestore.rules', 'functions/package.json', 'functions/node_modules']) {
     await rm(join(folder, file), { force: true });
     await symlink(resolve(file), join(folder, file));

@@ -12,8 +12,6 @@ import { connectAdmin, enterLocalEnvironment } from '@dev/stack/local-environmen
 import { exitWith, findBusyPort, requirePrograms, SetupProblem } from '@dev/stack/prerequisites';
 import { warmFunctions } from '@dev/stack/warm-functions';
 
-import { assembleRules } from '../../scripts/assemble-rules';
-
 const HOST = '127.0.0.1';
 const WEB_FOLDER = resolve('local/web');
 
@@ -64,7 +62,6 @@ async function findFreePorts() {
 export function runWithBackend(name: string, work: (ports: LocalPorts) => Promise<boolean>) {
   async function run() {
     if (KEPT_PORTS && name !== KEPT_BACKEND) {
-      assembleRules();
       enterLocalEnvironment(KEPT_PORTS, resolve('local', KEPT_BACKEND, 'media'));
       connectAdmin();
       return work(KEPT_PORTS);

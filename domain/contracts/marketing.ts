@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { defineCall } from '@domain/contracts/define-call';
-import { idField, storedFileSchema } from '@domain/schemas/fields';
+import { RETURN_NOTE_MAX_CHARS } from '@domain/limits/marketing';
+import { idField, storedFileSchema, textField } from '@domain/schemas/fields';
 import { pieceFields } from '@domain/schemas/marketing';
 import { styleFields } from '@domain/schemas/style-profile';
 
@@ -18,5 +19,7 @@ export const marketingCalls = {
   requestPieceApproval: defineCall()('member', pieceRef),
   /** `proof` is `proofOf` what the approver saw. Anything else is refused. */
   approvePiece: defineCall()('owner', pieceRef.extend({ proof: z.string() })),
+  /** Puts a piece that waits for approval back to draft, and gives its owner the note. */
+  returnPiece: defineCall()('owner', pieceRef.extend({ note: textField(RETURN_NOTE_MAX_CHARS) })),
   markPiecePublished: defineCall()('member', pieceRef),
 };

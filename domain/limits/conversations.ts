@@ -1,4 +1,4 @@
-/** `rules/conversations.rules` repeats the first three. */
+/** `firestore.rules` repeats the first three. */
 export const MESSAGE_MAX_CHARS = 8000;
 export const ATTACHMENTS_MAX = 5;
 export const MENTIONS_MAX = 20;

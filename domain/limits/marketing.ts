@@ -1,4 +1,4 @@
-/** `rules/marketing.rules` holds the same lengths and counts. */
+/** `firestore.rules` holds the same lengths and counts. */
 export const PIECE_TITLE_MAX_CHARS = 48;
 export const HEADLINE_MAX_CHARS = 120;
 export const CAPTION_MAX_CHARS = 2200;
@@ -15,3 +15,4 @@ export const REEL_SLIDE_SEC = 3;
 /** How long the app waits for a reel to be made, or for a model to write a caption. */
 export const SLOW_CALL_TIMEOUT_MS = 300_000;
 export const CAPTIONS_PER_STUDIO_PER_DAY = 200;
+export const RETURN_NOTE_MAX_CHARS = 500;

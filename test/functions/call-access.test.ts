@@ -25,7 +25,7 @@ const TABLE = [
       sendInvite revokeInvite setRole setMaySendMail removeMember
       kpis checkInvoiceMail invoicesCsv paymentsCsv
       feeReports saveFee saveRates saveBillingDetails invoicePdf
-      setStyleProfile setStudioLogo approvePiece`,
+      setStyleProfile setStudioLogo approvePiece returnPiece`,
   },
 ].flatMap(({ users, calls }) => calls.split(/\s+/).map((name) => [name, users]));
 

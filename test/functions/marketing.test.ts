@@ -91,6 +91,21 @@ test('a member asks, an owner approves, and each slide becomes a JPEG in order',
   expect(await noticesOf(piece)).toHaveLength(2);
 });
 
+test('an owner sends a waiting piece back once, with a note, but not an approved one', async () => {
+  const piece = await addPiece();
+  const sendBack = () => studio.owner.call('returnPiece', { pieceId: piece.id, note: 'Too dark' });
+  await studio.member.call('requestPieceApproval', { pieceId: piece.id });
+  await sendBack();
+  await sendBack();
+
+  expect(await reload(piece)).toMatchObject({ state: 'draft', awaitsApproval: false });
+  expect((await noticesOf(piece)).filter(({ type }) => type === 'changed')).toMatchObject([
+    { userId: studio.member.id, title: 'Olive Hart sent back Café <b>&', body: 'Too dark' },
+  ]);
+  await approve(piece);
+  await expect(sendBack()).rejects.toThrow('already been approved');
+});
+
 test('an edit returns a piece to draft, and the next approval replaces its files', async () => {
   const piece = await addPiece();
   await approve(piece);

@@ -2,6 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { Refusal } from '@domain/contracts/errors';
 import { recordPath } from '@domain/contracts/paths';
+import { studioOwnerIds } from '@domain/rules/approval';
 import { mayAdvance, pieceStatus } from '@domain/rules/marketing';
 import { contentOf } from '@domain/schemas/marketing';
 import { notify } from '@server/services/notifications/notify';
@@ -24,9 +25,7 @@ async function requireOwnPiece(context: StudioContext & Scope, { pieceId }: Piec
 /** Tells the studio's owners, once for each version of the piece. */
 export function requestPieceApproval(context: StudioContext, input: PieceRef) {
   const { studio, me, members } = context;
-  const approverIds = members
-    .filter(({ id, role, active }) => active && role === 'owner' && id !== me.id)
-    .map(({ id }) => id);
+  const approverIds = studioOwnerIds(members).filter((id) => id !== me.id);
 
   return getFirestore().runTransaction(async (transaction) => {
     const { piece, ref } = await requireOwnPiece({ ...context, transaction }, input);
@@ -43,6 +42,24 @@ export function requestPieceApproval(context: StudioContext, input: PieceRef) {
       type: 'approval_needed',
       title: `${me.name} asks you to approve a ${piece.format}`,
       body: piece.title,
+      targetPath: recordPath(studio.id, 'marketingPieces', piece.id),
+    });
+  });
+}
+
+export function returnPiece(context: StudioContext, input: PieceRef & { note: string }) {
+  const { studio, me } = context;
+  return getFirestore().runTransaction(async (transaction) => {
+    const { piece, ref } = await requireOwnPiece({ ...context, transaction }, input);
+    if (piece.state !== 'draft')
+      throw new Refusal('failed-precondition', 'This piece has already been approved.');
+    if (!piece.awaitsApproval) return;
+
+    transaction.update(ref, { awaitsApproval: false, ...touched() });
+    notify(transaction, context, [piece.ownerId], {
+      type: 'changed',
+      title: `${me.name} sent back ${piece.title}`,
+      body: input.note || 'It is a draft again.',
       targetPath: recordPath(studio.id, 'marketingPieces', piece.id),
     });
   });

@@ -13,3 +13,5 @@ export const FILE_MAX_BYTES = 25 * 1024 * 1024;
 export const FILE_NAME_MAX_CHARS = 200;
 /** Records that one action may write, links that the server mends included. */
 export const ACTION_MAX_CHANGES = 400;
+/** An action keeps what it deletes, for Undo, in one document. Firestore holds 1 MiB in each. */
+export const ACTION_MAX_BYTES = 900 * 1024;

@@ -17,6 +17,7 @@ export function readStored<T>(schema: z.ZodType<T>, document: StoredDocument): T
     id: document.id,
     createdAt: toMillis(data.createdAt),
     updatedAt: toMillis(data.updatedAt),
+    ...('executedAt' in data && { executedAt: toMillis(data.executedAt) }),
   });
   if (parsed.success) return parsed.data;
 

@@ -4,7 +4,6 @@ import { assistantActions } from '@domain/contracts/assistant';
 import { coreActions } from '@domain/contracts/core';
 import { crmActions } from '@domain/contracts/crm';
 import { financeActions } from '@domain/contracts/finance';
-import { projectsActions } from '@domain/contracts/projects';
 import { visualsActions } from '@domain/contracts/visuals';
 
 /** The payload of every kind of action. */
@@ -13,7 +12,6 @@ export const ACTION_PAYLOADS = {
   ...assistantActions,
   ...crmActions,
   ...financeActions,
-  ...projectsActions,
   ...visualsActions,
 };
 

@@ -8,7 +8,6 @@ import { crmCalls } from '@domain/contracts/crm';
 import { financeCalls } from '@domain/contracts/finance';
 import { marketingCalls } from '@domain/contracts/marketing';
 import { peopleCalls } from '@domain/contracts/people';
-import { projectsCalls } from '@domain/contracts/projects';
 import { visualsCalls } from '@domain/contracts/visuals';
 
 /** Every call. All of them go through the one `api` function, so that one instance stays warm. */
@@ -20,7 +19,6 @@ export const CALLS = {
   ...financeCalls,
   ...marketingCalls,
   ...peopleCalls,
-  ...projectsCalls,
   ...visualsCalls,
   ...archiveCalls,
 };

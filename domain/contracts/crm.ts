@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { coreActions } from '@domain/contracts/core';
-import { defineCall } from '@domain/contracts/define-call';
+import { defineCall, type FileInCall } from '@domain/contracts/define-call';
 import { ACTION_MAX_CHANGES, FILE_NAME_MAX_CHARS } from '@domain/limits';
 import { contactFields, CRM_LISTS, dealFields } from '@domain/schemas/crm';
 import { idField, textField } from '@domain/schemas/fields';
@@ -19,10 +19,7 @@ export const crmCalls = {
   ),
   /** `kept` names the records that stay because they were changed or linked after the import. */
   undoImport: defineCall<{ kept: string[] }>()('member', z.object({ importId: idField })),
-  exportList: defineCall<{ name: string; mime: string; base64: string }>()(
-    'member',
-    z.object({ list: z.enum(CRM_LISTS) }),
-  ),
+  exportList: defineCall<FileInCall>()('member', z.object({ list: z.enum(CRM_LISTS) })),
 };
 
 export const crmActions = {

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 /** Each is also a status code of callable functions, so a refusal crosses a call unchanged. */
-export type RefusalCode =
+type RefusalCode =
   | 'invalid-argument'
   | 'unauthenticated'
   | 'permission-denied'

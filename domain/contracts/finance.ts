@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { mailWordingSchema } from '@domain/contracts/assistant';
-import { defineCall } from '@domain/contracts/define-call';
+import { defineCall, type FileInCall } from '@domain/contracts/define-call';
 import { FEE_REPORTS_PER_CALL, INVOICE_MAX_LINES } from '@domain/limits/finance';
 import type { FeeReport } from '@domain/queries/fees';
 import type { KpiReport } from '@domain/rules/kpis';
@@ -11,8 +11,6 @@ import { currencyField, emailField, idField } from '@domain/schemas/fields';
 import { bookDayField, signedAmountField } from '@domain/schemas/finance-fields';
 import { creditReasonField, draftFields, paymentFields } from '@domain/schemas/invoice';
 import { timeEntryFields } from '@domain/schemas/time-entry';
-
-type FileInCall = { name: string; mime: string; base64: string };
 
 const invoiceRef = z.object({ invoiceId: idField });
 

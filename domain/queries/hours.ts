@@ -1,6 +1,7 @@
 import { formatDay } from '@domain/rules/dates';
 import { formatDuration } from '@domain/rules/duration';
 import { groupBy } from '@domain/rules/group-by';
+import { currentPhase } from '@domain/rules/progress';
 import { sumOf } from '@domain/rules/sum';
 import type { Project } from '@domain/schemas/projects';
 import type { TimeEntry, TimeEntryFields } from '@domain/schemas/time-entry';
@@ -37,7 +38,7 @@ export function summariseHours(entries: readonly TimeEntry[]): HoursRow[] {
 
 /** The phase that new time most likely belongs to: the first that is not finished. */
 export function phaseUnderWay(project: Project | undefined) {
-  return project?.phases.find((phase) => phase.percent < 100)?.id ?? null;
+  return currentPhase(project?.phases ?? [])?.id ?? null;
 }
 
 /** An entry in words, by label. */

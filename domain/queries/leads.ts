@@ -3,7 +3,7 @@ import { sortedOnce } from '@domain/queries/sorted-once';
 import { addDays, type DayRange, startOfDayIn } from '@domain/rules/dates';
 import type { Lead, LeadStatus } from '@domain/schemas/crm';
 
-export type LeadFilter = {
+type LeadFilter = {
   search?: string;
   status?: LeadStatus;
   ownerId?: string;

@@ -1,9 +1,11 @@
 import Big from 'big.js';
 
+import { sumOf } from '@domain/rules/sum';
+
 /** The rounded mean of the phases' percentages. */
 export function projectProgress(phases: readonly { percent: number }[]) {
   if (phases.length === 0) return 0;
-  return Math.round(phases.reduce((sum, phase) => sum + phase.percent, 0) / phases.length);
+  return Math.round(sumOf(phases, (phase) => phase.percent) / phases.length);
 }
 
 /** The first phase that is not finished. */

@@ -50,6 +50,8 @@ export const actionSchema = z.object({
   /** Holds finance, so that only studio owners may read it. */
   ownersOnly: z.boolean(),
   state: z.enum(ACTION_STATES),
+  /** The server's time of its changes. `updatedAt` moves on whenever its readers change. */
+  executedAt: z.number().optional(),
   undoUntil: z.number().nullable(),
   error: z.string().nullable(),
   requesterId: idField,

@@ -21,7 +21,7 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
-export const mentionSchema = z.object({
+const mentionSchema = z.object({
   type: z.enum(['client', 'project', 'member', 'lead', 'deal']),
   id: idField,
   /** The name as it stands in the text, after the "@". */

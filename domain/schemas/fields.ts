@@ -46,6 +46,6 @@ export const storedFileSchema = z.object({
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
 
-/** Firestore holds these two as timestamps. Every other instant is stored as epoch milliseconds. */
+/** These two, and an action's `executedAt`, are stored as timestamps; other instants as milliseconds. */
 export const recordShape = { id: idField, createdAt: z.number(), updatedAt: z.number() };
 export const ownedRecordShape = { ...recordShape, ownerId: idField, createdBy: idField };

@@ -6,7 +6,7 @@ export type CaptionTone = (typeof TONES)[number];
 export const TYPEFACES = ['serif', 'sans'] as const;
 export type Typeface = (typeof TYPEFACES)[number];
 
-export const colourField = z
+const colourField = z
   .string()
   .trim()
   .toUpperCase()

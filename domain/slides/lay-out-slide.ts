@@ -19,7 +19,7 @@ const HEADLINE_STYLES: Record<Typeface, TextStyle> = {
   sans: { typeface: 'sans', maxSizePx: 72, leading: 1.14, tracking: -0.025 },
 };
 
-export type SlideContent = Pick<PieceFields, 'format' | 'title'> &
+type SlideContent = Pick<PieceFields, 'format' | 'title'> &
   Pick<Slide, 'headline' | 'layout'> & { picture: Picture };
 
 /** The piece's title at the left; at the right the logo or, without one, the studio's name. */

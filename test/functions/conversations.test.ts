@@ -5,6 +5,7 @@ import { mediaPath } from '@domain/contracts/paths';
 import { admitMessage } from '@server/services/conversations/admit-message';
 import { previewReply } from '@server/services/conversations/update-preview';
 import { collectionRef } from '@server/services/store/records';
+import { addBooks } from '@test/support/finance';
 import { createStudio, uniqueId } from '@test/support/studio';
 
 async function setUp(fields) {
@@ -51,6 +52,26 @@ test('a mentioned member joins, is told once, and can read the earlier cards', a
     { userId: member.id, type: 'mention', targetPath: studio.path(`assistant/${conversation.id}`) },
   ]);
   expect((await studio.get('actions', action.id)).readerIds).toContain(member.id);
+});
+
+test('bringing in a colleague does not let Undo delete an invoice that has since been issued', async () => {
+  const { studio, conversation, context } = await setUp({ ownersOnly: true });
+  const actionId = await (await addBooks(studio)).issue();
+  await collectionRef(studio.id, 'actions')
+    .doc(actionId)
+    .update({ conversationId: conversation.id });
+  const partner = await studio.join(studio.member, { role: 'owner' });
+  await admitMessage({ ...context, members: [context.me, partner] }, conversation.id, {
+    id: 'mention',
+    authorId: studio.owner.id,
+    text: '@Milo Grant',
+    mentions: [{ type: 'member', id: partner.id, label: partner.name }],
+  });
+
+  expect((await studio.get('actions', actionId)).readerIds).toContain(partner.id);
+  await expect(studio.owner.call('undoAction', { actionId, anyway: true })).rejects.toThrow(
+    'no longer be undone',
+  );
 });
 
 test('a member cannot be mentioned into a finance conversation', async () => {

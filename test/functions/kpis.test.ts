@@ -1,5 +1,7 @@
-import { expect, test } from 'vitest';
+import { Query } from 'firebase-admin/firestore';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { loadKpis } from '@server/services/finance/kpis/load-kpis';
 import { collectionRef, studioRef, touched } from '@server/services/store/records';
 import { addBooks } from '@test/support/finance';
 import { createStudio } from '@test/support/studio';
@@ -80,4 +82,22 @@ test('hours follow an entry that is added, moved or deleted, and an idle open me
   expect((await minutes()).april).toBe(90);
   await studioRef(id).update({ epoch: 'restored' });
   expect((await minutes()).april).toBe(1);
+});
+
+test('an edit within a month measures that month and one total, and no other view stays stale', async () => {
+  const { id, owner, logTime, contextOf } = await addBooks(await createStudio());
+  const entry = collectionRef(id, 'timeEntries').doc(await logTime(90, { day: '2020-05-04' }));
+  const context = await contextOf(owner);
+  const minutesIn = async (day) =>
+    (await loadKpis(context, { unit: 'month', day })).current.billableMinutes;
+  expect([await minutesIn('2020-05-01'), await minutesIn('2024-05-01')]).toEqual([90, 0]);
+
+  const sums = vi.spyOn(Query.prototype, 'aggregate');
+  onTestFinished(() => sums.mockRestore());
+  await entry.update({ minutes: 60, ...touched() });
+  expect(await minutesIn('2020-05-01')).toBe(60);
+  expect(sums).toHaveBeenCalledTimes(2);
+
+  await entry.update({ day: '2024-05-04', ...touched() });
+  expect([await minutesIn('2024-05-01'), await minutesIn('2020-05-01')]).toEqual([60, 0]);
 });

@@ -1,26 +1,36 @@
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
-import { afterAll } from 'vitest';
+import { initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  deleteDoc,
+  doc,
+  getFirestore,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+} from 'firebase/firestore';
 
 import { portsFrom } from '@dev/ports';
 
 setLogLevel('silent');
 
-// A project for each test file, so that what it writes starts no function and meets no other test.
+// A project of its own, so that what these tests write starts no function.
+const projectId = `demo-rules-${crypto.randomUUID().slice(0, 8)}`;
+const host = '127.0.0.1';
+const port = portsFrom(Number(process.env.LINTEL_PORT)).firestore;
 const environment = await initializeTestEnvironment({
-  projectId: `demo-rules-${crypto.randomUUID().slice(0, 8)}`,
-  firestore: {
-    host: '127.0.0.1',
-    port: portsFrom(Number(process.env.LINTEL_PORT)).firestore,
-    rules: readFileSync('firestore.rules', 'utf8'),
-  },
+  projectId,
+  firestore: { host, port, rules: readFileSync('firestore.rules', 'utf8') },
 });
-afterAll(() => environment.cleanup());
+
+// The emulator lets the token "owner" past the rules. `withSecurityRulesDisabled` reconnects on each use.
+const server = getFirestore(initializeApp({ projectId }, projectId));
+connectFirestoreEmulator(server, host, port, { mockUserToken: 'owner' });
 
 /** Each is also that user's id. `author` is a plain member who owns the record under test. */
-export const USERS = [
+const USERS = [
   'author',
   'colleague',
   'studioOwner',
@@ -47,14 +57,11 @@ export const ownedBy = (user) => ({ ownerId: user, createdBy: user, ...stamped()
 
 /** Writes `{path: data}` as the server would, around the rules. Null deletes. */
 export function plant(documents) {
-  return environment.withSecurityRulesDisabled(async (context) => {
-    const db = context.firestore();
-    await Promise.all(
-      Object.entries(documents).map(([path, data]) =>
-        data ? setDoc(doc(db, path), data) : deleteDoc(doc(db, path)),
-      ),
-    );
-  });
+  return Promise.all(
+    Object.entries(documents).map(([path, data]) =>
+      data ? setDoc(doc(server, path), data) : deleteDoc(doc(server, path)),
+    ),
+  );
 }
 
 /** A studio with every kind of user. Returns its path. */

@@ -2,16 +2,13 @@ import { Refusal } from '@domain/contracts/errors';
 import type { Mailer } from '@server/ports/mail';
 
 const SMTP_TIMEOUT_MS = 20_000;
+const FIRST_REFUSAL_CODE = 400;
 
-type SmtpFailure = { responseCode?: number; code?: string; syscall?: string };
+type SmtpFailure = { responseCode?: number; code?: string };
 
-/** The server said no, or was never reached. A connection lost later leaves the outcome open. */
-function certainlyUnsent({ responseCode, code, syscall }: SmtpFailure) {
-  return (
-    responseCode !== undefined ||
-    syscall === 'connect' ||
-    ['EDNS', 'EAUTH', 'EENVELOPE', 'ETLS'].includes(code ?? '')
-  );
+/** Once the message is on its way, anything but a clear no leaves the outcome open. */
+function wasRefused({ responseCode = 0, code }: SmtpFailure) {
+  return responseCode >= FIRST_REFUSAL_CODE || code === 'EENVELOPE';
 }
 
 export function createSmtpMailer(
@@ -28,6 +25,16 @@ export function createSmtpMailer(
         greetingTimeout: timeoutMs,
         socketTimeout: timeoutMs,
       });
+      // The message is read only once the server has greeted and taken the sign-in.
+      let isOnItsWay = false;
+      transport.use('stream', ({ message }, done) => {
+        message.processFunc((content) => {
+          isOnItsWay = true;
+          return content;
+        });
+        done();
+      });
+
       try {
         await transport.sendMail({
           from: { name: senderName, address: fromAddress },
@@ -42,7 +49,7 @@ export function createSmtpMailer(
           })),
         });
       } catch (error) {
-        if (!certainlyUnsent(error as SmtpFailure)) throw error;
+        if (isOnItsWay && !wasRefused(error as SmtpFailure)) throw error;
         throw new Refusal(
           'unavailable',
           'The mail server refused the message or could not be reached. Nothing was sent.',

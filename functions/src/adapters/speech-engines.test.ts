@@ -1,25 +1,22 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createEngineRecogniser, createEngineSpeaker } from '@server/adapters/speech-engines';
 import { configureSpeech } from '@server/config/speech';
+import { serve } from '@test/support/serve';
 
 const RECORDING = { bytes: Buffer.from('sound'), extension: 'webm', mime: 'audio/webm' };
 
 /** With no answer given, it hangs. */
 async function engineAnswering(answer, status = 200) {
   const requests = [];
-  const server = createServer(async (request, response) => {
+  const origin = await serve(async (request, response) => {
     const { url, headers } = request;
     requests.push({ url, headers, body: new Response(await buffer(request), { headers }) });
     if (answer) response.writeHead(status).end(answer);
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => void server.close());
-  return { url: `http://127.0.0.1:${server.address().port}`, model: 'small', key: 'k', requests };
+  });
+  return { url: origin, model: 'small', key: 'k', requests };
 }
 
 test('a recording goes as a named file, with the likely names', async () => {
@@ -35,21 +32,32 @@ test('a recording goes as a named file, with the likely names', async () => {
   expect(fields).toEqual({ model: 'small', prompt: 'Ida, Mill', response_format: 'json' });
 });
 
-test.each([
-  ['{"error": "failed to read audio data"}', 200, 'no usable answer'],
-  ['<html>', 200, 'no usable answer'],
-  ['busy', 503, 'error 503'],
-])('the answer %s with status %i is a refusal', async (answer, status, message) => {
-  const recogniser = createEngineRecogniser(await engineAnswering(answer, status));
-  await expect(recogniser.transcribe(RECORDING, [])).rejects.toThrow(message);
+describe.each([
+  [
+    'in',
+    (engine, timeoutMs) => createEngineRecogniser(engine, timeoutMs).transcribe(RECORDING, []),
+  ],
+  ['out', (engine, timeoutMs) => createEngineSpeaker(engine, 'amy', timeoutMs).speak('Hello')],
+])('the engine for speech %s', (_direction, ask) => {
+  test.each([
+    ['{"error": "failed to read audio data"}', 200, 'no usable answer'],
+    ['<html>', 200, 'no usable answer'],
+    ['busy', 503, 'error 503'],
+  ])('fails with a reason on the answer %s with status %i', async (answer, status, message) => {
+    await expect(ask(await engineAnswering(answer, status))).rejects.toThrow(message);
+  });
+
+  test('fails with a reason on a dropped connection', async () => {
+    const url = await serve((_request, response) => response.destroy());
+    await expect(ask({ url, model: 'small' })).rejects.toThrow('could not be reached');
+  });
+
+  test('is given up on when it hangs', async () => {
+    await expect(ask(await engineAnswering(), 50)).rejects.toThrow('took too long');
+  });
 });
 
-test('an engine that hangs is given up on', async () => {
-  const recogniser = createEngineRecogniser(await engineAnswering(), 50);
-  await expect(recogniser.transcribe(RECORDING, [])).rejects.toThrow('took too long');
-});
-
-test('speech is asked for as WAV, and nothing else is accepted', async () => {
+test('speech is asked for as WAV', async () => {
   const engine = await engineAnswering('RIFF....WAVEfmt ');
   expect(String(await createEngineSpeaker(engine, 'amy').speak('Hello'))).toBe('RIFF....WAVEfmt ');
   expect(await engine.requests[0].body.json()).toEqual({
@@ -58,9 +66,6 @@ test('speech is asked for as WAV, and nothing else is accepted', async () => {
     voice: 'amy',
     response_format: 'wav',
   });
-
-  const speaker = createEngineSpeaker(await engineAnswering('{"error": "no voice"}'));
-  await expect(speaker.speak('Hello')).rejects.toThrow('did not answer with audio');
 });
 
 test('an engine with no address is absent', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { Refusal } from '@domain/contracts/errors';
+import { unusableAnswer } from '@domain/rules/imaging-engines';
 import { askEngine, type Engine, postToEngine } from '@server/adapters/engine';
 import type { Recogniser, Speaker } from '@server/ports/speech';
 
@@ -32,17 +32,20 @@ export function createEngineRecogniser(engine: Engine, timeoutMs = TIMEOUT_MS): 
   };
 }
 
-export function createEngineSpeaker(engine: Engine, voice: string | undefined): Speaker {
+export function createEngineSpeaker(
+  engine: Engine,
+  voice: string | undefined,
+  timeoutMs = TIMEOUT_MS,
+): Speaker {
   return {
     async speak(input) {
       const audio = await postToEngine(engine, {
         job: 'speech',
         route: '/v1/audio/speech',
-        timeoutMs: TIMEOUT_MS,
+        timeoutMs,
         json: { input, voice, response_format: 'wav' },
       });
-      if (audio.toString('latin1', 8, 12) !== 'WAVE')
-        throw new Refusal('unavailable', 'The speech engine did not answer with audio.');
+      if (audio.toString('latin1', 8, 12) !== 'WAVE') throw unusableAnswer('speech');
       return audio;
     },
   };

@@ -25,5 +25,5 @@ export type Area<Calls extends Record<string, CallContract>> = Background & {
 };
 
 export type AnyArea = Background & {
-  calls: Record<string, (context: never, input: never) => Promise<unknown>>;
+  calls?: Record<string, (context: never, input: never) => Promise<unknown>>;
 };

@@ -13,7 +13,7 @@ import {
   type UserContext,
 } from '@server/services/studio/context';
 
-const HANDLERS = new Map(AREAS.flatMap((area) => Object.entries(area.calls)));
+const HANDLERS = new Map(AREAS.flatMap((area) => Object.entries(area.calls ?? {})));
 const envelopeSchema = z.object({
   name: z.string(),
   studioId: idField.nullish(),

@@ -42,7 +42,7 @@ export function edit(collection: CollectionName, record: AnyRecord, fields: Fiel
 }
 
 /** The same change as the server's own upkeep of links, which needs nobody's approval. */
-export function asUpkeep(change: Change): Change {
+function asUpkeep(change: Change): Change {
   return { ...change, ownerId: null };
 }
 

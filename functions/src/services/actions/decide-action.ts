@@ -1,8 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
+import type { ActionOutcome } from '@domain/contracts/core';
 import { Refusal } from '@domain/contracts/errors';
 import { recordPath } from '@domain/contracts/paths';
+import { joinFacts } from '@domain/rules/words';
 import type { Action } from '@domain/schemas/action';
 import { executePlan, outcomeOf } from '@server/services/actions/execute-plan';
 import { planAction } from '@server/services/actions/plan-action';
@@ -22,7 +24,12 @@ export async function readAction(context: DecisionContext, actionId: string) {
   throw new Refusal('not-found', 'That action does not exist, or is not yours to see.');
 }
 
-function settle(context: DecisionContext, action: Action, fields: Partial<Action>, verb: string) {
+function settle(
+  context: DecisionContext,
+  action: Action,
+  fields: Partial<ActionOutcome>,
+  verb: string,
+) {
   const { transaction, studio, me } = context;
   transaction.update(collectionRef(studio.id, 'actions').doc(action.id), {
     ...fields,
@@ -107,20 +114,32 @@ async function storeApproval(context: DecisionContext, actionId: string) {
     outcome: settle(context, action, fields, 'approved'),
     mail: plan.mail,
     requester: planContext.me,
+    ownersOnly: action.ownersOnly,
   };
 }
 
 export async function approveAction(context: StudioContext, { actionId }: ActionRef) {
-  const { outcome, mail, requester } = await getFirestore().runTransaction((transaction) =>
-    storeApproval({ ...context, transaction }, actionId),
+  const { outcome, mail, requester, ownersOnly } = await getFirestore().runTransaction(
+    (transaction) => storeApproval({ ...context, transaction }, actionId),
   );
   if (!mail) return outcome;
 
   // Only the call that moved the action to `approved` gets here, so the mail leaves at most once.
   const ending = await sendClaimedMail({ ...context, me: requester }, mail);
-  await collectionRef(context.studio.id, 'actions')
-    .doc(actionId)
-    .update({ ...ending, ...touched() });
+  const { studio, me } = context;
+  const batch = getFirestore().batch();
+  batch.update(collectionRef(studio.id, 'actions').doc(actionId), { ...ending, ...touched() });
+  // They have just been told that it was approved, and would take it as sent.
+  if (ending.error && requester.id !== me.id) {
+    notify(batch, context, [requester.id], {
+      type: 'alert',
+      title: 'Your mail ran into a problem',
+      body: joinFacts(outcome.title, ending.error),
+      targetPath: recordPath(studio.id, 'actions', actionId),
+      ownersOnly,
+    });
+  }
+  await batch.commit();
   return { ...outcome, ...ending };
 }
 

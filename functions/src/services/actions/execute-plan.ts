@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import type { CollectionName } from '@domain/collections';
 import type { ActionOutcome } from '@domain/contracts/core';
 import { recordPath } from '@domain/contracts/paths';
@@ -55,6 +57,7 @@ export function executePlan(
 
   return {
     state: 'executed' as const,
+    executedAt: FieldValue.serverTimestamp(),
     undoUntil: reversible ? ports.now() + UNDO_WINDOW_MS : null,
   };
 }

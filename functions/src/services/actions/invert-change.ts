@@ -21,23 +21,36 @@ function notYours(name: string) {
   );
 }
 
+/** The values to put back, without a link to a record or an owner that has gone since. */
+async function earlierValues(context: PlanContext, change: Change, siblings: Change[]) {
+  const collection = change.collection as CollectionName;
+  const values = { ...change.before };
+
+  for (const { field, to, onDelete } of await brokenLinks(context, collection, values)) {
+    const comesBack = siblings.some(
+      (other) => !other.after && other.collection === to && other.id === values[field],
+    );
+    if (comesBack) continue;
+    if (onDelete !== 'unlink') {
+      const { noun } = specOf(to as CollectionName);
+      throw new Refusal('not-found', `Its ${noun} has since been deleted. Undo that first.`);
+    }
+    values[field] = null;
+  }
+  if (typeof values.ownerId === 'string' && !findActiveMember(context.members, values.ownerId))
+    values.ownerId = context.me.id;
+  return values;
+}
+
 async function restore(
   context: PlanContext,
   change: Change,
   siblings: Change[],
 ): Promise<Inversion> {
-  const collection = change.collection as CollectionName;
-  const after = { ...change.before };
-  if (!isOwnChange(change, context.me, context.members)) throw notYours(titleOf(collection, after));
+  if (!isOwnChange(change, context.me, context.members))
+    throw notYours(titleOf(change.collection as CollectionName, change.before ?? {}));
 
-  for (const { field, to } of await brokenLinks(context, collection, after)) {
-    const comesBack = siblings.some(
-      (other) => !other.after && other.collection === to && other.id === after[field],
-    );
-    if (!comesBack) after[field] = null;
-  }
-  if (typeof after.ownerId === 'string' && !findActiveMember(context.members, after.ownerId))
-    after.ownerId = context.me.id;
+  const after = await earlierValues(context, change, siblings);
   return { changes: [{ ...change, before: null, after }], conflicts: [] };
 }
 
@@ -80,17 +93,21 @@ export async function invertChange(
   // Giving a record away can be taken back, but not over what its new owner has done with it.
   const takesBackGift =
     change.ownerId === context.me.id && 'ownerId' in change.after && drifted.length === 0;
-  if (!isUpkeep && !takesBackGift && !isOwnChange(inverse, context.me, context.members))
-    throw notYours(name);
+  const isOwn = isOwnChange(inverse, context.me, context.members);
+  if (!isUpkeep && !takesBackGift && !isOwn) throw notYours(name);
 
   const conflicts = await describeDrift(context, collection, record, drifted);
-  if (change.before) return { changes: [edit(collection, record, change.before)], conflicts };
+  if (change.before) {
+    const values = await earlierValues(context, change, siblings);
+    return { changes: [edit(collection, record, values)], conflicts };
+  }
 
   const changes = await deletion(context, collection, record);
   const linkedSince = changes.some(
     (effect) =>
       !siblings.some(({ collection, id }) => collection === effect.collection && id === effect.id),
   );
+  if (linkedSince && !isOwn) throw notYours(name);
   return {
     changes,
     conflicts: linkedSince

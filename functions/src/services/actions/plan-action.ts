@@ -1,5 +1,6 @@
 import type { CollectionName } from '@domain/collections';
 import { Refusal } from '@domain/contracts/errors';
+import { ACTION_MAX_BYTES } from '@domain/limits';
 import { type ApprovalCase, decideApproval } from '@domain/rules/approval';
 import type { Change } from '@domain/schemas/action';
 import { requireFewChanges } from '@server/services/actions/changes';
@@ -72,5 +73,11 @@ export async function planAction(context: PlanContext, request: PlanRequest) {
     ownersOnly: kind.askers === 'finance',
     approverIds,
   };
+  if (Buffer.byteLength(JSON.stringify(card)) > ACTION_MAX_BYTES) {
+    throw new Refusal(
+      'resource-exhausted',
+      'This would change too much text at once. Remove some of the linked records first.',
+    );
+  }
   return { plan, card, asks };
 }

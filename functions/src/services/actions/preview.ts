@@ -6,6 +6,13 @@ import type { StudioContext } from '@server/services/studio/context';
 
 type PreviewContext = Scope & Pick<StudioContext, 'members'>;
 
+/** A card's rows, by label. One with nothing to say is left out. */
+export function factRows(facts: Record<string, string | null | undefined>): PreviewRow[] {
+  return Object.entries(facts).flatMap(([label, after]) =>
+    after ? [{ label, before: null, after }] : [],
+  );
+}
+
 /** The fields of a collection that people see, in the order that cards list them. */
 export function fieldLabels(collection: CollectionName): Record<string, string> {
   return { ...specOf(collection).editable?.labels, ownerId: 'Owner' };

@@ -13,7 +13,7 @@ import {
 } from '@server/services/actions/changes';
 import type { ActionKinds, Plan, PlanContext } from '@server/services/actions/kind';
 import { requireRecord } from '@server/services/store/records';
-import { findActiveMember } from '@server/services/studio/context';
+import { requireActiveMember } from '@server/services/studio/context';
 
 type RecordRef = { collection: EditableCollection; id: string };
 
@@ -44,12 +44,6 @@ async function checkFields(
     throw new Refusal('permission-denied', 'You can attach only files that you uploaded.');
   }
   return fields;
-}
-
-function requireColleague({ members }: PlanContext, userId: string) {
-  const member = findActiveMember(members, userId);
-  if (!member) throw new Refusal('not-found', 'That person is not in the studio.');
-  return member;
 }
 
 async function planEdit(
@@ -87,7 +81,7 @@ export const recordKinds: ActionKinds<typeof coreActions> = {
         ...editableSpecOf(collection).blank(context.studio),
         ...input,
       });
-      const owner = requireColleague(context, ownerId);
+      const owner = requireActiveMember(context.members, ownerId);
       return {
         title: `Add ${specOf(collection).noun} ${titleOf(collection, fields)}`,
         target: { collection, id: context.actionId },
@@ -104,7 +98,13 @@ export const recordKinds: ActionKinds<typeof coreActions> = {
   'record.assign': {
     ...INTERNAL,
     plan: (context, payload) =>
-      planEdit(context, payload, 'Hand over', {}, requireColleague(context, payload.ownerId).id),
+      planEdit(
+        context,
+        payload,
+        'Hand over',
+        {},
+        requireActiveMember(context.members, payload.ownerId).id,
+      ),
   },
   'record.takeOver': {
     ...INTERNAL,

@@ -5,7 +5,6 @@ import { recordKinds } from '@server/services/actions/record-kinds';
 import { assistantKinds } from '@server/services/assistant/action-kinds';
 import { crmKinds } from '@server/services/crm/action-kinds';
 import { financeKinds } from '@server/services/finance/action-kinds';
-import { projectsKinds } from '@server/services/projects/action-kinds';
 import { visualsKinds } from '@server/services/visuals/action-kinds';
 
 const KINDS: ActionKinds<typeof ACTION_PAYLOADS> = {
@@ -13,7 +12,6 @@ const KINDS: ActionKinds<typeof ACTION_PAYLOADS> = {
   ...assistantKinds,
   ...crmKinds,
   ...financeKinds,
-  ...projectsKinds,
   ...visualsKinds,
 };
 

@@ -10,7 +10,7 @@ import { notify } from '@server/services/notifications/notify';
 import { collectionRef, created, findRecord } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 
-export type ActionRequest = {
+type ActionRequest = {
   /** Becomes the action's id, so a repeated request acts once. */
   requestId: string;
   kind: string;

@@ -1,9 +1,10 @@
-import { dayIn, formatDay } from '@domain/rules/dates';
+import { formatDay } from '@domain/rules/dates';
 import type { StudioContext } from '@server/services/studio/context';
+import { todayOf } from '@server/services/studio/today';
 
 export function archiveGuide({ studio, me, ports }: StudioContext) {
   return `${studio.name}
-Exported from Lintel by ${me.name} on ${formatDay(dayIn(studio.timeZone, ports.now()))}.
+Exported from Lintel by ${me.name} on ${formatDay(todayOf({ studio, ports }))}.
 
 json/      Every record, complete. Money is in minor units (pence, cents), time worked
            in minutes, and an instant in milliseconds since 1970.

@@ -5,14 +5,13 @@ import { countOf } from '@domain/rules/words';
 import { type AnyRecord, edit } from '@server/services/actions/changes';
 import type { Plan, PlanContext } from '@server/services/actions/kind';
 import { requireRecord } from '@server/services/store/records';
-import { findActiveMember } from '@server/services/studio/context';
+import { requireActiveMember } from '@server/services/studio/context';
 
 export async function planHandOver(
   context: PlanContext,
   { records, ownerId }: ActionPayload<'record.assignMany'>,
 ): Promise<Plan> {
-  const heir = findActiveMember(context.members, ownerId);
-  if (!heir) throw new Refusal('not-found', 'That person is not in the studio.');
+  const heir = requireActiveMember(context.members, ownerId);
 
   const found = await Promise.all(
     records.map(async (ref) => {

@@ -4,9 +4,9 @@ import { STATE_LABELS } from '@domain/rules/invoice-words';
 import { toMajorText } from '@domain/rules/money';
 import { writeCsv } from '@server/services/csv/write-csv';
 import { datedWithin } from '@server/services/finance/dated-within';
-import { todayOf } from '@server/services/finance/today';
 import { listRecords } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
+import { todayOf } from '@server/services/studio/today';
 
 const INVOICE_COLUMNS = [
   'Number',

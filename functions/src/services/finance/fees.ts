@@ -43,7 +43,8 @@ function hoursOfProject(context: StudioContext, projectId: string): SnapshotSour
     name: `hours-${projectId}`,
     records,
     spoils: () => 'all',
-    stillHolds: async (rows) => totalMinutes(rows) === (await sumMinutes(records)),
+    // An entry that moves to another project does not show among the changes.
+    checksum: { isNeeded: () => true, partOf: totalMinutes, measure: () => sumMinutes(records) },
     measure: async () => summariseHours(await listOfProject(context, 'timeEntries', projectId)),
   };
 }

@@ -7,10 +7,10 @@ import { groupBy } from '@domain/rules/group-by';
 import { balanceOf, invoiceState } from '@domain/rules/invoice-state';
 import { formatMoney } from '@domain/rules/money';
 import type { Ports } from '@server/ports/ports';
-import { todayOf } from '@server/services/finance/today';
 import { notify } from '@server/services/notifications/notify';
 import { collectionRef, findRecord, touched } from '@server/services/store/records';
 import { loadStudio, type StudioContext } from '@server/services/studio/context';
+import { todayOf } from '@server/services/studio/today';
 
 /** The zone in which each day begins first. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';

@@ -1,5 +1,6 @@
 import { type Query, type QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 
+import { sumOf } from '@domain/rules/sum';
 import { FORMAT_VERSION } from '@domain/schemas/fields';
 import type { Studio } from '@domain/schemas/studio';
 import { studioRef } from '@server/services/store/records';
@@ -13,11 +14,19 @@ const MAX_CHANGES = 200;
 export type SnapshotSource<T> = {
   name: string;
   records: Query;
-  /** The buckets that a changed record may have altered. */
+  /** The buckets that a changed record may have altered; with a `checksum`, the likely ones. */
   spoils: (record: QueryDocumentSnapshot) => string[] | 'all';
-  /** For what `records` cannot show: a record that has left the query. */
-  stillHolds?: (value: T) => Promise<boolean>;
   measure: (bucket: string) => Promise<T>;
+  /**
+   * For a record that leaves a bucket without saying which. That only ever lowers a bucket, so
+   * while the buckets add up to one fresh total, all of them hold.
+   */
+  checksum?: {
+    isNeeded: (changed: QueryDocumentSnapshot[]) => boolean;
+    partOf: (value: T) => number;
+    /** Null where one query cannot cover just these buckets. */
+    measure: (buckets: string[]) => Promise<number | null>;
+  };
 };
 
 type Stored = { basis: string; readAt: Timestamp; buckets: string };
@@ -26,17 +35,13 @@ type Stored = { basis: string; readAt: Timestamp; buckets: string };
 async function keepUnspoiled<T>(source: SnapshotSource<T>, stored: Stored) {
   const since = Timestamp.fromMillis(stored.readAt.toMillis() - CURSOR_MARGIN_MS);
   const recent = await source.records.where('updatedAt', '>', since).limit(MAX_CHANGES).get();
-  const spoiled = recent.docs
-    .filter((record) => record.updateTime > stored.readAt)
-    .map(source.spoils);
+  const changed = recent.docs.filter((record) => record.updateTime > stored.readAt);
+  const spoiled = changed.map(source.spoils);
 
   const isAllSpoiled = recent.size === MAX_CHANGES || spoiled.includes('all');
   const buckets = new Map<string, T>(isAllSpoiled ? [] : JSON.parse(stored.buckets));
   for (const bucket of spoiled.flat()) buckets.delete(bucket);
-  for (const [bucket, value] of buckets) {
-    if (source.stillHolds && !(await source.stillHolds(value))) buckets.delete(bucket);
-  }
-  return { buckets, readAt: recent.readTime, isQuiet: recent.empty };
+  return { buckets, changed, readAt: recent.readTime, isQuiet: recent.empty };
 }
 
 /**
@@ -48,18 +53,29 @@ export async function readSnapshot<T>(studio: Studio, source: SnapshotSource<T>,
   const basis = `${FORMAT_VERSION}/${studio.epoch}/${studio.timeZone}`;
   const document = await ref.get();
   const stored = document.data() as Stored | undefined;
-  const { buckets, readAt, isQuiet } =
+  const { buckets, changed, readAt, isQuiet } =
     stored?.basis === basis
       ? await keepUnspoiled(source, stored)
-      : { buckets: new Map<string, T>(), readAt: document.readTime, isQuiet: false };
+      : { buckets: new Map<string, T>(), changed: [], readAt: document.readTime, isQuiet: false };
 
-  const missing = [...new Set(wanted)].filter((bucket) => !buckets.has(bucket));
-  await Promise.all(
-    missing.map(async (bucket) => buckets.set(bucket, await source.measure(bucket))),
-  );
+  const measure = (names: string[]) =>
+    Promise.all(names.map(async (bucket) => buckets.set(bucket, await source.measure(bucket))));
+  const valueIn = (bucket: string) => buckets.get(bucket) as T;
+  const kept = wanted.filter((bucket) => buckets.has(bucket));
+  const missing = wanted.filter((bucket) => !buckets.has(bucket));
+
+  const checksum = source.checksum?.isNeeded(changed) ? source.checksum : undefined;
+  for (const bucket of buckets.keys())
+    if (checksum && !kept.includes(bucket)) buckets.delete(bucket);
+  const [total] = await Promise.all([
+    kept.length > 0 && checksum?.measure(wanted),
+    measure(missing),
+  ]);
+  const hasDrifted = checksum && total !== sumOf(wanted.map(valueIn), checksum.partOf);
+  if (hasDrifted) await measure(kept);
 
   // Each writer's buckets are true as of its own `readAt`, so it does not matter which lands last.
-  if (!isQuiet || missing.length > 0)
+  if (!isQuiet || missing.length > 0 || hasDrifted)
     await ref.set({ basis, readAt, buckets: JSON.stringify([...buckets]) } satisfies Stored);
-  return (bucket: string) => buckets.get(bucket) as T;
+  return valueIn;
 }

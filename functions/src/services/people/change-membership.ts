@@ -9,7 +9,11 @@ import { notify } from '@server/services/notifications/notify';
 import { followUp, noteFollowUp } from '@server/services/people/follow-ups';
 import { profileRef } from '@server/services/people/profiles';
 import { collectionRef, listRecords, touched } from '@server/services/store/records';
-import { findActiveMember, type StudioContext } from '@server/services/studio/context';
+import {
+  findActiveMember,
+  requireActiveMember,
+  type StudioContext,
+} from '@server/services/studio/context';
 
 type MembershipChange = {
   userId: string;
@@ -30,8 +34,7 @@ async function changeMembership(context: StudioContext, change: MembershipChange
     if (!isLeavingByChoice && !studioOwnerIds(members).includes(me.id))
       throw new Refusal('permission-denied', 'You are no longer a studio owner.');
 
-    const member = findActiveMember(members, userId);
-    if (!member) throw new Refusal('not-found', 'That person is not in the studio.');
+    const member = requireActiveMember(members, userId);
     if ((fields.active === false || fields.role === 'member') && isLastOwner(members, userId))
       throw new Refusal('failed-precondition', lastOwnerMessage(studio.name));
     if (heirId && (heirId === userId || !findActiveMember(members, heirId)))

@@ -1,13 +1,14 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { recordPath, studioPath } from '@domain/contracts/paths';
-import { dayIn, formatDay, isOverdue } from '@domain/rules/dates';
+import { formatDay, isOverdue } from '@domain/rules/dates';
 import { groupBy } from '@domain/rules/group-by';
 import type { Deadline } from '@domain/schemas/projects';
 import type { Studio } from '@domain/schemas/studio';
 import type { Ports } from '@server/ports/ports';
 import { notify } from '@server/services/notifications/notify';
 import { listRecords, studioRef } from '@server/services/store/records';
+import { todayOf } from '@server/services/studio/today';
 
 function describeOverdue(studioId: string, first: Deadline, count: number) {
   return count === 1
@@ -26,7 +27,7 @@ function describeOverdue(studioId: string, first: Deadline, count: number) {
 /** Tells each person, once, which of their deadlines have passed since this last ran. */
 export function notifyOverdueDeadlines(ports: Ports, studio: Studio) {
   const cursor = studioRef(studio.id).collection('chores').doc('overdueDeadlines');
-  const today = dayIn(studio.timeZone, ports.now());
+  const today = todayOf({ studio, ports });
 
   return getFirestore().runTransaction(async (transaction) => {
     const since: string = (await transaction.get(cursor)).get('day') ?? '';

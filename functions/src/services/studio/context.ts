@@ -23,6 +23,12 @@ export function findActiveMember(members: Member[], userId: string) {
   return members.find((member) => member.id === userId && member.active);
 }
 
+export function requireActiveMember(members: Member[], userId: string) {
+  const member = findActiveMember(members, userId);
+  if (!member) throw new Refusal('not-found', 'That person is not in the studio.');
+  return member;
+}
+
 export async function loadStudioContext(
   ports: Ports,
   studioId: string,

@@ -3,6 +3,7 @@ import { ASSET_TYPES } from '@domain/rules/assets';
 import { countOf, sentenceCase } from '@domain/rules/words';
 import type { JobSource } from '@domain/schemas/visuals';
 import type { ActionKinds } from '@server/services/actions/kind';
+import { factRows } from '@server/services/actions/preview';
 import { prepareCreditEntry } from '@server/services/credits/ledger';
 import { requireRecord, type Scope } from '@server/services/store/records';
 import { planJob } from '@server/services/visuals/plan-job';
@@ -33,9 +34,7 @@ export const visualsKinds: ActionKinds<typeof visualsActions> = {
       return {
         title: `Create ${ASSET_TYPES[job.kind].noun} for ${cost}`,
         target: { collection: 'assets', id: context.actionId },
-        preview: Object.entries(facts).flatMap(([label, after]) =>
-          after ? [{ label, before: null, after }] : [],
-        ),
+        preview: factRows(facts),
         commit() {
           postCharge();
           queue(context.transaction);

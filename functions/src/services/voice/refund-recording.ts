@@ -25,7 +25,7 @@ export function refundRecording(
     const post = await prepareCreditEntry(
       { studio: { id: studioId }, members: [], ports, transaction },
       {
-        id: `refund-voice-${id}`,
+        id: `voiceRefund-${id}`,
         delta: receipt.cost,
         reason: 'Voice refund',
         refId: id,

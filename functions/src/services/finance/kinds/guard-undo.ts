@@ -12,7 +12,7 @@ async function isAsLeft(context: PlanContext, action: Action, change: Change) {
 
   // An action and its changes are written together, so they share a timestamp.
   const record = await findRecord(context, collection, change.id);
-  return record !== null && record.updatedAt <= action.updatedAt;
+  return record !== null && record.updatedAt <= (action.executedAt ?? 0);
 }
 
 /** "Undo anyway" could unissue an invoice, alter locked hours or lose a later payment. */

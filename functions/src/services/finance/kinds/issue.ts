@@ -4,12 +4,13 @@ import { issuedFields } from '@domain/rules/invoice-drafts';
 import { formatMoney } from '@domain/rules/money';
 import { countOf } from '@domain/rules/words';
 import { edit, writeChanges } from '@server/services/actions/changes';
+import { factRows } from '@server/services/actions/preview';
 import { loadBilling, writeBilling } from '@server/services/finance/billing';
 import { lockChanges } from '@server/services/finance/kinds/lock-changes';
 import type { Planner } from '@server/services/finance/kinds/planner';
-import { factRows, invoiceRows } from '@server/services/finance/kinds/preview-rows';
-import { todayOf } from '@server/services/finance/today';
+import { invoiceRows } from '@server/services/finance/kinds/preview-rows';
 import { collectionRef, created, requireRecord } from '@server/services/store/records';
+import { todayOf } from '@server/services/studio/today';
 
 // Both kinds write in `commit` and keep the number and today's date off the card, so that a
 // proposal does not go stale when another invoice is issued first or it waits overnight.

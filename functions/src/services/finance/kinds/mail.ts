@@ -5,11 +5,11 @@ import { invoiceName } from '@domain/rules/invoice-words';
 import { formatMoney } from '@domain/rules/money';
 import type { Invoice } from '@domain/schemas/invoice';
 import type { Plan, PlanContext } from '@server/services/actions/kind';
+import { factRows } from '@server/services/actions/preview';
 import type { Planner } from '@server/services/finance/kinds/planner';
-import { factRows } from '@server/services/finance/kinds/preview-rows';
 import { invoicePdf, invoicePdfName } from '@server/services/finance/pdf/invoice-pdf';
-import { todayOf } from '@server/services/finance/today';
 import { requireRecord } from '@server/services/store/records';
+import { todayOf } from '@server/services/studio/today';
 
 type Payload = Parameters<Planner<'invoice.email'>>[1];
 

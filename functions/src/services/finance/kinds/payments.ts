@@ -6,10 +6,10 @@ import { formatMoney } from '@domain/rules/money';
 import { applyPayment, withoutPayment } from '@domain/rules/payments';
 import type { Invoice, PaymentFields } from '@domain/schemas/invoice';
 import { deletion, edit } from '@server/services/actions/changes';
+import { factRows } from '@server/services/actions/preview';
 import type { Planner } from '@server/services/finance/kinds/planner';
-import { factRows } from '@server/services/finance/kinds/preview-rows';
-import { todayOf } from '@server/services/finance/today';
 import { requireRecord } from '@server/services/store/records';
+import { todayOf } from '@server/services/studio/today';
 
 function describe(verb: string, invoice: Invoice, payment: PaymentFields, paidAfter: number) {
   const money = (minor: number) => formatMoney(minor, invoice.currency);

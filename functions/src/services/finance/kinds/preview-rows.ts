@@ -1,14 +1,7 @@
 import { formatPartyDetails, formatPricing, totalRows } from '@domain/rules/invoice-words';
 import { formatMoney } from '@domain/rules/money';
-import type { PreviewRow } from '@domain/schemas/action';
 import type { InvoiceFields } from '@domain/schemas/invoice';
-
-/** A card's rows, by label. One with nothing to say is left out. */
-export function factRows(facts: Record<string, string | null | undefined>): PreviewRow[] {
-  return Object.entries(facts).flatMap(([label, after]) =>
-    after ? [{ label, before: null, after }] : [],
-  );
-}
+import { factRows } from '@server/services/actions/preview';
 
 export function invoiceRows(invoice: InvoiceFields) {
   const { buyer, lines, currency, note } = invoice;

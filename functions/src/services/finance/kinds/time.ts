@@ -2,10 +2,10 @@ import { Refusal } from '@domain/contracts/errors';
 import { entryFacts } from '@domain/queries/hours';
 import { formatDuration } from '@domain/rules/duration';
 import { creation, deletion } from '@server/services/actions/changes';
+import { factRows } from '@server/services/actions/preview';
 import type { Planner } from '@server/services/finance/kinds/planner';
-import { factRows } from '@server/services/finance/kinds/preview-rows';
-import { todayOf } from '@server/services/finance/today';
 import { findRecord, requireRecord } from '@server/services/store/records';
+import { todayOf } from '@server/services/studio/today';
 
 export const planLogTime: Planner<'time.log'> = async (context, payload) => {
   const {

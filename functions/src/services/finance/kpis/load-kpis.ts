@@ -12,8 +12,8 @@ import {
   unpaidByDay,
 } from '@server/services/finance/kpis/sources';
 import { readSnapshot } from '@server/services/finance/snapshot';
-import { todayOf } from '@server/services/finance/today';
 import { requireStudioOwner, type StudioContext } from '@server/services/studio/context';
+import { todayOf } from '@server/services/studio/today';
 
 const CHART_MONTHS = 12;
 
@@ -29,7 +29,7 @@ export async function loadKpis(
   const chartEnd = current.to < today ? current.to : today;
   const chart = { from: periodOf('month', chartEnd, 1 - CHART_MONTHS).from, to: chartEnd };
 
-  const wanted = [current, previous, chart].flatMap(monthsOf);
+  const wanted = [...new Set([current, previous, chart].flatMap(monthsOf))].sort();
   const [leadsIn, revenueIn, collectedIn, minutesIn, unpaidOn] = await Promise.all([
     readSnapshot(studio, leadsByMonth(studio), wanted),
     readSnapshot(studio, revenueByMonth(studio), wanted),

@@ -1,11 +1,11 @@
 import { type Query, type QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 
 import { unpaidByAge } from '@domain/queries/invoices';
-import { addDays, type Day, dayIn, startOfDayIn } from '@domain/rules/dates';
+import { addDays, type Day, dayIn, type DayRange, startOfDayIn } from '@domain/rules/dates';
 import { UNPAID_STATUSES } from '@domain/rules/invoice-state';
 import type { KpiReport } from '@domain/rules/kpis';
 import { type MoneyTotals, totalByCurrency } from '@domain/rules/money';
-import { periodOf } from '@domain/rules/periods';
+import { monthsOf, periodOf } from '@domain/rules/periods';
 import type { Studio } from '@domain/schemas/studio';
 import { datedWithin } from '@server/services/finance/dated-within';
 import type { SnapshotSource } from '@server/services/finance/snapshot';
@@ -19,6 +19,14 @@ function monthOf(day: Day) {
 
 function isDeleted(record: QueryDocumentSnapshot) {
   return record.get('deleted') === true;
+}
+
+/** Measures months, given in order, as one range, unless some between them are left out. */
+function acrossMonths(measure: (range: DayRange) => Promise<number>) {
+  return async (months: Day[]) => {
+    const range = { from: String(months[0]), to: periodOf('month', String(months.at(-1))).to };
+    return monthsOf(range).length === months.length ? measure(range) : null;
+  };
 }
 
 async function sumMoney(records: Query, field: string) {
@@ -37,15 +45,22 @@ export function leadsByMonth({
   const records = collectionRef(id, 'leads');
   const startOf = (day: Day) => Timestamp.fromMillis(startOfDayIn(timeZone, day));
   const count = async (query: Query) => (await query.count().get()).data().count;
+  const createdIn = ({ from, to }: DayRange) =>
+    records
+      .where('createdAt', '>=', startOf(from))
+      .where('createdAt', '<', startOf(addDays(to, 1)));
   return {
     name: 'leads',
     records,
     spoils: (lead) =>
-      isDeleted(lead) ? 'all' : monthOf(dayIn(timeZone, lead.get('createdAt').toMillis())),
+      monthOf(dayIn(timeZone, (lead.get('createdAt') ?? lead.createTime).toMillis())),
+    checksum: {
+      isNeeded: (changed) => changed.some(isDeleted),
+      partOf: ({ leads }) => leads,
+      measure: acrossMonths((range) => count(createdIn(range))),
+    },
     async measure(month) {
-      const created = records
-        .where('createdAt', '>=', startOf(month))
-        .where('createdAt', '<', startOf(addDays(periodOf('month', month).to, 1)));
+      const created = createdIn(periodOf('month', month));
       const leads = await count(created);
       return {
         leads,
@@ -77,20 +92,21 @@ export function collectedByMonth({ id }: Studio): SnapshotSource<MoneyTotals> {
   };
 }
 
-export function billableMinutesByMonth({ id }: Studio): SnapshotSource<number> {
+export function billableMinutesByMonth({ id, timeZone }: Studio): SnapshotSource<number> {
   const records = collectionRef(id, 'timeEntries');
+  const minutesIn = (range: DayRange) =>
+    sumMinutes(datedWithin(records.where('billable', '==', true), 'day', range));
   return {
     name: 'billable',
     records,
-    // An entry that was edited or deleted does not say which month it was in.
-    spoils: (entry) =>
-      entry.createTime.isEqual(entry.updateTime) && !isDeleted(entry)
-        ? monthOf(entry.get('day'))
-        : 'all',
-    measure: (month) =>
-      sumMinutes(
-        datedWithin(records.where('billable', '==', true), 'day', periodOf('month', month)),
-      ),
+    spoils: (entry) => monthOf(entry.get('day') ?? dayIn(timeZone, entry.createTime.toMillis())),
+    checksum: {
+      // An entry that was edited or deleted does not say which month it was in.
+      isNeeded: (changed) => changed.some((entry) => !entry.createTime.isEqual(entry.updateTime)),
+      partOf: (minutes) => minutes,
+      measure: acrossMonths(minutesIn),
+    },
+    measure: (month) => minutesIn(periodOf('month', month)),
   };
 }
 

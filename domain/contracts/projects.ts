@@ -1,3 +1,0 @@
-export const projectsCalls = {};
-
-export const projectsActions = {};

@@ -7,3 +7,5 @@ export const PROJECT_ACCENTS: Record<ProjectStatus, Accent> = {
   done: 'teal',
   archived: 'soft',
 };
+
+export const NO_PROJECT = { value: null, label: 'No project' };

@@ -9,8 +9,6 @@ export const ASSET_ICONS: Record<AssetKind, IconName> = {
   photo: 'camera-outline',
 };
 
-export const NO_PROJECT = { value: null, label: 'No project' };
-
 export const JOB_TEXTS: Record<
   JobKind,
   Record<'name' | 'purpose' | 'example' | 'preview', string>

@@ -5,6 +5,9 @@ import { useDraftForm } from '@/hooks/use-draft-form';
 import { useGo } from '@/hooks/use-go';
 import { useTask } from '@/hooks/use-task';
 
+/** Resolves to a route to open in the form's place, or to nothing to go back. */
+type Save<Input, Output> = (fields: Output, openedWith: Input) => Promise<string | void>;
+
 type ScreenForm<Input, Output> = {
   /** What its unsaved text is kept under. */
   name: string;
@@ -12,8 +15,7 @@ type ScreenForm<Input, Output> = {
   initialValues: NoInfer<Input>;
   /** Where closing leads when the form was opened by a link. */
   backTo: string;
-  /** Resolves to a route to open in the form's place, or to nothing to go back. */
-  save: (fields: Output) => Promise<string | void>;
+  save: Save<NoInfer<Input>, Output>;
 };
 
 /** A form that saves through a function of its own. `FormScreen` draws its `editor`. */
@@ -25,20 +27,24 @@ export function useScreenForm<Input extends FieldValues, Output extends FieldVal
   save,
 }: ScreenForm<Input, Output>) {
   const go = useGo();
-  const { form, clearDraft, discardDraft } = useDraftForm(name, schema, initialValues);
+  const { form, openedWith, clearDraft, discardDraft } = useDraftForm(name, schema, initialValues);
 
-  const saving = useTask(
+  /** Validates, saves and closes. A second button may save in another way. */
+  const submitWith = (write: Save<Input, Output>) =>
     form.handleSubmit(async (fields) => {
-      const nextRoute = await save(fields);
+      const nextRoute = await write(fields, openedWith);
       clearDraft();
       if (nextRoute) go.replace(nextRoute);
       else go.back(backTo);
-    }),
-  );
+    });
+  const saving = useTask(submitWith(save));
 
+  /** Resolves to whether the form closed. */
   async function cancel() {
-    if (await discardDraft()) go.back(backTo);
+    const mayClose = await discardDraft();
+    if (mayClose) go.back(backTo);
+    return mayClose;
   }
 
-  return { form, editor: { saving, cancel } };
+  return { form, submitWith, editor: { saving, cancel } };
 }

@@ -4,7 +4,7 @@ import type { FirebaseClient } from '@/services/firebase/client';
 import type { MediaStore } from '@/services/media/media-store';
 import type { PushGateway } from '@/services/push/push-gateway';
 
-export type QuickLogin = { label: string; caption: string; email: string; password: string };
+type QuickLogin = { label: string; caption: string; email: string; password: string };
 
 /** What an entry hands to the app. A service that is absent is not set up, and screens say so. */
 export type AppServices = {

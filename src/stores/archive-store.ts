@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 
 import { fetchStoredFile } from '@/services/archive/fetch-stored-file';
-import { createSpool, type Spool } from '@/services/archive/spool';
-import { shareFile } from '@/services/media/share-file';
+import { shareZip, type ZipWriter } from '@/services/archive/share-zip';
 import { isOnline } from '@/stores/connection-store';
 import { requireOpenStudio, useCopyStore } from '@/stores/copy-store';
 import { call } from '@/stores/server-calls';
@@ -23,10 +22,7 @@ function beginStep(studioId: string, progress: string) {
   useArchiveStore.setState({ progress });
 }
 
-async function writeArchive(studioId: string, spool: Spool) {
-  beginStep(studioId, 'Collecting records');
-  const zip = (await import('@/services/archive/zip-writer')).createZipWriter(spool.append);
-
+async function writeArchive(studioId: string, zip: ZipWriter) {
   let files: ArchivePage['files'] = [];
   for (const section of ARCHIVE_SECTIONS) {
     let after: ArchivePage['next'] = null;
@@ -52,20 +48,13 @@ async function writeArchive(studioId: string, spool: Spool) {
     else missing.push(name);
   }
   if (missing.length > 0) zip.addText(MISSING_LIST_NAME, missing.join('\n'));
-  zip.end();
   return missing.length;
 }
 
 /** Hands the user the open studio as one zip. Resolves to the number of files that it lacks. */
 export async function exportStudio(name: string) {
   const { studioId } = requireOpenStudio();
-  const spool = createSpool();
-  try {
-    const missingCount = await writeArchive(studioId, spool);
-    await shareFile({ name, mime: 'application/zip', url: spool.toUrl() });
-    return missingCount;
-  } finally {
-    useArchiveStore.setState({ progress: null });
-    spool.discard();
-  }
+  return shareZip(name, (zip) => writeArchive(studioId, zip)).finally(() =>
+    useArchiveStore.setState({ progress: null }),
+  );
 }

@@ -27,7 +27,7 @@ export function actionStatus(action: Action, nowMs: number): Status {
     return {
       ...STATUSES.failed,
       label: 'Outcome unknown',
-      problem: 'This mail may or may not have left. Lintel will not send it again by itself.',
+      problem: 'This email may or may not have left. Lintel will not send it again by itself.',
     };
   }
   return status;

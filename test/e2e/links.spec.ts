@@ -1,5 +1,6 @@
+import { addConversation } from '@dev/seed/conversation-writer';
 import { openSetting } from '@test/support/accounts-browser';
-import { button, expect, field, heading, signIn, test } from '@test/support/browser';
+import { button, expect, field, heading, openTab, signIn, test } from '@test/support/browser';
 import { createStudio } from '@test/support/studio';
 
 test('acceptance 11: signed out, a project link asks for sign-in and then shows that project', async ({
@@ -15,7 +16,7 @@ test('acceptance 11: signed out, a project link asks for sign-in and then shows 
   await expect(page).toHaveURL(second.path(`projects/${project.id}`));
 });
 
-test('a link is followed once, and a dead or foreign link says so @tablet', async ({
+test('a link is followed once, also into another studio, and a dead or foreign link says so @tablet', async ({
   page,
   studio,
 }) => {
@@ -28,6 +29,17 @@ test('a link is followed once, and a dead or foreign link says so @tablet', asyn
   await field(page, 'Password').fill(studio.member.password);
   await button(page, 'Sign in').click();
   await expect(page).toHaveURL(studio.path());
+
+  const second = await createStudio();
+  await second.join(studio.member);
+  const project = await second.add('projects', { name: 'Quay House' });
+  const conversation = await addConversation(studio, studio.member.id);
+  const reply = { text: `[Quay House](${second.path(`projects/${project.id}`)})` };
+  await conversation.addTurns([{ question: { id: 'where', text: 'Where is it?' }, reply }]);
+  await openTab(page, 'Assistant');
+  await button(page, /Studio notes/).click();
+  await page.getByRole('link', { name: 'Quay House' }).click();
+  await expect(heading(page, 'Quay House')).toBeVisible();
 
   await page.goto('/s/someone-elses/crm');
   await expect(heading(page, 'No access to this studio')).toBeVisible();

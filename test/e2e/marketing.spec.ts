@@ -1,3 +1,6 @@
+import { readFile } from 'node:fs/promises';
+
+import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 
 import { button, expect, field, openTab, signIn, test, text } from '@test/support/browser';
@@ -52,7 +55,19 @@ test('a carousel goes from the gallery through approval to published, and back t
   const owner = await otherDevice();
   await signIn(owner, studio.owner, studio.path('notifications'));
   await button(owner, /asks you to approve a carousel/).click();
+  await button(owner, 'Send back').click();
+  await field(owner, 'What should change?').fill('Lead with the red one');
+  await button(owner.getByRole('dialog'), 'Send back').click();
+  await button(page, 'Ask for approval').click();
+  await expect(text(owner, 'Waiting')).toBeVisible();
   await button(owner, 'Approve').click();
+
+  const zip = page.waitForEvent('download');
+  await button(page, 'Save all 2 as a zip').click();
+  expect(Object.keys(unzipSync(await readFile(await (await zip).path())))).toEqual([
+    'Canal Loft 01.jpg',
+    'Canal Loft 02.jpg',
+  ]);
 
   const download = page.waitForEvent('download');
   await button(page, 'Save or share Canal Loft 01.jpg').click();

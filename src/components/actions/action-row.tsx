@@ -10,16 +10,17 @@ import type { Action } from '@domain/schemas/action';
 type ActionRowProps = { action: Action; nowMs: number; title?: string; isSelected?: boolean };
 
 export function ActionRow({ action, nowMs, title = action.title, isSelected }: ActionRowProps) {
-  const { studio, today } = useStudio();
+  const { studio, me, today } = useStudio();
   const requester = useRecord('members', action.requesterId);
   const go = useGo();
   const { label, accent, icon } = actionStatus(action, nowMs);
+  const awaitsOthers = action.state === 'proposed' && !action.approverIds.includes(me.id);
 
   return (
     <RowCard
       icon={icon}
-      accent={accent}
-      eyebrow={label}
+      accent={awaitsOthers ? 'soft' : accent}
+      eyebrow={awaitsOthers ? 'With a colleague' : label}
       title={title}
       caption={joinFacts(requester?.name, formatMoment(studio.timeZone, action.createdAt, today))}
       isSelected={isSelected}

@@ -7,11 +7,9 @@ import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useDraftForm } from '@/hooks/use-draft-form';
 import { useRecords } from '@/hooks/use-records';
+import { useSheetForm } from '@/hooks/use-sheet-form';
 import { useStudio } from '@/hooks/use-studio';
-import { useTask } from '@/hooks/use-task';
-import { describeError } from '@/services/firebase/describe-error';
 import { updateOwnRecord } from '@/stores/record-writes';
 import type { Conversation } from '@domain/schemas/conversations';
 import { titleField } from '@domain/schemas/fields';
@@ -21,25 +19,17 @@ const renameSchema = z.object({ title: titleField });
 type RenameFormProps = { conversation: Conversation; onClose: () => void };
 
 function RenameForm({ conversation: { id, title }, onClose }: RenameFormProps) {
-  const { form, clearDraft } = useDraftForm(`conversations/${id}`, renameSchema, { title });
-  const saving = useTask(
-    () =>
-      form.handleSubmit(async (fields) => {
-        await updateOwnRecord('conversations', id, fields);
-        clearDraft();
-        onClose();
-      })(),
-    (error) => form.setError('title', { message: describeError(error) }),
-  );
+  const { control, saving } = useSheetForm({
+    name: `conversations/${id}`,
+    schema: renameSchema,
+    initialValues: { title },
+    errorField: 'title',
+    save: (fields) => updateOwnRecord('conversations', id, fields).then(onClose),
+  });
 
   return (
     <>
-      <FormText
-        control={form.control}
-        name="title"
-        label="Title"
-        onSubmitEditing={() => saving.run()}
-      />
+      <FormText control={control} name="title" label="Title" onSubmitEditing={() => saving.run()} />
       <Button look="outline" label="Rename" onPress={saving.run} isBusy={saving.isBusy} />
     </>
   );

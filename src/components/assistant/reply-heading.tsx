@@ -1,20 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { PlayReplyButton } from '@/components/voice/play-reply-button';
-import { showErrorToast, showToast } from '@/services/feedback/toast';
+import { copyText } from '@/services/feedback/copy-text';
 import { plainText } from '@domain/rules/message-text';
 import type { Message } from '@domain/schemas/conversations';
-
-function copy(markdown: string) {
-  setStringAsync(plainText(markdown)).then(
-    (isCopied) => isCopied && showToast('Copied'),
-    showErrorToast,
-  );
-}
 
 type ReplyHeadingProps = {
   conversationId: string;
@@ -37,7 +29,7 @@ export function ReplyHeading({ conversationId, reply }: ReplyHeadingProps) {
           icon="copy-outline"
           label="Copy reply"
           tone="faint"
-          onPress={() => copy(reply.text)}
+          onPress={() => copyText(plainText(reply.text), 'Copied')}
         />
       ) : null}
     </View>

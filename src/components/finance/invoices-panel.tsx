@@ -67,7 +67,11 @@ export function InvoicesPanel() {
         empty={
           <EmptyState icon="receipt-outline" message={FILTERS[filter].empty}>
             {filter === 'all' && (
-              <Button label="Add invoice" onPress={() => go.to('management/invoices/new')} />
+              <Button
+                icon="add"
+                label="Add invoice"
+                onPress={() => go.to('management/invoices/new')}
+              />
             )}
           </EmptyState>
         }

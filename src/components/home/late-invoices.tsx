@@ -15,7 +15,7 @@ export function LateInvoices() {
   const go = useGo();
   if (records.length === 0) return null;
 
-  const seeAll = { label: 'Open Management', onPress: () => go.to('management') };
+  const seeAll = { label: 'All invoices', onPress: () => go.to('management/invoices') };
   return (
     <Section title="Late invoices" action={hasMore ? seeAll : undefined}>
       {records.map((invoice) => (

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { GroupRow } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
+import { COLORS } from '@/constants/theme';
 import { useDeadlineCaption } from '@/hooks/planning/use-deadline-caption';
 import { usePlanningView } from '@/hooks/planning/use-planning-view';
 import { useGo } from '@/hooks/use-go';
@@ -13,6 +14,7 @@ import { countOf } from '@domain/rules/words';
 import type { Deadline } from '@domain/schemas/projects';
 
 const SHOWN_MAX = 3;
+const GLOW = { boxShadow: `0 0 18px ${COLORS.red}26` };
 
 type OverdueRowProps = { deadline: Deadline };
 
@@ -44,7 +46,7 @@ export function OverdueBanner({ deadlines }: OverdueBannerProps) {
   if (deadlines.length === 0) return null;
 
   return (
-    <View className="overflow-hidden rounded-2xl border border-red/35 bg-red/10">
+    <View style={GLOW} className="overflow-hidden rounded-2xl border border-red/35 bg-red/10">
       <View className="min-h-12 flex-row items-center gap-2 pl-4">
         <Icon name="alert-circle" tone="red" />
         <Text role="heading" aria-level={2} variant="eyebrow" tone="red" className="flex-1">

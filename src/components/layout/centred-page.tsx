@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PageTitle } from '@/components/layout/page-title';
 import { Text } from '@/components/ui/text';
 import { Wordmark } from '@/components/ui/wordmark';
 
@@ -17,6 +18,7 @@ export function CentredPage({ title, message, children, below }: CentredPageProp
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" className="flex-1 bg-page">
+      <PageTitle title={title} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow items-center justify-center p-5"

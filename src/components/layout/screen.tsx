@@ -1,13 +1,17 @@
 import { createContext, type ReactNode, use } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { ScreenTitle } from '@/components/layout/page-title';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { MIC_CLEARANCE_PX } from '@/constants/layout';
-import { useGo } from '@/hooks/use-go';
+import { ReplacesDetailContext, useGo } from '@/hooks/use-go';
+import { classNames } from '@/utils/class-names';
 
 /** Where Back leads on a screen that names no place of its own. */
 export const DefaultBackContext = createContext<string | undefined>(undefined);
+
+const COLUMN = 'w-full max-w-4xl self-center';
 
 type ScreenProps = {
   title: string;
@@ -36,11 +40,17 @@ export function Screen({
   const defaultBackTo = use(DefaultBackContext);
   const backRoute = backTo ?? defaultBackTo;
   const hasBack = backRoute !== undefined;
+  const isBesideDetail = use(ReplacesDetailContext);
 
   return (
     <View className="flex-1 bg-page">
+      {!isBesideDetail && <ScreenTitle title={title} />}
       <View
-        className={`min-h-[68px] flex-row items-center gap-1 py-2 pr-4 ${hasBack ? 'pl-2' : 'pl-5'}`}
+        className={classNames(
+          'min-h-[68px] flex-row items-center gap-1 py-2 pr-4',
+          hasBack ? 'pl-2' : 'pl-5',
+          scrolls && COLUMN,
+        )}
       >
         {hasBack && (
           <IconButton
@@ -56,7 +66,7 @@ export function Screen({
               {eyebrow}
             </Text>
           ) : null}
-          <Text role="heading" variant={hasBack ? 'headline' : 'hero'} numberOfLines={2}>
+          <Text role="heading" variant={hasBack || footer ? 'headline' : 'hero'} numberOfLines={2}>
             {title}
           </Text>
         </View>
@@ -65,7 +75,7 @@ export function Screen({
       {scrolls ? <ScreenBody>{children}</ScreenBody> : children}
       {footer ? (
         <View className="border-t border-hairline">
-          <View className="w-full max-w-4xl gap-2 self-center px-5 py-3">{footer}</View>
+          <View className={`${COLUMN} gap-2 px-5 py-3`}>{footer}</View>
         </View>
       ) : null}
     </View>
@@ -77,10 +87,7 @@ type ScreenBodyProps = { children: ReactNode };
 export function ScreenBody({ children }: ScreenBodyProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1">
-      <View
-        className="w-full max-w-4xl gap-5 self-center px-5 pt-1"
-        style={{ paddingBottom: MIC_CLEARANCE_PX }}
-      >
+      <View className={`${COLUMN} gap-5 px-5 pt-1`} style={{ paddingBottom: MIC_CLEARANCE_PX }}>
         {children}
       </View>
     </ScrollView>

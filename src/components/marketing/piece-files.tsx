@@ -1,18 +1,21 @@
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { useTask } from '@/hooks/use-task';
-import { requireMediaStore } from '@/services/media/require-media-store';
-import { shareFile } from '@/services/media/share-file';
+import { fetchStoredFile } from '@/services/archive/fetch-stored-file';
+import { shareZip } from '@/services/archive/share-zip';
+import { shareStoredFile } from '@/services/media/share-stored-file';
+import { Refusal } from '@domain/contracts/errors';
+import { safeFileName } from '@domain/rules/file-name';
 import { formatBytes } from '@domain/rules/words';
 import type { StoredFile } from '@domain/schemas/fields';
 
 type FileRowProps = { file: StoredFile };
 
-function FileRow({ file: { path, name, mime, sizeBytes } }: FileRowProps) {
-  const sharing = useTask(async () =>
-    shareFile({ name, mime, url: await requireMediaStore().getUrl(path) }),
-  );
+function FileRow({ file }: FileRowProps) {
+  const { name, mime, sizeBytes } = file;
+  const sharing = useTask(() => shareStoredFile(file));
 
   return (
     <GroupRow
@@ -32,9 +35,20 @@ function FileRow({ file: { path, name, mime, sizeBytes } }: FileRowProps) {
   );
 }
 
-type PieceFilesProps = { files: StoredFile[] };
+type PieceFilesProps = { title: string; files: StoredFile[] };
 
-export function PieceFiles({ files }: PieceFilesProps) {
+export function PieceFiles({ title, files }: PieceFilesProps) {
+  const zipping = useTask(() =>
+    shareZip(safeFileName(`${title}.zip`), async (zip) => {
+      for (const { name, path } of files) {
+        const bytes = await fetchStoredFile(path).catch(() => {
+          throw new Refusal('unavailable', `${name} could not be downloaded. Try again.`);
+        });
+        zip.addBytes(name, bytes);
+      }
+    }),
+  );
+
   return (
     <Section title="Files to post">
       <RowGroup>
@@ -42,6 +56,15 @@ export function PieceFiles({ files }: PieceFilesProps) {
           <FileRow key={file.path} file={file} />
         ))}
       </RowGroup>
+      {files.length > 1 && (
+        <Button
+          look="outline"
+          icon="download-outline"
+          label={`Save all ${files.length} as a zip`}
+          onPress={zipping.run}
+          isBusy={zipping.isBusy}
+        />
+      )}
     </Section>
   );
 }

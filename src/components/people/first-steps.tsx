@@ -10,6 +10,7 @@ import { usePagedRecords } from '@/hooks/use-paged-records';
 import { useRecords } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
 import { useTask } from '@/hooks/use-task';
+import { conversationsOf } from '@/services/assistant/conversations-query';
 import { call } from '@/stores/server-calls';
 import { DEFAULT_STYLE_PROFILE } from '@domain/schemas/style-profile';
 
@@ -22,11 +23,7 @@ function useSteps(): Step[] {
   const projects = useRecords('projects');
   const members = useRecords('members');
   const invites = usePagedRecords('invites', {}, 1).records;
-  const conversations = usePagedRecords(
-    'conversations',
-    { where: [['participantIds', 'array-contains', me.id]], newestBy: 'updatedAt' },
-    1,
-  ).records;
+  const conversations = usePagedRecords('conversations', conversationsOf(me.id), 1).records;
   const hasInvited = members.length > 1 || invites.length > 0;
   const hasStyle = !isEqual(studio.styleProfile, DEFAULT_STYLE_PROFILE);
 

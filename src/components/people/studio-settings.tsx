@@ -43,6 +43,13 @@ export function StudioSettings() {
             onPress={visit('marketing/style')}
           />
         )}
+        {isStudioOwner && (
+          <GroupRow
+            icon="receipt-outline"
+            title="Billing and rates"
+            onPress={visit('management/billing')}
+          />
+        )}
         <GroupRow
           icon="arrow-redo-outline"
           title="Hand over records"

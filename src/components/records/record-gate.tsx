@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useLiveRecord } from '@/hooks/use-live-record';
 import { type LoadState, useLoadState, useRecord } from '@/hooks/use-records';
 import { sectionOf } from '@/utils/section-of';
@@ -18,12 +19,13 @@ type AbsentRecordProps = { collection: CollectionName; load: LoadState };
 
 function AbsentRecord({ collection, load }: AbsentRecordProps) {
   const { noun } = specOf(collection);
+  const reason = useIsOnline() ? 'deleted' : 'deleted, or added since you went offline';
   return (
     <Screen title={sentenceCase(noun)} backTo={sectionOf(collection)}>
       <Loaded load={load}>
         <EmptyState
           icon="help-circle-outline"
-          message={`This ${noun} is not here. It may have been deleted.`}
+          message={`This ${noun} is not here. It may have been ${reason}.`}
         />
       </Loaded>
     </Screen>

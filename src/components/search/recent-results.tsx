@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icons';
 import { useGo } from '@/hooks/use-go';
 import { usePagedRecords } from '@/hooks/use-paged-records';
 import { useStudio } from '@/hooks/use-studio';
+import { conversationsOf } from '@/services/assistant/conversations-query';
 import type { PageQuery } from '@/services/copy/watch-page';
 import { type CollectionName, specOf, titleOf } from '@domain/collections';
 import { SEARCHED_RECENT_MAX } from '@domain/limits/projects';
@@ -26,10 +27,7 @@ const SOURCES: Source[] = [
   {
     collection: 'conversations',
     icon: 'sparkles-outline',
-    queryFor: (userId) => ({
-      where: [['participantIds', 'array-contains', userId]],
-      newestBy: 'updatedAt',
-    }),
+    queryFor: conversationsOf,
   },
 ];
 

@@ -1,8 +1,25 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { GUTTER_PX } from '@/constants/layout';
+import { COLORS } from '@/constants/theme';
 import type { Option } from '@/utils/options';
 import { pressOnSpace } from '@/utils/press-on-space';
+
+/** Shows that a line of chips runs on past the edge. */
+const EDGE_FADE = {
+  colors: [`${COLORS.page}00`, COLORS.page],
+  start: { x: 0, y: 0 },
+  end: { x: 1, y: 0 },
+  style: {
+    position: 'absolute',
+    right: 0,
+    width: GUTTER_PX,
+    height: '100%',
+    pointerEvents: 'none',
+  },
+} as const;
 
 type ChipProps = {
   label: string;
@@ -56,13 +73,15 @@ export function Chips<Value>({ label, options, value, onChange, scrolls }: Chips
   );
   if (!scrolls) return group;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-5 grow-0"
-    >
-      {group}
-    </ScrollView>
+    <View className="-mx-5">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        {group}
+      </ScrollView>
+      <LinearGradient {...EDGE_FADE} />
+    </View>
   );
 }

@@ -5,6 +5,8 @@ import { classNames } from '@/utils/class-names';
 
 const MAX_SHOWN = 9;
 
+export const badgeText = (count: number) => (count > MAX_SHOWN ? `${MAX_SHOWN}+` : `${count}`);
+
 type CountBadgeProps = { count: number; className?: string };
 
 export function CountBadge({ count, className }: CountBadgeProps) {
@@ -17,7 +19,7 @@ export function CountBadge({ count, className }: CountBadgeProps) {
       )}
     >
       <Text variant="tiny" tone="onBright">
-        {count > MAX_SHOWN ? `${MAX_SHOWN}+` : count}
+        {badgeText(count)}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
 
-import { CountBadge } from '@/components/ui/count-badge';
+import { badgeText, CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
@@ -28,7 +28,7 @@ export function IconButton({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={badgeCount > 0 ? `${label}, ${badgeText(badgeCount)} new` : label}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={classNames(

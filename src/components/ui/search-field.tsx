@@ -8,10 +8,9 @@ type SearchFieldProps = {
   label: string;
   value: string;
   onChange: (value: string) => void;
-  autoFocus?: boolean;
 };
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
   return (
     <View className="justify-center">
       <TextInput
@@ -20,7 +19,6 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         placeholder={label}
         value={value}
         onChangeText={onChange}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

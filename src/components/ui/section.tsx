@@ -15,7 +15,7 @@ type SectionProps = {
 export function Section({ title, accent = 'lavender', action, children }: SectionProps) {
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text role="heading" aria-level={2} variant="eyebrow" tone={accent} className="shrink py-1">
           {title}
         </Text>

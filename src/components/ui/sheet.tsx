@@ -20,7 +20,7 @@ function Grip() {
   return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-edge" />;
 }
 
-export type SheetProps = {
+type SheetProps = {
   title: string;
   onClose: () => void;
   /** A fixed height, for content that changes as the user types. */

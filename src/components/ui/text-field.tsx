@@ -36,7 +36,7 @@ export function TextField({
         className={classNames(
           fieldBoxClasses(error),
           'text-[16px] text-ink outline-none focus:border-lavender',
-          kind === 'long' && 'h-28',
+          kind === 'long' && 'h-28 leading-[22px]',
         )}
         {...KINDS[kind]}
         {...props}

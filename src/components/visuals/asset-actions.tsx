@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { createURL } from 'expo-linking';
 import { Platform, View } from 'react-native';
 
@@ -9,10 +8,8 @@ import { ASSET_ICONS } from '@/constants/visuals';
 import { useGo } from '@/hooks/use-go';
 import { useStudio } from '@/hooks/use-studio';
 import { useTask } from '@/hooks/use-task';
-import { showToast } from '@/services/feedback/toast';
-import { requireMediaStore } from '@/services/media/require-media-store';
-import { shareFile } from '@/services/media/share-file';
-import { Refusal } from '@domain/contracts/errors';
+import { copyText } from '@/services/feedback/copy-text';
+import { shareStoredFile } from '@/services/media/share-stored-file';
 import { recordPath } from '@domain/contracts/paths';
 import { ASSET_TYPES } from '@domain/rules/assets';
 import type { Asset } from '@domain/schemas/visuals';
@@ -31,16 +28,15 @@ export function AssetActions({ asset }: AssetActionsProps) {
   const go = useGo();
   const formRoute = `studio/new?from=${asset.id}`;
 
-  const saving = useTask(async () => {
-    const { mime, extension } = ASSET_TYPES[asset.kind];
-    const url = await requireMediaStore().getUrl(asset.resultPath ?? '');
-    await shareFile({ name: `${asset.title}.${extension}`, mime, url });
-  });
-  const copying = useTask(async () => {
-    if (!(await setStringAsync(createURL(recordPath(studio.id, 'assets', asset.id)))))
-      throw new Refusal('unavailable', 'The link could not be copied.');
-    showToast('Link copied. It opens for members of this studio.');
-  });
+  const { mime, extension } = ASSET_TYPES[asset.kind];
+  const saving = useTask(() =>
+    shareStoredFile({ name: `${asset.title}.${extension}`, mime, path: asset.resultPath ?? '' }),
+  );
+  const copyLink = () =>
+    copyText(
+      createURL(recordPath(studio.id, 'assets', asset.id)),
+      'Link copied. It opens for members of this studio.',
+    );
 
   return (
     <View className="gap-2">
@@ -52,7 +48,7 @@ export function AssetActions({ asset }: AssetActionsProps) {
           isBusy={saving.isBusy}
           className="flex-1"
         />
-        <IconButton icon="link-outline" label="Copy link" onPress={copying.run} />
+        <IconButton icon="link-outline" label="Copy link" onPress={copyLink} />
       </View>
       {asset.kind !== 'photo' && (
         <Button

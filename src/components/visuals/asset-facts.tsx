@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
-import { NO_PROJECT } from '@/constants/visuals';
+import { NO_PROJECT } from '@/constants/projects';
 import { useProjectOptions } from '@/hooks/projects/use-project-options';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';

@@ -7,14 +7,16 @@ import { useGo } from '@/hooks/use-go';
 import { useStudioRoute } from '@/hooks/use-studio-route';
 import { sendText } from '@/stores/assistant/send-message';
 import type { Transcript } from '@domain/contracts/conversations';
+import { CRM_LISTS } from '@domain/schemas/crm';
+
+const ROOTS = [...SECTIONS.map(({ route }) => route), ...CRM_LISTS.map((list) => `crm/${list}`)];
 
 /** Starts a conversation by voice. It keeps to section roots, which have no footer to cover. */
 export function FloatingMic() {
   const route = useStudioRoute().join('/');
   const { keyboardShown } = useKeyboard();
   const go = useGo();
-  const isRoot = SECTIONS.some((section) => section.route === route);
-  if (!isRoot || route === 'assistant' || keyboardShown) return null;
+  if (!ROOTS.includes(route) || route === 'assistant' || keyboardShown) return null;
 
   async function startConversation({ text, receipt }: Transcript) {
     go.toRecord('conversations', await sendText(undefined, text, receipt));

@@ -9,7 +9,7 @@ import { ACTION_MAX_CHANGES } from '@domain/limits';
 import { countOf } from '@domain/rules/words';
 
 export const HANDED_COLLECTIONS = ['leads', 'contacts', 'deals', 'projects', 'deadlines'] as const;
-export type HandedCollection = (typeof HANDED_COLLECTIONS)[number];
+type HandedCollection = (typeof HANDED_COLLECTIONS)[number];
 
 /** Records ticked across several lists, and the task that hands them to a colleague. */
 export function useHandOver() {

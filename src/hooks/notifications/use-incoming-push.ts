@@ -1,4 +1,4 @@
-import { type Href, router, usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
@@ -7,15 +7,15 @@ import { markRead } from '@/services/notifications/mark-read';
 import type { PushNotification } from '@/services/push/push-gateway';
 import { useCopyStore } from '@/stores/copy-store';
 import { usePushStore } from '@/stores/push-store';
+import { wayTo } from '@/utils/way-to';
 import { readLink } from '@domain/rules/read-link';
 
 function openTarget({ id, targetPath }: PushNotification) {
   const link = readLink(targetPath);
   if (!link) return;
   markRead(link.studioId, id);
-  if (link.studioId === useCopyStore.getState().studioId) router.push(targetPath as Href);
-  // The router takes every studio's layout for the same screen, so it must leave the open one first.
-  else router.replace({ pathname: '/', params: { next: targetPath } });
+  const { move, href } = wayTo(targetPath, useCopyStore.getState().studioId);
+  router[move](href);
 }
 
 /** Shows a push that arrives while the app runs, and opens the target of one that is tapped. */

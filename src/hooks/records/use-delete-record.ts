@@ -12,14 +12,14 @@ import { sentenceCase } from '@domain/rules/words';
 type DeleteOptions = {
   /** What else the delete touches, for the confirmation. */
   consequence?: string;
-  onDeleted?: () => void;
+  onDeleted: () => void;
 };
 
 /** Deletes after a confirmation. On a colleague's record, it asks them to. */
 export function useDeleteRecord(
   collection: EditableCollection,
   record: OwnedRecord,
-  { consequence, onDeleted }: DeleteOptions = {},
+  { consequence, onDeleted }: DeleteOptions,
 ) {
   const isMine = useStudio().me.id === record.ownerId;
   const owner = useRecord('members', record.ownerId);
@@ -39,6 +39,6 @@ export function useDeleteRecord(
 
     const outcome = await runAction('record.delete', { collection, id: record.id });
     announceOutcome(outcome, `${sentenceCase(specOf(collection).noun)} deleted`);
-    if (outcome.state === 'executed') onDeleted?.();
+    if (outcome.state === 'executed') onDeleted();
   });
 }

@@ -3,8 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { type OwnedRecord, useSaveRecord } from '@/hooks/records/use-save-record';
-import { useDraftForm } from '@/hooks/use-draft-form';
-import { useGo } from '@/hooks/use-go';
+import { useScreenForm } from '@/hooks/use-screen-form';
 import { useTask } from '@/hooks/use-task';
 import { newId } from '@/services/firebase/new-id';
 import { createOwnRecord } from '@/stores/record-writes';
@@ -35,39 +34,30 @@ export function useRecordForm<
     returnTo,
   }: CreateOptions<NoInfer<Fields>> = {},
 ) {
-  const go = useGo();
   const [id] = useState(() => record?.id ?? newId());
-  const { form, openedWith, clearDraft, discardDraft } = useDraftForm(
-    `${collection}/${record?.id ?? JSON.stringify(initialValues)}`,
-    schema,
-    initialValues,
-  );
   const { save, takeOver, ...rights } = useSaveRecord(collection, record);
   const { noun } = specOf(collection);
   const detailRoute = recordRoute(collection, id) ?? '';
 
-  async function submit(fields: Fields, write: typeof save) {
-    // Only what this person changed, so that someone else's edit to another field survives.
-    if (record) await write(changedFields(schema.safeParse(openedWith).data ?? {}, fields));
-    else await create(id, fields);
+  // Only what this person changed, so that someone else's edit to another field survives.
+  const changesTo = (write: typeof save) => (fields: Fields, openedWith: Input) =>
+    write(changedFields(schema.safeParse(openedWith).data ?? {}, fields));
 
-    clearDraft();
-    if (record) go.back(detailRoute);
-    else if (returnTo) go.back(returnTo);
-    else go.replace(detailRoute);
+  async function createRecord(fields: Fields) {
+    await create(id, fields);
+    return returnTo ? undefined : detailRoute;
   }
 
-  const saving = useTask(form.handleSubmit((fields) => submit(fields, save)));
-  const takingOver = useTask(form.handleSubmit((fields) => submit(fields, takeOver)));
+  const { form, editor, submitWith } = useScreenForm({
+    name: `${collection}/${record?.id ?? JSON.stringify(initialValues)}`,
+    schema,
+    initialValues,
+    backTo: record ? detailRoute : (returnTo ?? sectionOf(collection)),
+    save: record ? changesTo(save) : createRecord,
+  });
+  const takingOver = useTask(submitWith(changesTo(takeOver)));
 
-  /** Resolves to whether the form closed. */
-  async function cancel() {
-    const mayClose = await discardDraft();
-    if (mayClose) go.back(record ? detailRoute : (returnTo ?? sectionOf(collection)));
-    return mayClose;
-  }
-
-  return { form, editor: { ...rights, noun, isNew: !record, saving, takingOver, cancel } };
+  return { form, editor: { ...editor, ...rights, noun, isNew: !record, takingOver } };
 }
 
 export type RecordEditor = ReturnType<typeof useRecordForm>['editor'];

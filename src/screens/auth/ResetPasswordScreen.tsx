@@ -28,7 +28,7 @@ export function ResetPasswordScreen() {
   return (
     <CentredPage
       title="Reset your password"
-      message="We will mail you a link to choose a new one."
+      message="We will email you a link to choose a new one."
       below={<Button look="text" label="Back to sign-in" onPress={() => goTo('/sign-in')} />}
     >
       <FormText

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { FeesPanel } from '@/components/finance/fees-panel';
@@ -19,10 +19,10 @@ export function ManagementScreen() {
   const go = useGo();
   // A link to an invoice or a fee opens beside its own list.
   const [opened] = useState(useStudioRoute()[1]);
-  const [view, setView] = useViewState<keyof typeof PANELS>(
-    'management',
-    opened === 'invoices' || opened === 'fees' ? PANELS_BY_ROUTE[opened] : 'KPIs',
-  );
+  const linked = opened === 'invoices' || opened === 'fees' ? PANELS_BY_ROUTE[opened] : undefined;
+  const [view, setView] = useViewState<keyof typeof PANELS>('management', linked ?? 'KPIs');
+  const followLink = useEffectEvent(() => linked && setView(linked));
+  useEffect(() => followLink(), []);
   const Panel = PANELS[view];
 
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { HomeHeader } from '@/components/home/home-header';
 import { HomeOverview } from '@/components/home/home-overview';
+import { ScreenTitle } from '@/components/layout/page-title';
 import { ScreenBody } from '@/components/layout/screen';
 import { SearchResults } from '@/components/search/search-results';
 import { SearchField } from '@/components/ui/search-field';
@@ -12,6 +13,7 @@ export function HomeScreen() {
 
   return (
     <View className="flex-1 bg-page">
+      <ScreenTitle title="Home" />
       <ScreenBody>
         <View className="gap-4 pt-2">
           <HomeHeader />

@@ -61,7 +61,7 @@ export function MyHoursScreen() {
           <WeekCard monday={week.from} entries={records} />
         ) : (
           <EmptyState icon="time-outline" message="You have logged no time in this week.">
-            <Button label="Add hours" onPress={logTime} />
+            <Button icon="add" label="Add hours" onPress={logTime} />
           </EmptyState>
         )}
         {groupBy(records, (entry) => entry.day).map((entries) => (

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { FormChips, FormText } from '@/components/ui/form-fields';
 import { FormSelect } from '@/components/ui/form-select';
 import { Notice } from '@/components/ui/notice';
+import { NO_PROJECT } from '@/constants/projects';
 import { useProjectOptions } from '@/hooks/projects/use-project-options';
 import { useRecordForm } from '@/hooks/records/use-record-form';
 import { useTask } from '@/hooks/use-task';
@@ -74,7 +75,7 @@ function PieceForm({ piece }: PieceFormProps) {
         control={control}
         name="projectId"
         label="Project"
-        options={[{ value: null, label: 'No project' }, ...projects]}
+        options={[NO_PROJECT, ...projects]}
       />
       <FormText
         control={control}

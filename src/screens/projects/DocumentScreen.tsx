@@ -1,15 +1,11 @@
-import { Screen } from '@/components/layout/screen';
 import { OpenablePhoto } from '@/components/projects/openable-photo';
 import { ProjectLinkRow } from '@/components/projects/project-link-row';
 import { Ownership } from '@/components/records/ownership';
 import { RecordGate } from '@/components/records/record-gate';
-import { WaitingChanges } from '@/components/records/waiting-changes';
+import { RecordScreen } from '@/components/records/record-screen';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { useOpenFile } from '@/hooks/projects/use-open-file';
-import { useDeleteRecord } from '@/hooks/records/use-delete-record';
-import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
 import { dayIn, formatDay } from '@domain/rules/dates';
@@ -19,30 +15,18 @@ import type { ProjectDocument } from '@domain/schemas/projects';
 type DocumentDetailProps = { document: ProjectDocument };
 
 function DocumentDetail({ document }: DocumentDetailProps) {
-  const { id, name, file, projectId } = document;
+  const { name, file, projectId } = document;
   const { studio } = useStudio();
   const uploader = useRecord('members', document.createdBy);
-  const go = useGo();
-  const projectRoute = `projects/${projectId}`;
   const opening = useOpenFile(file);
-  const deleting = useDeleteRecord('documents', document, {
-    onDeleted: () => go.back(projectRoute),
-  });
 
   return (
-    <Screen
-      eyebrow="Document"
+    <RecordScreen
+      collection="documents"
+      record={document}
       title={name}
-      backTo={projectRoute}
-      actions={
-        <IconButton
-          icon="create-outline"
-          label="Edit"
-          onPress={() => go.to(`projects/documents/${id}/edit`)}
-        />
-      }
+      backTo={`projects/${projectId}`}
     >
-      <WaitingChanges recordId={id} />
       {file.mime.startsWith('image/') && <OpenablePhoto photo={file} />}
       <Button icon="open-outline" label="Open" onPress={opening.run} isBusy={opening.isBusy} />
       <RowGroup>
@@ -59,13 +43,7 @@ function DocumentDetail({ document }: DocumentDetailProps) {
         <ProjectLinkRow projectId={projectId} />
       </RowGroup>
       <Ownership collection="documents" record={document} />
-      <Button
-        look="danger"
-        label="Delete document"
-        onPress={deleting.run}
-        isBusy={deleting.isBusy}
-      />
-    </Screen>
+    </RecordScreen>
   );
 }
 

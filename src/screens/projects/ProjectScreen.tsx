@@ -2,9 +2,8 @@ import { View } from 'react-native';
 
 import { AskAboutButton } from '@/components/assistant/ask-about-button';
 import { ProjectFinance } from '@/components/finance/project-finance';
-import { Screen } from '@/components/layout/screen';
+import { ArchiveButton } from '@/components/projects/archive-button';
 import { NoteDraftRow } from '@/components/projects/note-draft-row';
-import { ProjectClosing } from '@/components/projects/project-closing';
 import { ProjectDeadlines } from '@/components/projects/project-deadlines';
 import { ProjectDocuments } from '@/components/projects/project-documents';
 import { ProjectFacts } from '@/components/projects/project-facts';
@@ -13,12 +12,15 @@ import { ProjectPhases } from '@/components/projects/project-phases';
 import { ProjectSummary } from '@/components/projects/project-summary';
 import { Ownership } from '@/components/records/ownership';
 import { RecordGate } from '@/components/records/record-gate';
-import { WaitingChanges } from '@/components/records/waiting-changes';
-import { IconButton } from '@/components/ui/icon-button';
+import { RecordScreen } from '@/components/records/record-screen';
 import { ShortcutRow } from '@/components/ui/shortcut-row';
 import { ProjectAssets } from '@/components/visuals/project-assets';
 import { usePlanningView } from '@/hooks/planning/use-planning-view';
 import { useGo } from '@/hooks/use-go';
+import { useRecords } from '@/hooks/use-records';
+import { findDeadlines } from '@domain/queries/deadlines';
+import { findDocuments } from '@domain/queries/documents';
+import { describeProjectDeletion } from '@domain/rules/project-deletion';
 import type { Project } from '@domain/schemas/projects';
 
 type ProjectDetailProps = { project: Project };
@@ -29,24 +31,20 @@ function ProjectDetail({ project }: ProjectDetailProps) {
   const planning = usePlanningView();
   const addNote = () => go.to(`projects/${id}/new-note`);
   const addDeadline = () => go.to(`projects/${id}/new-deadline`);
+  const consequence = describeProjectDeletion({
+    documents: findDocuments(useRecords('documents'), { projectId: id }).length,
+    deadlines: findDeadlines(useRecords('deadlines'), { projectId: id }).length,
+  });
 
   return (
-    <Screen
-      eyebrow="Project"
+    <RecordScreen
+      collection="projects"
+      record={project}
       title={name}
       backTo="projects"
-      actions={
-        <>
-          <AskAboutButton mention={{ type: 'project', id, label: name }} />
-          <IconButton
-            icon="create-outline"
-            label="Edit"
-            onPress={() => go.to(`projects/${id}/edit`)}
-          />
-        </>
-      }
+      consequence={consequence}
+      actions={<AskAboutButton mention={{ type: 'project', id, label: name }} />}
     >
-      <WaitingChanges recordId={id} />
       <NoteDraftRow projectId={id} onPress={addNote} />
       <View className="gap-2">
         <ProjectSummary project={project} />
@@ -70,8 +68,8 @@ function ProjectDetail({ project }: ProjectDetailProps) {
       <ProjectAssets projectId={id} />
       <ProjectFinance project={project} />
       <Ownership collection="projects" record={project} />
-      <ProjectClosing project={project} />
-    </Screen>
+      <ArchiveButton project={project} />
+    </RecordScreen>
   );
 }
 

@@ -43,7 +43,7 @@ function Balance() {
         </Text>
         <View className="flex-row flex-wrap gap-y-3 border-t border-hairline pt-3">
           {PRICES.map(([item, price]) => (
-            <View key={item} className="w-1/3">
+            <View key={item} className="w-1/3 pr-2">
               <Text variant="title">{price}</Text>
               <Text variant="caption">{item}</Text>
             </View>

@@ -27,7 +27,7 @@ export function ProfileScreen() {
             <GroupRow
               icon="key-outline"
               title="Change password"
-              caption="Mails you a link to choose a new one."
+              caption="Emails you a link to choose a new one."
               onPress={resetting.run}
             />
           )}

@@ -6,7 +6,7 @@ import type { NoteFields } from '@domain/schemas/projects';
 // Each part is saved by itself, so that a keystroke does not write the photos again.
 type DraftParts = { fields: NoteFields | null; waitingPhotos: LocalFile[] };
 
-export type NoteDraft = DraftParts & { refusedParts: (keyof DraftParts)[] };
+type NoteDraft = DraftParts & { refusedParts: (keyof DraftParts)[] };
 
 export const NO_NOTE_DRAFT: NoteDraft = { fields: null, waitingPhotos: [], refusedParts: [] };
 

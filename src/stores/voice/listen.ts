@@ -81,7 +81,7 @@ export function startListening(grip: Listening['grip']) {
     learnSetup().catch((error: unknown) => console.warn('Could not ask about voice', error));
 }
 
-export function listenAgain() {
+function listenAgain() {
   startListening('free');
 }
 

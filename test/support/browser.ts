@@ -23,7 +23,8 @@ export const field = (page, label) =>
 export const text = (page, words) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-export const openTab = (page, name) => button(page.getByRole('navigation'), name).click();
+export const openTab = (page, name) =>
+  button(page.getByRole('navigation'), new RegExp(`^${name}`)).click();
 
 type Fixtures = {
   studio: TestStudio;

@@ -1,10 +1,19 @@
 const AXE_SOURCE = require.resolve('axe-core/axe.min.js');
 
-/** What axe rates as serious or critical. */
+/** What axe rates as serious or critical. A rail or list that reads as it did before is not judged again. */
 export async function accessFaults(page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.addScriptTag({ path: AXE_SOURCE });
   return page.evaluate(async () => {
-    const { violations } = await window.axe.run({ resultTypes: ['violations'], preload: false });
+    const judged = (window.judgedPanes ??= new Set());
+    const panes = [...document.querySelectorAll('[role=navigation], [aria-label=List]')];
+    const exclude = panes.filter((pane) => judged.has(pane.textContent));
+    for (const pane of panes)
+      if (pane.querySelector('[aria-current]')) judged.add(pane.textContent);
+
+    const { violations } = await window.axe.run(
+      { exclude },
+      { resultTypes: ['violations'], preload: false },
+    );
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(

@@ -32,7 +32,7 @@ const sequences = fc
 async function play(steps) {
   const studio = await createStudio({ autonomy: 'auto_internal', creditBalance: 17 });
   const lead = await studio.add('leads', { name: 'Canal Loft', email: 'canal@loft.example' });
-  const job = renderOf(await uploadPhoto(studio, studio.member));
+  const job = renderOf(await uploadPhoto(studio, studio.owner));
   const mailOf = (subject) => ({
     kind: 'mail.send',
     payload: { collection: 'leads', id: lead.id, subject, body: 'Hello' },

@@ -1,3 +1,5 @@
+import '@test/support/backend';
+
 import { expect, test } from 'vitest';
 
 import { caseFileSchema } from '@test/eval/case-file';

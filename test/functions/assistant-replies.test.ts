@@ -135,7 +135,7 @@ test('the sweep fails a reply whose worker died, and leaves a young one', async 
   await replyRef(chat, stuck.id).create(blankReply(stuck, Date.now() - (REPLY_MAX_SEC + 1) * 1000));
   await replyRef(chat, young.id).create(blankReply(young, Date.now()));
 
-  await failStuckReplies(studio.ports);
+  await failStuckReplies();
 
   expect(await chat.replyTo(stuck)).toMatchObject({
     state: 'failed',

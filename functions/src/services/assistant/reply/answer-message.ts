@@ -35,7 +35,8 @@ export async function answerMessage(
   if (!admission?.shouldAnswer) return;
 
   const ref = replyRef(place, message.id);
-  const blank = blankReply(message, ports.now());
+  // A worker lives in real time, whatever day the studio's clock is set to.
+  const blank = blankReply(message, Date.now());
   const claiming = lastUpdateTime ? ref.update(blank, { lastUpdateTime }) : ref.create(blank);
   const claimed = await claiming.catch(nullIfOvertaken);
   if (!claimed) return;

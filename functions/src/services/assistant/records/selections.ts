@@ -5,6 +5,7 @@ import { findProjects } from '@domain/queries/projects';
 import { foldText } from '@domain/queries/search';
 import type { Day } from '@domain/rules/dates';
 import { toMinor } from '@domain/rules/money';
+import { projectProgress } from '@domain/rules/progress';
 import type { Deal, DealStage, Lead, LeadStatus } from '@domain/schemas/crm';
 import type { Deadline, Project, ProjectStatus } from '@domain/schemas/projects';
 
@@ -49,15 +50,21 @@ export function selectDeals(
   );
 }
 
-type ProjectSelection = { statuses?: ProjectStatus[]; client?: string; owner?: string };
+type ProjectSelection = {
+  statuses?: ProjectStatus[];
+  client?: string;
+  owner?: string;
+  above?: number;
+  below?: number;
+};
 
 export function selectProjects(
   projects: readonly Project[],
-  { statuses = [], client, owner }: ProjectSelection,
+  { statuses = [], client, owner, above = -Infinity, below = Infinity }: ProjectSelection,
 ) {
-  return (statuses.length > 0 ? statuses : ['current' as const]).flatMap((status) =>
-    findProjects(projects, { status, clientId: client, ownerId: owner }),
-  );
+  return (statuses.length > 0 ? statuses : ['current' as const])
+    .flatMap((status) => findProjects(projects, { status, clientId: client, ownerId: owner }))
+    .filter(({ phases }) => projectProgress(phases) > above && projectProgress(phases) < below);
 }
 
 export const DEADLINE_STATES = ['open', 'overdue', 'done', 'any'] as const;

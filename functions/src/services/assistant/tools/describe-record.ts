@@ -9,7 +9,7 @@ import { bullets, linkTo, paragraphs } from '@server/services/assistant/wording/
 import { FACTS_OF } from '@server/services/assistant/wording/record-facts';
 import { memberName } from '@server/services/assistant/wording/record-lines';
 
-const DETAILS = [
+export const DETAILS = [
   'phone',
   'email',
   'address',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isOpenDeal } from '@domain/queries/deals';
 import { groupBy } from '@domain/rules/group-by';
 import { formatMoney, formatTotals, toMinor, totalByCurrency } from '@domain/rules/money';
 import { sumOf } from '@domain/rules/sum';
@@ -63,11 +64,13 @@ export const findDeals = defineTool({
     const { currency } = turn.studio;
     const money = (amount: number) => formatMoney(toMinor(amount, currency), currency);
     const period = sayPeriod(filter, turn.today);
+    const isOpen = stages.some((stage) => isOpenDeal({ stage }));
     const list = {
       type: 'deals' as const,
       records: deals,
+      adjective: isOpen ? undefined : eitherOf(stages),
       qualifiers: [
-        eitherOf(stages).replace(/^(proposal|negotiation)/, 'in $1'),
+        isOpen && `in ${eitherOf(stages)}`,
         contact && 'with that contact',
         owner && `owned by ${memberName(turn, owner)}`,
         above !== undefined && `above ${money(above)}`,
@@ -79,9 +82,21 @@ export const findDeals = defineTool({
       lineOf: dealLine.bind(null, turn),
     };
 
-    const byValue = deals.toSorted((a, b) => b.value - a.value);
-    const single = show === 'largest' ? byValue[0] : show === 'smallest' && byValue.at(-1);
-    if (single) return singledOut(list, show, single);
+    if ((show === 'largest' || show === 'smallest') && deals.length > 0) {
+      const sign = show === 'largest' ? -1 : 1;
+      // Amounts in different currencies cannot be compared.
+      const groups = groupBy(
+        deals.toSorted((a, b) => sign * (a.value - b.value)),
+        (deal) => deal.currency,
+      );
+      const results = groups.map(([deal]) =>
+        singledOut(list, groups.length > 1 ? `${show} ${deal.currency}` : show, deal),
+      );
+      return {
+        text: paragraphs(...results.map(({ text }) => text)),
+        focus: results.flatMap(({ focus }) => focus ?? []),
+      };
+    }
 
     const result = listing(turn, list);
     const text = paragraphs(

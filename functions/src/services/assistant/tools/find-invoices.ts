@@ -74,13 +74,21 @@ export const findInvoices = defineTool({
     if (invoices.length === 0) return { text: `${opening} no ${noun}s${scope}.`, focus: [] };
 
     const isOwed = state === 'unpaid' || state === 'overdue';
-    const totals = totalByCurrency(invoices, isOwed ? balanceOf : ({ amount }) => amount);
+    const counted = invoices.filter(({ status }) => state === 'draft' || status !== 'draft');
+    const totals = totalByCurrency(
+      counted,
+      isOwed ? balanceOf : ({ amount, credited }) => amount - credited,
+    );
     const total = formatTotals(totals, turn.studio.currency);
+    const isNet = counted.length < invoices.length || counted.some(({ credited }) => credited > 0);
+    const sum = isOwed
+      ? `with ${total} owed`
+      : `for ${total} in total${isNet ? ', not counting drafts or what was credited' : ''}`;
     const projects = await turn.records.of('projects');
 
     return {
       text: paragraphs(
-        `${opening} ${countOf(invoices.length, noun)}${scope}, ${isOwed ? `with ${total} owed` : `for ${total} in total`}.`,
+        `${opening} ${countOf(invoices.length, noun)}${scope}, ${sum}.`,
         bullets(invoices, (invoice) => invoiceLine(turn, invoice, projects)),
         sayDetail(turn, invoices),
       ),

@@ -21,8 +21,10 @@ export const findProjects = defineTool({
     statuses: z.array(z.enum(PROJECT_STATUSES)).optional(),
     client: z.string().optional(),
     owner: z.string().optional(),
+    above: z.number().optional().describe('percent complete'),
+    below: z.number().optional(),
   }),
-  async run(turn, { show, statuses = [], ...filter }) {
+  async run(turn, { show, statuses = [], above, below, ...filter }) {
     const owner = await idOf(turn, 'members', filter.owner);
     const client = await idOf(turn, 'contacts', filter.client);
     const states = eitherOf(statuses.map(sayStatus));
@@ -30,10 +32,18 @@ export const findProjects = defineTool({
 
     return listing(turn, {
       type: 'projects',
-      records: selectProjects(await turn.records.of('projects'), { statuses, owner, client }),
+      records: selectProjects(await turn.records.of('projects'), {
+        statuses,
+        owner,
+        client,
+        above,
+        below,
+      }),
       adjective: followsNoun ? undefined : states,
       qualifiers: [
         followsNoun && states,
+        above !== undefined && `more than ${above}% complete`,
+        below !== undefined && `less than ${below}% complete`,
         client && 'for that client',
         owner && `owned by ${memberName(turn, owner)}`,
       ],

@@ -36,7 +36,11 @@ export const recordPayment = defineTool({
 
     const minor = amount === undefined ? undefined : toMinor(amount, invoice.currency);
     return requestActions(turn, 'payment.record', 'invoices', [
-      { payload: { invoiceId: invoice.id, amount: minor, paidOn } },
+      {
+        payload: { invoiceId: invoice.id, amount: minor, paidOn },
+        done: () =>
+          `I recorded a payment of ${formatMoney(minor ?? balanceOf(invoice), invoice.currency)} on ${linkTo(turn, 'invoices', invoice)}.`,
+      },
     ]);
   },
 });

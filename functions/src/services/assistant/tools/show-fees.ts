@@ -52,9 +52,12 @@ export const showFees = defineTool({
 
     const over = reports.filter(isOver);
     const shown = onlyOver && !project ? over : reports;
+    const noneOver = reports.some(({ fee }) => fee.amount > 0)
+      ? 'No hours are over their fee.'
+      : 'No fee has been set.';
     const verdict =
       over.length === 0
-        ? 'No hours are over their fee.'
+        ? noneOver
         : `Hours are over the fee, or a phase’s share of it, on ${countOf(over.length, 'project')}.`;
     return {
       text: paragraphs(

@@ -50,7 +50,7 @@ export const updateRecords = defineTool({
       const news = await sayFields(turn, type, record, fields);
       return {
         payload: { collection: type, id: record.id, fields },
-        done: () => `I updated ${linkTo(turn, type, record)}: its ${news}.`,
+        done: () => `I updated ${linkTo(turn, type, record)}: the ${news}.`,
       };
     });
     return requestActions(turn, 'record.update', type, await Promise.all(wishes));

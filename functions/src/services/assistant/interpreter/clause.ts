@@ -20,7 +20,7 @@ export class Clause {
     this.mood = moodOf(terms);
     this.verb = this.mood === 'order' ? headOf(terms) : undefined;
     // "Please do mark it" is no question.
-    if (this.verb && says(this.before(this.verb), 'do')) this.use(this.before(this.verb));
+    if (this.verb && says(this.before(this.verb), 'do', 'only')) this.use(this.before(this.verb));
   }
 
   /** The terms not yet taken that have one of the cues. */

@@ -2,63 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { MESSAGE_MAX_CHARS } from '@domain/limits/conversations';
-import { interpret } from '@server/services/assistant/interpreter/interpret';
 import { DOUBTS } from '@server/services/assistant/interpreter/vocabulary/doubts';
 import { GRAMMAR } from '@server/services/assistant/interpreter/vocabulary/grammar';
 import { NOUNS } from '@server/services/assistant/interpreter/vocabulary/nouns';
 import { TOPICS } from '@server/services/assistant/interpreter/vocabulary/topics';
 import { VERBS } from '@server/services/assistant/interpreter/vocabulary/verbs';
-import { memorySchema } from '@server/services/assistant/memory';
-
-const me = { id: 'freya', name: 'Freya Lund', role: 'owner', active: true };
-const SCENE = {
-  studio: { name: 'Lund', timeZone: 'Europe/Dublin', currency: 'EUR' },
-  me,
-  members: [me, { id: 'will', name: 'Will Ashby', role: 'member', active: true }],
-  today: '2026-10-13',
-  memory: memorySchema.parse({}),
-  hasAttachments: false,
-  leads: [{ id: 'lead', name: 'Gate Lodge', status: 'new', source: '', createdAt: 0 }],
-  contacts: [{ id: 'june', name: 'June Carver', company: '', email: 'june@carver.example' }],
-  deals: [
-    {
-      id: 'deal',
-      title: 'Hotel spa',
-      stage: 'proposal',
-      value: 100,
-      currency: 'EUR',
-      contactId: 'june',
-      expectedClose: null,
-    },
-  ],
-  projects: [
-    {
-      id: 'project',
-      name: 'Glebe House',
-      clientId: 'june',
-      status: 'active',
-      phases: [{ id: 'one', name: 'Detailing', percent: 0 }],
-    },
-  ],
-  deadlines: [
-    {
-      id: 'deadline',
-      title: 'Fire certificate',
-      projectId: 'project',
-      dueAt: '2026-10-08',
-      done: false,
-    },
-  ],
-  documents: [],
-};
-
-function changesIn(text) {
-  const { steps } = interpret({ text, pins: [] }, SCENE);
-  expect(steps.length).toBeGreaterThan(0);
-  return steps.filter(
-    (step) => typeof step !== 'string' && !/^(find|describe|show|brief)/.test(step.tool),
-  );
-}
+import { changesIn } from '@test/support/interpreter-scene';
 
 const ORDERS = [
   'delete Gate Lodge',
@@ -91,6 +40,8 @@ test('padding never gets in the way of an order or of news', () => {
         '_, thanks!',
         'When you get a chance, _.',
         'Right then, go ahead and _ for me',
+        'Before I forget, _',
+        'Sorry to bother you, can I get you to _?',
       ],
       ORDERS,
     ),
@@ -122,6 +73,22 @@ test('a question, a negation, a condition, a plan or hearsay never changes anyth
         '_ - never mind',
         'Next week, _',
         'I’ll ring her and _',
+        '_. Oops, wrong one.',
+        '_. Scratch that.',
+        '_. Nix that.',
+        '_. Cancel.',
+        '_, but ask me first',
+        '_. Let me think.',
+        '_. Maybe later.',
+        '_. Is that wise?',
+        '_. What would that do?',
+        '_. Do it next week.',
+        '_, Will says',
+        'Translate into Irish: _',
+        'This is only a test. _',
+        'Never do the following. _',
+        'Check with Will and then _',
+        'In future, _',
       ],
       ORDERS,
     ),
@@ -137,6 +104,8 @@ test('a question, a negation, a condition, a plan or hearsay never changes anyth
         '_, I think',
         'Will says _',
         'Suppose _',
+        '_. That’s a lie.',
+        'Best case, _',
       ],
       NEWS,
     ),

@@ -2,6 +2,7 @@ import { completeRequest, isNo, isYes } from '@server/services/assistant/interpr
 import { readClause, type Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf } from '@server/services/assistant/interpreter/reading/mood';
 import { readTerms } from '@server/services/assistant/interpreter/reading/read-terms';
+import { repaired } from '@server/services/assistant/interpreter/reading/repairs';
 import { splitClauses } from '@server/services/assistant/interpreter/reading/split-clauses';
 import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
 import {
@@ -16,6 +17,7 @@ import type { Ref, Request } from '@server/services/assistant/memory';
 
 /** More than this is a pasted text, whose sentences are not the user's requests. */
 const CLAUSES_MAX = 8;
+const REPAIRS_MAX = 3;
 
 /**
  * What "it" means in the next clause; after anything unclear, nothing.
@@ -59,6 +61,24 @@ function readClauses(clauses: Term[][], text: string, scene: Scene) {
   };
 }
 
+function readAsMeant(
+  request: Request,
+  terms: Term[],
+  scene: Scene,
+  repairsLeft = REPAIRS_MAX,
+): Interpretation {
+  const meant = repairsLeft > 0 && repaired(request, terms);
+  if (meant) return readAsMeant(meant, readTerms(meant, scene), scene, repairsLeft - 1);
+
+  const clauses = splitClauses(terms);
+  const { readings, focus } =
+    clauses.length > CLAUSES_MAX
+      ? { readings: [], focus: [] }
+      : readClauses(clauses, request.text, scene);
+  const response = respond(readings, request);
+  return { ...response, memory: { focus, ...response.memory } };
+}
+
 /** What a message asks for, as tool calls and things to say. It is pure: the tools do the rest. */
 export function interpret(request: Request, scene: Scene): Interpretation {
   const terms = readTerms(request, scene);
@@ -70,11 +90,5 @@ export function interpret(request: Request, scene: Scene): Interpretation {
   if (completed)
     return interpret(completed, { ...scene, memory: { ...scene.memory, question: null } });
 
-  const clauses = splitClauses(terms);
-  const { readings, focus } =
-    clauses.length > CLAUSES_MAX
-      ? { readings: [], focus: [] }
-      : readClauses(clauses, request.text, scene);
-  const response = respond(readings, request);
-  return { ...response, memory: { focus, ...response.memory } };
+  return readAsMeant(request, terms, scene);
 }

@@ -3,7 +3,7 @@ import type { Change, Query } from '@server/services/assistant/interpreter/meani
 import { EXAMPLES } from '@server/services/assistant/interpreter/queries/studio';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { isVerb } from '@server/services/assistant/interpreter/reading/mood';
-import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { isSure, isVetoed } from '@server/services/assistant/interpreter/restraint';
 import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Memory, Request, StoredCall } from '@server/services/assistant/memory';
@@ -75,12 +75,30 @@ function sayUnread(readings: Reading[]) {
 
 /** An answer says so where it may be taken for a change, or for narrower than it is. */
 function answerSteps({ clause, unread }: Reading, { calls }: Query): Step[] {
+  const isList = calls.every(({ tool }) => tool.startsWith('find'));
+  // A list that lost its "not" would hold the very records that were to be left out.
+  const isInverted = unread.some((term) => {
+    const filter = clause.after(term, 'preposition', 'article', 'owner', 'source', 'due');
+    return (
+      (says(term, 'not', 'isnt', 'arent') || is(term, 'except')) &&
+      filter &&
+      is(filter, 'name', 'channel', 'when') &&
+      !clause.isFree(filter)
+    );
+  });
+  if (isList && isInverted && clause.terms.some((term) => is(term, 'plural', 'wh')))
+    return [
+      'I cannot leave records out of a list that way. These are the ones that you ruled out.',
+      ...calls,
+    ];
+
   const namesRecord = clause.terms.some((term) => is(term, 'name'));
   if (clause.mood !== 'question' && unread.length > 0 && (namesRecord || clause.verb))
     return [`${UNCHANGED} This is how things stand.`, ...calls];
 
-  const limits = unread.filter((term) => is(term, 'when', 'span', 'number', 'except', 'name'));
-  const isList = calls.every(({ tool }) => tool.startsWith('find'));
+  const limits = unread.filter((term) =>
+    is(term, 'when', 'span', 'number', 'percent', 'except', 'name'),
+  );
   return isList && limits.length > 0
     ? [...calls, `I could not narrow that by ${quoted(limits)}.`]
     : calls;

@@ -2,6 +2,7 @@ import type { Change } from '@server/services/assistant/interpreter/meaning';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { isPutInDoubt } from '@server/services/assistant/interpreter/remarks';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { type Cue, DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
@@ -14,7 +15,10 @@ const leaves = ({ unread }: Reading, ...cues: Cue[]) => unread.some((term) => is
 /** "…actually, don't", "…never mind", "…but don't record it yet". */
 function takesBack(later: Reading, { clause }: Reading) {
   const { terms } = later.clause;
-  if (terms.some((term) => is(term, 'retract'))) return true;
+  const { verb: order } = later.clause;
+  const isBareCancel =
+    is(order, 'vague') && terms.every((term) => term === order || is(term, ...GLUE));
+  if (terms.some((term) => is(term, 'retract')) || is(order, 'undo') || isBareCancel) return true;
   const not = terms.findIndex((term) => is(term, 'not'));
   if (not < 0 || (later.meaning?.kind === 'change' && !leaves(later, 'not'))) return false;
 
@@ -106,6 +110,15 @@ export function isVetoed(readings: Reading[], at: number) {
     told.some(setsCondition) ||
     (isNews && (isChecked || told.some((other) => leaves(other, 'hedge', 'hearsay')))) ||
     readings.slice(0, at).some(framesAllAfter) ||
+    // "…, scratch that" is about this message, and not about the one before.
+    (is(reading.clause.verb, 'undo') &&
+      readings
+        .slice(0, at)
+        .some(({ clause, meaning }) =>
+          clause.verb
+            ? !is(clause.verb, 'undo')
+            : meaning?.kind === 'change' && clause.leftovers().length === 0,
+        )) ||
     (earlier !== undefined && governs(earlier, reading)) ||
     readings.slice(at + 1).some((later) => takesBack(later, reading))
   );
@@ -123,7 +136,14 @@ function isPadding({ clause, unread }: Reading) {
       const isOutside =
         term.end <= start ||
         (term.start >= end &&
-          !is(clause.before(term, 'article'), 'preposition', 'unknown', 'when', 'number', 'span'));
+          !is(
+            clause.before(term, 'article', 'possessive'),
+            'preposition',
+            'unknown',
+            'when',
+            'number',
+            'span',
+          ));
       const touchesName = is(clause.before(term, 'possessive'), 'name') || term.isProper;
       return is(term, 'unknown') && isOutside && !touchesName;
     })
@@ -132,7 +152,8 @@ function isPadding({ clause, unread }: Reading) {
 
 /** Whether enough was understood to act without asking. */
 export function isSure(readings: Reading[], reading: Reading, { care }: Change) {
-  if (reading.clause.has('suggestion')) return false;
+  if (reading.clause.has('suggestion') || isPutInDoubt(readings, readings.indexOf(reading)))
+    return false;
   if (care === 'bulk') return readings.every(({ unread }) => unread.length === 0);
   if (care === 'confirm') return false;
   // A detail that was not understood would be missing from the record.

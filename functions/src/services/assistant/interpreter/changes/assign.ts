@@ -16,6 +16,14 @@ function findReceiver(clause: Clause) {
 
 export const assign: Pattern = (clause, scene) => {
   const receiver = findReceiver(clause);
+  // "Pass me the report" asks to see it.
+  if (
+    says(clause.verb, 'hand', 'pass') &&
+    receiver &&
+    says(receiver, 'me') &&
+    clause.before(receiver) === clause.verb
+  )
+    return undefined;
   const movesToPerson =
     receiver && says(clause.before(receiver), 'to') && says(clause.verb, 'move', 'switch');
   const namesOwner =

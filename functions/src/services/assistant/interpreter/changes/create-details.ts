@@ -6,8 +6,8 @@ import { takeAmount } from '@server/services/assistant/interpreter/slots/amount'
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import {
   phraseAfter,
-  takeText,
   restAfter,
+  takeText,
 } from '@server/services/assistant/interpreter/slots/free-text';
 import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
 import { takeSource } from '@server/services/assistant/interpreter/slots/source';
@@ -134,7 +134,8 @@ const readDay: DetailReader = (clause) => {
 
 const readValue: DetailReader = (clause, { studio }) => {
   const isAnnounced = (term: Term) =>
-    is(clause.before(term, 'colon', 'be'), 'value', 'preposition', 'comma') &&
+    (is(clause.before(term, 'colon', 'be'), 'value', 'preposition', 'comma') ||
+      /\d\d00$/.test(term.words)) &&
     !clause.after(term)?.isProper;
   const term = clause.find('money') ?? clause.all('number').find(isAnnounced);
   const value = takeAmount(clause, studio.currency, term);

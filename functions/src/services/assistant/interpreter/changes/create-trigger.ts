@@ -22,7 +22,14 @@ function namesNewRecord(clause: Clause, kind: Term) {
     return isAnnounced && (!is(kind, 'plural') || is(clause.after(kind), 'colon'));
   }
 
-  const preposition = clause.before(kind, 'article', 'my', 'filler', 'new');
+  const preposition = clause.before(
+    kind,
+    'article',
+    'my',
+    'filler',
+    'new',
+    ...(clause.has('quote') ? (['name'] as const) : []),
+  );
   const joinsList = is(kind, 'plural')
     ? says(preposition, 'to', 'in', 'into', 'on', 'as')
     : says(preposition, 'as');

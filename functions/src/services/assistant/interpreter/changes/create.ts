@@ -85,6 +85,20 @@ function takeNames(clause: Clause, creation: Creation, run: Term[]): string[] {
   ].filter(Boolean);
 }
 
+/** "Add a column to the leads" and "create a contact form" name nobody. */
+function isCommonNoun(
+  clause: Clause,
+  { type, anchor, isSeveral }: Creation,
+  [first, second]: Term[],
+) {
+  if (!first || first.isProper || type === 'deadlines') return false;
+  const before = clause.before(first);
+  return (
+    (isSeveral && says(before, 'a', 'an')) ||
+    (!second && (before === anchor || is(first, 'filler')))
+  );
+}
+
 export const create: Pattern = (clause, scene) => {
   const creation = takeCreation(clause);
   if (!creation) return undefined;
@@ -110,6 +124,7 @@ export const create: Pattern = (clause, scene) => {
   if (owner) clause.takeAll('owner');
 
   const run = findName(clause, creation);
+
   const isPlainlyNamed =
     clause.mood === 'order' ||
     run[0]?.isProper ||
@@ -143,6 +158,6 @@ export const create: Pattern = (clause, scene) => {
     calls: [{ tool: 'createRecords', input: { type, records, owner: owner?.id } }],
     summary: `add ${isRepeat ? 'a second' : 'a'} ${noun} called ${allOf(names.map((name) => `“${name}”`))}`,
     targets: names.map((id) => ({ type, id, isPlanned: true })),
-    care: isRepeat || !isPlainlyNamed ? 'confirm' : 'strict',
+    care: isRepeat || !isPlainlyNamed || isCommonNoun(clause, creation, run) ? 'confirm' : 'strict',
   };
 };

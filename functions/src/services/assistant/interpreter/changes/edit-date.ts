@@ -56,7 +56,7 @@ export const readDateEdit: EditReader = (clause, scene) => {
   const isSaidDue = clause.has('due') || (clause.has('be') && (isNow || clause.has('deadlines')));
   const isMove = term?.span
     ? isPushed || says(clause.verb, 'add')
-    : isSaidDue || (isGoal && (isPushed || clause.mood === 'order'));
+    : isSaidDue || (isGoal && (isPushed || /\W/.test(lead?.text ?? '') || clause.mood === 'order'));
   if (
     !term ||
     !isMove ||

@@ -31,9 +31,16 @@ const TYPES_WITH = {
   project: ['deadlines'],
 } as const satisfies Partial<Record<keyof FieldsInput, readonly RecordType[]>>;
 
-function setTo(field: keyof typeof TYPES_WITH, value: string, shown = value): Edit {
+function setTo(
+  field: keyof typeof TYPES_WITH,
+  value: string,
+  { shown = value, isUnsure = false } = {},
+): Edit {
   const words = value ? `so that its ${field} is “${shown}”` : `so that it has no ${field}`;
-  return { types: TYPES_WITH[field], applyTo: () => ({ fields: { [field]: value }, words }) };
+  return {
+    types: TYPES_WITH[field],
+    applyTo: () => ({ fields: { [field]: value }, words, isUnsure: isUnsure || isStandIn(value) }),
+  };
 }
 
 function readReach(field: 'email' | 'phone'): EditReader {
@@ -41,7 +48,8 @@ function readReach(field: 'email' | 'phone'): EditReader {
     takeFormer(clause, `${field}Value`);
     const value = clause.take(`${field}Value`);
     const label = clause.find(field);
-    if (!value || (!label && clause.mood === 'statement')) return undefined;
+    if (!value || (label ? is(clause.before(label, 'new'), 'my') : clause.mood === 'statement'))
+      return undefined;
 
     clause.use(
       label &&
@@ -55,6 +63,9 @@ function readReach(field: 'email' | 'phone'): EditReader {
     return setTo(field, value.text);
   };
 }
+
+/** "Something better" and "the new one" stand for a text that was not given. */
+const isStandIn = (text: string) => /^(something|anything|whatever)\b|\bone$/.test(text);
 
 /** The "to" or "is" after which the new text stands. */
 function pivotAfter(clause: Clause, label: Term) {
@@ -73,7 +84,9 @@ const readNewName: EditReader = (clause) => {
   if (!name) return undefined;
 
   clause.use(label, pivot);
-  return setTo('name', name);
+  // "Its name is misspelt" gives no name.
+  const isRemark = clause.mood === 'statement' && !called && !rest[0]?.isProper;
+  return setTo('name', name, { isUnsure: isRemark });
 };
 
 function readText(field: 'company' | 'address'): EditReader {
@@ -113,8 +126,12 @@ const readSource: EditReader = (clause, scene) => {
 /** "Remove her phone number" empties a field, and deletes nobody. */
 export const readClearing: EditReader = (clause) => {
   const fields = ['email', 'phone', 'source', 'company', 'address'] as const;
+  // "The email from Ann" may be a letter, and not her address.
+  const isUnsure = clause
+    .all('letter')
+    .some((term) => !is(clause.before(term), 'possessive', 'it', 'them', 'name'));
   const field = is(clause.verb, 'remove') && fields.find((one) => clause.takeAll(one));
-  return field ? setTo(field, '') : undefined;
+  return field ? setTo(field, '', { isUnsure }) : undefined;
 };
 
 const readLink: EditReader = (clause, scene) => {
@@ -136,7 +153,7 @@ const readLink: EditReader = (clause, scene) => {
     : takeLink(clause, scene, 'projects', project);
   clause.use(isClient ? label : clause.find('projects'));
   if (isSaying(link)) return { types: TYPES_WITH[field], applyTo: () => link };
-  return link && setTo(field, link.id, link.name);
+  return link && setTo(field, link.id, { shown: link.name });
 };
 
 export const DETAIL_READERS = [

@@ -69,6 +69,8 @@ function isNews(clause: Clause, target: Term) {
   const hasCopula = clause.has('be', 'was', 'moved') || says(clause.before(target), 'as', 'to');
   if (is(target, 'new', 'open') || says(target, 'win', 'wins', 'lose', 'hold', 'convert'))
     return says(target, 'win') && hasCopula;
+  // "I'm lost" tells of the speaker.
+  if (is(target, 'lost') && says(clause.before(target, 'filler'), 'am', 'im')) return false;
   if (is(target, 'setState'))
     return says(target, 'complete') && is(clause.before(target, 'filler'), 'be', 'name');
   if (is(target, 'contacted') && !says(target, 'contacted'))
@@ -93,6 +95,22 @@ function isLooselyPut(clause: Clause, target: Term, { type, term, care }: Subjec
   )
     return true;
   if (is(target, 'converted') && care !== 'loose') return true;
+  // Somebody else may have won it, and a deal that "is closed" may have gone either way.
+  if (
+    is(target, 'won') &&
+    clause.terms.some(
+      (other) =>
+        says(other, 'another', 'a', 'some') &&
+        says(clause.after(other), 'firm', 'studio', 'practice'),
+    )
+  )
+    return true;
+  if (
+    says(target, 'closed') &&
+    !clause.has('we') &&
+    clause.terms.filter((other) => is(other, 'won')).length === 1
+  )
+    return true;
   return (
     type === 'projects' && is(target, 'done') && (!says(target, ...ENDINGS) || care !== 'loose')
   );
@@ -121,6 +139,10 @@ export const readStateEdit: EditReader = (clause, scene) => {
       ? clause.verb
       : named) ?? arrival;
   if (!target || (isStatement && !isNews(clause, target))) return undefined;
+
+  // "Unmark it as lost" does not say what it is instead.
+  if (/^un(mark|tick|check)/.test(clause.verb?.words ?? '') && !is(target, 'done', 'open'))
+    return undefined;
 
   const cues: readonly Cue[] = arrival
     ? ['done']

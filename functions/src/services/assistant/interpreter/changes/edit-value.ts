@@ -5,6 +5,15 @@ import { say } from '@server/services/assistant/interpreter/meaning';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
 
+const ONE_AT_A_TIME = 'I can raise or lower one deal at a time.';
+
+function toValue(minor: number, currency: string) {
+  return {
+    fields: { value: Number(toMajorText(minor, currency)) },
+    words: `to ${formatMoney(minor, currency)}`,
+  };
+}
+
 /** 1 or -1 where the number is a step ("up by 10", "knock 500 off"), and 0 where it is the result. */
 export function takeDirection(clause: Clause, number: Term) {
   const isResult = says(clause.before(number), 'to', 'at', 'up to', 'worth', 'now');
@@ -14,6 +23,31 @@ export function takeDirection(clause: Clause, number: Term) {
   if (isResult && !is(clause.after(number), 'more', 'less')) return 0;
   return has('less') ? -1 : Number(has('more'));
 }
+
+/** "Take 10% off", "raise it by 5%". */
+export const readShareEdit: EditReader = (clause, { deals }) => {
+  const term =
+    clause.mood === 'order' && !clause.has('above', 'below') ? clause.find('percent') : undefined;
+  const direction =
+    term &&
+    clause.terms.some((other) => says(other, 'by', 'off', 'add')) &&
+    takeDirection(clause, term);
+  if (!direction) return undefined;
+  clause.use(term);
+  clause.takeAll('value');
+
+  return {
+    types: ['deals'],
+    applyTo({ ids }) {
+      const deal = deals.find(({ id }) => id === ids[0]);
+      if (!deal || ids.length > 1) return say(ONE_AT_A_TIME);
+      return toValue(
+        Math.round(deal.value * (1 + (direction * (term.number ?? 0)) / 100)),
+        deal.currency,
+      );
+    },
+  };
+};
 
 export const readValueEdit: EditReader = (clause, { deals, studio }) => {
   takeFormer(clause, 'number');
@@ -39,14 +73,13 @@ export const readValueEdit: EditReader = (clause, { deals, studio }) => {
       const amount = takeAmount(clause, currency, term);
       if (amount === undefined)
         return say(`That deal is in ${currency}, so give the amount in ${currency}.`);
-      if (direction && ids.length > 1) return say('I can raise or lower one deal at a time.');
+      if (direction && ids.length > 1) return say(ONE_AT_A_TIME);
 
       const minor = direction
         ? current + direction * toMinor(amount, currency)
         : toMinor(amount, currency);
       return {
-        fields: { value: Number(toMajorText(minor, currency)) },
-        words: `to ${formatMoney(minor, currency)}`,
+        ...toValue(minor, currency),
         isUnsure:
           (!direction && says(clause.before(term), 'by')) ||
           !(isLabelled || is(term, 'money') || amount > 100),

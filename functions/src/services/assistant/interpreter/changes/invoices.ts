@@ -47,6 +47,14 @@ export const recordPayment: Pattern = (clause, { studio, today }) => {
   if (clause.all('paid').some((term) => is(clause.before(term, 'have', 'filler'), 'we')))
     return undefined;
 
+  // "Ann has settled in" is no payment.
+  if (
+    clause.terms.some((term) => says(term, 'settled')) &&
+    !clause.has('invoices', 'number', 'owed') &&
+    !clause.terms.some((term) => says(term, 'up', 'full'))
+  )
+    return undefined;
+
   const filter = takeInvoiceFilter(clause);
   const amount = takeAmount(clause, studio.currency, clause.find('number'));
   const dated = clause.all('when').find(({ when }) => when?.isDay && when.behind.to <= today);

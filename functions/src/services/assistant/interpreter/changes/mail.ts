@@ -183,7 +183,9 @@ export const mail: Pattern = (clause, scene) => {
   }));
   // The card names the recipient and waits, so a slip in a longer name needs no question as well.
   const care =
-    subject.care === 'confirm' && (subject.term?.text.length ?? 0) > SHORT_NAME_CHARS
+    subject.care === 'confirm' &&
+    subject.matches.every(({ fit }) => fit !== 'whole') &&
+    (subject.term?.text.length ?? 0) > SHORT_NAME_CHARS
       ? 'strict'
       : subject.care;
   return changeOf({ ...subject, care }, `draft an email to ${subject.label}`, ...calls);

@@ -1,6 +1,6 @@
 import { specOf } from '@domain/collections';
 import { isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
-import { is } from '@server/services/assistant/interpreter/reading/term';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
 import { takeTargets } from '@server/services/assistant/interpreter/slots/bulk';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
 import { RECORD_TYPES } from '@server/services/assistant/memory';
@@ -22,7 +22,11 @@ export const remove: Pattern = (clause, scene) => {
     (term && is(clause.before(term, 'article', type), 'preposition')) ||
     clause.has('status') ||
     (type !== 'deadlines' && matches.length > 0 && nameCount > matches.length);
+  // "The Mill Lane list" is not Mill Lane.
+  const isOfSomething =
+    term && says(clause.after(term, 'possessive'), 'list', 'news', 'books', 'question');
   const asksFirst =
+    isOfSomething ||
     care === 'confirm' ||
     isWeak ||
     isIndirect ||

@@ -9,13 +9,16 @@ import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cu
 
 export const logTime: Pattern = (clause, scene) => {
   const duration = clause.take('duration');
-  const isTold = clause.takeAll('worked') || !clause.has('be', 'have', 'was', 'due');
+  const isTold =
+    clause.takeAll('worked') ||
+    (!duration?.text.includes(':') &&
+      !clause.has('be', 'have', 'was', 'due', 'open', 'overdue', 'fees', 'above'));
   if (duration?.number === undefined || !(clause.verb ? clause.orders('create') : isTold))
     return undefined;
   if (clause.has('deadlines', 'leads', 'deals')) return undefined;
 
   const billable = !clause.takeAll('unbillable');
-  clause.takeAll('billable', 'hours');
+  clause.takeAll('billable', 'hours', 'me');
   const dated = clause.all('when').find(({ when }) => when?.isDay && when.behind.to <= scene.today);
   clause.use(dated);
 

@@ -8,7 +8,10 @@ import {
   readStateEdit,
   readWinning,
 } from '@server/services/assistant/interpreter/changes/edit-state';
-import { readValueEdit } from '@server/services/assistant/interpreter/changes/edit-value';
+import {
+  readShareEdit,
+  readValueEdit,
+} from '@server/services/assistant/interpreter/changes/edit-value';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { headOf } from '@server/services/assistant/interpreter/reading/mood';
@@ -19,7 +22,14 @@ import { changeOf, missingSubject } from '@server/services/assistant/interpreter
 import { RECORD_TYPES } from '@server/services/assistant/memory';
 import { allOf } from '@server/services/assistant/wording/markdown';
 
-const READERS = [...DETAIL_READERS, readDateEdit, readValueEdit, readStateEdit, readWinning];
+const READERS = [
+  ...DETAIL_READERS,
+  readDateEdit,
+  readValueEdit,
+  readShareEdit,
+  readStateEdit,
+  readWinning,
+];
 
 /** "Milo finished the survey" is the same news whoever did it. */
 function takeDoer(clause: Clause) {

@@ -3,7 +3,11 @@ import { PERIOD_UNITS, periodOf } from '@domain/rules/periods';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { type Pattern, query } from '@server/services/assistant/interpreter/meaning';
 import { says } from '@server/services/assistant/interpreter/reading/term';
-import { takeId, takePeriod } from '@server/services/assistant/interpreter/slots/filters';
+import {
+  takeId,
+  takeNegated,
+  takePeriod,
+} from '@server/services/assistant/interpreter/slots/filters';
 import { takeInvoiceFilter } from '@server/services/assistant/interpreter/slots/invoice-filter';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 
@@ -29,8 +33,11 @@ export const invoices: Pattern = (clause) => {
 
   const filter = takeInvoiceFilter(clause);
   const isOfOne = Object.values(filter).some(Boolean);
+  // Each line says whether its invoice is late.
   const isUnpaid =
-    clause.has('owed', 'open', 'due') || (clause.has('paid') && clause.has('not', 'hedge'));
+    takeNegated(clause, 'overdue') ||
+    clause.has('owed', 'open', 'due') ||
+    (clause.has('paid') && clause.has('not', 'hedge'));
   const stored = clause.has('draft') ? 'draft' : clause.has('paid') && !isOfOne ? 'paid' : 'any';
   const state = clause.has('overdue') ? 'overdue' : isUnpaid ? 'unpaid' : stored;
   clause.takeAll(

@@ -24,7 +24,7 @@ const HINTS: [RecordType, Cue[]][] = [
   ['deadlines', ['due', 'overdue', 'upcoming', 'agenda', 'next', 'open', 'done']],
   ['projects', ['active', 'on_hold', 'archived']],
   ['contacts', ['phoneValue', 'emailValue']],
-  ['leads', ['new']],
+  ['leads', ['new', 'untouched']],
 ];
 
 function takeShow<S extends Cue>(clause: Clause, ...shows: S[]) {
@@ -72,7 +72,9 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
       (clause.has('phases') && clause.terms.some((term) => says(term, 'by')));
     const asksWorth =
       clause.has('total', 'value') && !clause.has('all', 'count', 'largest', 'smallest', 'average');
-    const show = takeShow(clause, 'largest', 'smallest', 'average');
+    const single = takeShow(clause, 'largest', 'smallest', 'average');
+    // "The top three" are among all of them, and are not the largest one.
+    const show = single !== 'count' && clause.has('number') ? undefined : single;
     clause.takeAll('value', 'owed');
 
     const isUnfiltered = Object.values(filter).every((given) => given === undefined);
@@ -138,6 +140,10 @@ function typesAskedFor(clause: Clause): RecordType[] {
   if (first === 'projects' && (others.includes('deadlines') || clause.has('overdue', 'due')))
     return ['deadlines'];
   const isOfTime = clause.has('when') && !clause.has('unknown');
+  const isOfPeople = clause.has('wh') && clause.has('not') && clause.has('phone', 'email');
+  if (!first && isOfPeople) return ['contacts'];
+  if (!first && clause.has('wh') && clause.terms.some((term) => says(term, 'follow up with')))
+    return ['leads'];
   const type = first ?? hinted ?? (isOfTime ? 'deadlines' : undefined);
   return type ? [type] : [];
 }

@@ -15,6 +15,7 @@ import { takeSubject } from '@server/services/assistant/interpreter/slots/subjec
 import type { Cue } from '@server/services/assistant/interpreter/vocabulary/cues';
 import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory';
 import type { ToolCall } from '@server/services/assistant/tools/all-tools';
+import { DETAILS } from '@server/services/assistant/tools/describe-record';
 
 /** What is asked tells which of several records with a name is meant. */
 const TELLING: [Cue[], RecordType[]][] = [
@@ -26,15 +27,7 @@ const TELLING: [Cue[], RecordType[]][] = [
   [['due', 'overdue'], ['deadlines']],
   [['source', 'contacted', 'qualified', 'converted'], ['leads']],
 ];
-const SINGLE_DETAILS = [
-  'phone',
-  'email',
-  'address',
-  'company',
-  'source',
-  'notes',
-  'owner',
-] as const;
+const SINGLE_DETAILS = DETAILS.filter((detail) => detail !== 'client');
 
 function narrow(clause: Clause, scene: Scene, matches: NameMatch[]) {
   const [, types] = TELLING.find(([cues]) => clause.has(...cues)) ?? [];
@@ -49,7 +42,8 @@ function narrow(clause: Clause, scene: Scene, matches: NameMatch[]) {
   ];
   // A lead becomes a deal and then a project under one name, and the latest is what people ask about.
   const isOneStory = records.every(
-    ({ name, type }, at) => name === records[0]?.name && type !== records[at - 1]?.type,
+    ({ name, type }, at) =>
+      name.toLowerCase() === records[0]?.name.toLowerCase() && type !== records[at - 1]?.type,
   );
   return isOneStory ? records.slice(0, 1) : records;
 }

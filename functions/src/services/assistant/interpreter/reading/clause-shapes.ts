@@ -15,7 +15,7 @@ export const VALUES: Cue[] = [
   'phoneValue',
 ];
 
-export const has = (terms: Term[], ...cues: readonly Cue[]) =>
+export const has = (terms: readonly Term[], ...cues: readonly Cue[]) =>
   terms.some((term) => is(term, ...cues));
 
 export function fromHead(terms: Term[]) {

@@ -15,7 +15,8 @@ export const isVerb = (term: Term | undefined) => is(term, ...VERB_CUES) && !is(
 export function headOf(terms: readonly Term[]): Term | undefined {
   const at = terms.findIndex((term, index) => {
     const next = terms[index + 1];
-    if (says(term, 'do') && isVerb(next)) return false;
+    if ((says(term, 'do') && isVerb(next)) || (says(term, 'only') && is(next, 'set', 'remove')))
+      return false;
     if (says(term, 'update', 'correct') && is(next, 'colon', 'comma')) return false;
     return isVerb(term) || is(term, 'show') || !is(term, ...PLEASANTRIES, ...SEPARATORS);
   });
@@ -26,7 +27,9 @@ export function headOf(terms: readonly Term[]): Term | undefined {
     comma === at + 1 &&
     isVerb(headOf(terms.slice(comma + 1, comma + LEAD_IN_MAX_TERMS)));
   const hasLeadIn =
-    (isTopic || is(terms[at], 'preposition', 'when')) &&
+    (isTopic ||
+      is(terms[at], 'preposition', 'when') ||
+      says(terms[at], 'except', 'apart from', 'other than')) &&
     comma > 0 &&
     comma - at <= LEAD_IN_MAX_TERMS;
   return hasLeadIn ? headOf(terms.slice(comma + 1)) : terms[at];

@@ -30,7 +30,10 @@ export function readPassives(terms: Term[]) {
     const verb = participle && VERB_OF.get(participle.words);
     const isWanted =
       says(term, 'i want', 'i need', 'i would like') ||
-      (says(term, 'get', 'have') && is(before, 'polite'));
+      (says(term, 'get', 'have') && is(before, 'polite')) ||
+      (says(term, 'can', 'could') &&
+        terms.some((other) => says(other, 'please')) &&
+        terms.some((other, index) => says(other, 'be') && terms[index + 1] === participle));
 
     if (verb && isWanted && after !== participle && !is(before, 'auxiliary')) {
       senses.set(term, [verb]).set(participle, ['filler']);
@@ -38,8 +41,15 @@ export function readPassives(terms: Term[]) {
       const third = terms[at + 2];
       const namesChange =
         (verb && third === participle) || is(third, 'money', 'phoneValue', 'emailValue');
+      const isCorrection =
+        is(third, 'phoneValue', 'emailValue') ||
+        (is(third, 'money') &&
+          terms.some((other) => is(other, 'value') || says(other, 'not', 'wrong')));
       if (namesChange)
-        senses.set(term, ['suggestion', 'filler']).set(after, ['be']).set(participle, ['moved']);
+        senses
+          .set(term, isCorrection ? ['filler'] : ['suggestion', 'filler'])
+          .set(after, ['be'])
+          .set(participle, ['moved']);
     }
   }
   return terms.map((term) => ({ ...term, cues: senses.get(term) ?? term.cues }));

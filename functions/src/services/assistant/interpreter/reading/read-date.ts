@@ -175,6 +175,13 @@ const FORMS: [RegExp, Reader][] = [
       return during(periodAround(day, quarter ? 'quarter' : 'year'));
     },
   ],
+  [
+    form('(?:(next)|this|the) weekend'),
+    ([, which], today) => {
+      const { to } = stepped(today, which, 'week');
+      return during({ from: addDays(to, -1), to });
+    },
+  ],
   [BARE_MONTH, ([text = ''], today) => wholeMonth(text, today)],
 ];
 

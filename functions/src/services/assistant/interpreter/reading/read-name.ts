@@ -9,6 +9,7 @@ import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { cuesOf } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 const TELLING_WORD_CHARS = 6;
+const SHORT_WORD_CHARS = 4;
 const SHORT_FORMS = ['tech', 'dev', 'spec', 'ext', 'refurb', 'reno', 'admin'];
 
 /** `isWord` tells a word that stands for itself, and so is never a slip for another. */
@@ -20,6 +21,16 @@ function compare(typed: string, meant: string, isWord: (word: string) => boolean
   return isTypoOf(typed, meant, { dropFrom: 4, replaceFrom: 4 }) ? 'typo' : undefined;
 }
 
+/** Whether a slip may as well be another name: Jane is not June, nor Stoner Stone, nor Ball Bell. */
+function isOwnName(typed: string, meant: string, isPerson: boolean) {
+  const isShort = meant.length <= SHORT_WORD_CHARS;
+  if (typed.length === meant.length) return !isSwapOf(typed, meant) && (isPerson || isShort);
+  const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
+  return (
+    isPerson && undoubled(typed) !== undoubled(meant) && (isShort || typed.length > meant.length)
+  );
+}
+
 /** How far the words follow a name's words, in their order. */
 function follow(words: string[], entry: NameEntry, isWord: (word: string) => boolean) {
   const isPerson = ['contacts', 'members'].includes(entry.match.type);
@@ -27,6 +38,7 @@ function follow(words: string[], entry: NameEntry, isWord: (word: string) => boo
   const places: number[] = [];
   let exactCount = 0;
   let length = 0;
+  let mayBeAnother = false;
 
   for (const [index, word] of words.entries()) {
     const last = places.at(-1) ?? -1;
@@ -35,7 +47,9 @@ function follow(words: string[], entry: NameEntry, isWord: (word: string) => boo
     if (place < 0) break;
 
     places.push(place);
-    const likeness = compare(word, entry.words[place] ?? '', isWord);
+    const own = entry.words[place] ?? '';
+    const likeness = compare(word, own, isWord);
+    mayBeAnother ||= likeness === 'typo' && isOwnName(word, own, isPerson);
     if (likeness === 'exact' || (likeness === 'possessive' && isPerson)) exactCount += 1;
     length = index + 1;
   }
@@ -46,7 +60,8 @@ function follow(words: string[], entry: NameEntry, isWord: (word: string) => boo
     places.length > 1 ||
     entry.words.some((own) => isSwapOf(first, own)) ||
     (!isPerson && first.length >= TELLING_WORD_CHARS);
-  const spelling = exactCount === places.length ? 'exact' : isTelling ? 'typo' : 'guess';
+  const spelling =
+    exactCount === places.length ? 'exact' : isTelling && !mayBeAnother ? 'typo' : 'guess';
   const match: NameMatch = { ...entry.match, fit: entry.isAlias ? 'part' : fit, spelling };
   return { match, length };
 }

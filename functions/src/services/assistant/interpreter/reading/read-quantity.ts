@@ -11,8 +11,16 @@ export const UNIT = 'day|week|fortnight|month|year';
 
 const HOURS = '(?:h|hrs?|hours?)';
 const MINUTES = '(?:m|mins?|minutes?)';
-const CURRENCIES = { GBP: /£|gbp|pound|quid/, EUR: /€|eur/, USD: /usd/, dollar: /\$|dollar|bucks/ };
-const CURRENCY = '[£$€]|gbp|eur|usd|pounds?|quid|euros?|dollars?|bucks';
+const CURRENCIES = {
+  GBP: /£|gbp|pound|quid/,
+  EUR: /€|eur/,
+  USD: /usd/,
+  AUD: /aud/,
+  CAD: /cad/,
+  CHF: /chf/,
+  dollar: /\$|dollar|bucks/,
+};
+const CURRENCY = '[£$€]|gbp|eur|usd|aud|cad|chf|pounds?|quid|euros?|dollars?|bucks';
 const MULTIPLES: Record<string, number> = {
   hundred: 100,
   k: 1e3,
@@ -52,6 +60,8 @@ const FORMS: [RegExp, (groups: string[]) => Sense][] = [
     ([, digits = '']) => ({ cues: ['percent'], number: /\d/.test(digits) ? Number(digits) : 100 }),
   ],
   [form('halfway|half way|half'), () => ({ cues: ['percent'], number: 50 })],
+  [form('3 quarters?'), () => ({ cues: ['percent'], number: 75 })],
+  [form('(a|3) quarters? of an hour'), ([, count]) => duration(toCount(count) / 4)],
   [form(String.raw`(\d\d?):([0-5]\d)(?: ${HOURS})?`), ([, h, m]) => duration(Number(h), Number(m))],
   [form('half an hour|a half hour'), () => duration(0.5)],
   [
@@ -62,7 +72,15 @@ const FORMS: [RegExp, (groups: string[]) => Sense][] = [
     form(String.raw`(\d+\.\d+|${COUNT}) ?${HOURS}(?:(\d\d)m?| (?:and )?(\d\d?) ?${MINUTES})?`),
     ([, hours, joined, apart]) => duration(toCount(hours), Number(joined ?? apart ?? 0)),
   ],
-  [form(String.raw`(\d+) ?${MINUTES}`), ([, minutes]) => duration(0, Number(minutes))],
+  [
+    form(String.raw`(\d{1,3}|a|one) thousand (?:and )?(\d|one) hundred`),
+    ([, thousands, hundreds]) => ({
+      cues: ['number', 'money'],
+      number: toCount(thousands) * 1000 + toCount(hundreds) * 100,
+    }),
+  ],
+  // Nobody logs "2m" of work, so that is money.
+  [form(String.raw`(?!\dm )(\d+) ?${MINUTES}`), ([, minutes]) => duration(0, Number(minutes))],
   [
     form(`(${COUNT}) (?:more |extra )?(${UNIT})s?`),
     ([, count, unit = '']) => ({ cues: ['span'], span: { count: toCount(count), unit } }),

@@ -1,6 +1,7 @@
-import { readPassives } from '@server/services/assistant/interpreter/reading/passives';
 import { foldText } from '@domain/queries/search';
+import { readExceptions } from '@server/services/assistant/interpreter/reading/exceptions';
 import { namedBy } from '@server/services/assistant/interpreter/reading/name-index';
+import { readPassives } from '@server/services/assistant/interpreter/reading/passives';
 import { joinQuotes } from '@server/services/assistant/interpreter/reading/quotes';
 import { readDate } from '@server/services/assistant/interpreter/reading/read-date';
 import { readName } from '@server/services/assistant/interpreter/reading/read-name';
@@ -61,7 +62,13 @@ function findNames(tokens: Token[], { pins }: Request, scene: Scene) {
     const words = tokens.slice(at, at + LONGEST_NAME_TOKENS).map(({ word }) => word);
     const found = readName(words, scene);
     const isCertain = found?.length !== 1 && found?.names.some(({ fit }) => fit === 'whole');
-    return found && { ...found, cues: ['name'] as Cue[], isCertain };
+    // "All leads" is no short form of a record called "Call all leads".
+    const senses = words.slice(0, found?.length ?? 0).map(cuesOf);
+    const isOfKind =
+      !isCertain &&
+      senses.every(Boolean) &&
+      senses.flat().some((cue) => cue === 'plural' || cue === 'all');
+    return found && !isOfKind ? { ...found, cues: ['name'] as Cue[], isCertain } : undefined;
   });
 }
 
@@ -72,7 +79,11 @@ export function readTerms(request: Request, scene: Scene): Term[] {
   const [unread] = tokens.splice(CLOSELY_READ_TOKENS);
   const names = findNames(tokens, request, scene);
   const words = tokens.map(({ word }, at) => {
-    const isName = names[at]?.names.some(({ spelling }) => spelling !== 'guess');
+    // "Mrak" is a slip for the verb as much as for the man.
+    const isName = names[at]?.names.some(
+      ({ spelling, name }) =>
+        spelling !== 'guess' && !foldText(name).startsWith(`${correctWord(word)} `),
+    );
     return isName ? word : correctWord(word);
   });
   const isShouted = text === text.toUpperCase();
@@ -129,7 +140,7 @@ export function readTerms(request: Request, scene: Scene): Term[] {
       isProper: false,
     });
   }
-  return readPassives(settleByNeighbours(joinQuotes(terms, text)));
+  return readExceptions(readPassives(settleByNeighbours(joinQuotes(terms, text))));
 }
 
 /** False where every word is the vocabulary's own, so that no record need be looked at. */

@@ -1,3 +1,4 @@
+import { isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { STATES } from '@server/services/assistant/interpreter/slots/states';
 import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
@@ -75,6 +76,11 @@ function settle(term: Term, neighbours: Neighbours): Term {
     !term.names?.some(({ fit }) => fit === 'whole');
   if (is(term, 'name') && isCommonNoun) return { ...term, cues: ['unknown'] };
   if (is(term, 'name', 'quote')) return term;
+  // "Wait And See" is all one name.
+  if (is(term, 'and') && [before, term, after].every((one) => one?.isProper) && term.text === 'And')
+    return { ...term, cues: ['unknown'] };
+  if (says(term, 'mr', 'mrs', 'ms', 'dr') && is(after, 'name') && !afterNext?.isProper)
+    return { ...term, cues: ['filler'] };
   if (isNameHere(term, neighbours)) return { ...term, cues: ['name'] };
   if (term.when && says(before, ...BEFORE_MONTH, 'for'))
     return { ...term, cues: ['when', ...term.cues.filter((cue) => cue === 'month')] };
@@ -97,7 +103,14 @@ function settle(term: Term, neighbours: Neighbours): Term {
       is(later[at - 1], 'polite', 'comma', 'stop'),
   );
   if (says(term, 'should') && says(after, 'be') && asksForFix) return { ...term, cues: ['filler'] };
-  if (says(term, 'right', 'correct', 'yeah') && is(before, 'comma') && !after)
+  if (
+    says(term, 'question') &&
+    is(after, 'colon') &&
+    isVerb(afterNext) &&
+    !is(afterNext, 'show', 'tell')
+  )
+    return { ...term, cues: ['suggestion', 'filler'] };
+  if (says(term, 'right', 'correct', 'yeah') && is(before, 'comma', ...STATES) && !after)
     return { ...term, cues: ['stop', 'questionMark'] };
   // "The following Monday" counts from a day that is not said.
   if (says(term, 'the following') && after?.when) return { ...term, cues: ['unknown'] };

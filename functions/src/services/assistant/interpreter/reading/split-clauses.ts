@@ -133,6 +133,23 @@ function runsOn(current: Term[], [term, second, third]: Term[]) {
   );
 }
 
+/** The same after a whole order: "mark A done move B to Friday", "mark A lost they never replied". */
+function followsOrder(current: Term[], [term, ...rest]: Term[]) {
+  const object = rest.find((other) => !is(other, 'article'));
+  const isNext =
+    says(term, 'they', 'he', 'she', 'theyre', 'theyve') ||
+    (is(term, 'set', 'shift', 'remove', 'assign') && is(object, 'name'));
+  return (
+    isNext &&
+    is(current.at(-1), ...VALUES) &&
+    has(current, 'name') &&
+    moodOf(current) === 'order' &&
+    !has(current, ...DOUBT_CUES) &&
+    !isCreating(current) &&
+    !opensFreeText(current)
+  );
+}
+
 /** One row of terms for each request or remark. A separator stays with the clause before it. */
 export function splitClauses(terms: Term[]) {
   const clauses: Term[][] = [];
@@ -143,7 +160,7 @@ export function splitClauses(terms: Term[]) {
     if (is(term, ...SEPARATORS) && endsAt(current, term, rest)) {
       clauses.push([...current, term]);
       current = [...new Set(lentTerms(current, term, fromHead(rest)))];
-    } else if (runsOn(current, [term, ...rest])) {
+    } else if ([runsOn, followsOrder].some((test) => test(current, [term, ...rest]))) {
       clauses.push(current);
       current = [term];
     } else {

@@ -56,6 +56,13 @@ const UNITS = `zero one two three four five six seven eight nine ten eleven twel
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
+const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
+  thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`.split(
+  /\s+/,
+);
+const MONTH_NAME =
+  /^(january|february|march|april|may|june|july|august|(septem|octo|novem|decem)ber)$/;
+
 function toTokens(text: string, start: number): Token[] {
   const word = foldText(text);
   const [ending = ''] = /(?<=.)(n't|'(s|ve|re|ll|d|m))$/.exec(word) ?? [];
@@ -82,13 +89,18 @@ export function tokenize(text: string) {
     const number = spelledNumber(token.word);
 
     if (token.word === '.' && previous && ABBREVIATION.test(previous.word)) continue;
-    if (previous && TENS.includes(foldText(previous.text)) && number && number < 10) {
-      const word = String(Number(previous.word) + number);
+    const nth = ORDINALS.indexOf(token.word) + 1;
+    const unit = number ?? nth;
+    if (previous && TENS.includes(foldText(previous.text)) && unit && unit < 10) {
+      const word = `${Number(previous.word) + unit}${nth ? 'th' : ''}`;
       Object.assign(previous, {
         word,
         end: token.end,
         text: text.slice(previous.start, token.end),
       });
+    } else if (nth > 1 && MONTH_NAME.test(previous?.word ?? '')) {
+      // "Ask April first" names no day.
+      tokens.push({ ...token, word: `${nth}th` });
     } else {
       // "One" is more often a pronoun.
       tokens.push(

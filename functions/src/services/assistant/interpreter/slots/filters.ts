@@ -15,6 +15,7 @@ import type { Ref } from '@server/services/assistant/memory';
 
 // Each reader takes the words that narrow a list, and gives them as its tool's input.
 
+const INCLUSIVE_MARGIN = 0.01;
 const OPEN_LEADS: LeadStatus[] = ['new', 'contacted', 'qualified'];
 export const OPEN_STAGES = DEAL_STAGES.filter((stage) => isOpenDeal({ stage }));
 
@@ -41,6 +42,14 @@ export function takePeriod(clause: Clause, side: 'ahead' | 'behind'): Partial<Da
   if (says(bound, 'after')) return { from: addDays(to, 1) };
   if (says(bound, 'since')) return { from };
   return says(bound, 'by', 'until', 'till') ? { to } : { from, to };
+}
+
+/** "Not overdue", "that are not yet late". */
+export function takeNegated(clause: Clause, cue: Cue) {
+  const term = clause.find(cue);
+  const not = term && clause.before(term, 'filler', 'hedge', 'be');
+  if (is(not, 'not')) clause.use(not, term);
+  return is(not, 'not');
 }
 
 /** People say "my leads" of the studio's. For a change it is read the narrow way. */
@@ -81,7 +90,7 @@ export function takeLeadFilter(clause: Clause, scene: Scene) {
   // "New leads this week" are those that came in, whatever has become of them.
   if (period.from && clause.mood !== 'order') clause.takeAll('new');
 
-  const isUntouched = clause.has('contacted') && clause.has('not');
+  const isUntouched = (clause.has('contacted') && clause.has('not')) || clause.takeAll('untouched');
   const statuses = takeStates(clause, LEAD_STATUSES, OPEN_LEADS);
   return {
     ...period,
@@ -91,15 +100,28 @@ export function takeLeadFilter(clause: Clause, scene: Scene) {
   };
 }
 
-function takeLimit(clause: Clause, side: 'above' | 'below') {
-  const amount = clause.all('number').find((term) => is(clause.before(term), side));
+function takeLimit(clause: Clause, cue: Cue, side: 'above' | 'below') {
+  const amount = clause.all(cue).find((term) => is(clause.before(term), side));
   if (amount?.number === undefined) return undefined;
 
   const word = clause.before(amount);
   clause.use(amount, word);
   clause.takeAll('value');
-  const margin = says(word, 'at least') ? -0.01 : says(word, 'at most', 'up to') ? 0.01 : 0;
+  const margin = says(word, 'at least')
+    ? -INCLUSIVE_MARGIN
+    : says(word, 'at most', 'up to')
+      ? INCLUSIVE_MARGIN
+      : 0;
   return amount.number + margin;
+}
+
+function takeLimits(clause: Clause, cue: 'number' | 'percent') {
+  const [low, high] = clause.all(cue);
+  const between = low && clause.before(low);
+  if (!low?.number || !high?.number || !says(between, 'between'))
+    return { above: takeLimit(clause, cue, 'above'), below: takeLimit(clause, cue, 'below') };
+  clause.use(between, low, high);
+  return { above: low.number - INCLUSIVE_MARGIN, below: high.number + INCLUSIVE_MARGIN };
 }
 
 export function takeDealFilter(clause: Clause, scene: Scene) {
@@ -107,16 +129,19 @@ export function takeDealFilter(clause: Clause, scene: Scene) {
   return {
     stages,
     ...(clause.takeAll('due') ? takePeriod(clause, 'ahead') : {}),
-    above: takeLimit(clause, 'above'),
-    below: takeLimit(clause, 'below'),
+    ...takeLimits(clause, 'number'),
     owner: takeOwner(clause, scene),
     contact: takeId(clause, 'contacts'),
   };
 }
 
 export function takeProjectFilter(clause: Clause, scene: Scene) {
+  const progress = takeLimits(clause, 'percent');
+  // "Over half done" names no status.
+  if ((progress.above ?? progress.below) !== undefined) clause.takeAll('done');
   const [status, ...others] = takeStates(clause, PROJECT_STATUSES, ['active']) ?? [];
   return {
+    ...progress,
     statuses: status && [status, ...others],
     owner: takeOwner(clause, scene),
     client: takeId(clause, 'contacts'),
@@ -129,13 +154,14 @@ export function takeContactFilter(clause: Clause, scene: Scene) {
 
 export function takeDeadlineFilter(clause: Clause, scene: Scene) {
   const { today } = scene;
+  const isOnTime = takeNegated(clause, 'overdue');
   const isOverdue = clause.takeAll('overdue');
   const [state] = takeStates(clause, ['open', 'done'] as const, ['open']) ?? [];
   const soon = {
     from: today,
     to: clause.terms.some((term) => says(term, 'soon')) ? addDays(today, UPCOMING_DAYS) : undefined,
   };
-  const isUpcoming = clause.takeAll('upcoming') && !clause.has('when') && !isOverdue;
+  const isUpcoming = (clause.takeAll('upcoming') || isOnTime) && !clause.has('when') && !isOverdue;
   clause.takeAll('due');
 
   const project = takeId(clause, 'projects');

@@ -6,19 +6,7 @@ import {
   VERB_CUES,
 } from '@server/services/assistant/interpreter/vocabulary/cues';
 
-const PADDING = [
-  'for me',
-  'for us',
-  'now',
-  'too',
-  'as well',
-  'asap',
-  'instead',
-  'right away',
-  'just',
-  'quickly',
-  'for now',
-];
+const PADDING = ['now', 'too', 'asap', 'instead', 'just', 'again', 'pronto', 'mate', 'um', 'uh'];
 const LOOSE_ENDS: Cue[] = [...SEPARATORS, 'preposition', 'article', 'be', 'polite', 'thanks', 'my'];
 const ENDS_NAME: Cue[] = [
   'wh',
@@ -32,6 +20,7 @@ const ENDS_NAME: Cue[] = [
   'hedge',
   'hearsay',
   'not',
+  'repair',
   'polite',
   'link',
   'when',
@@ -42,6 +31,12 @@ const ENDS_NAME: Cue[] = [
 ];
 const WITHIN_NAME = ['of', 'on', 'in', 'at', "'s"];
 
+/** Other fillers can be part of a name: "yoga studio", "good news". */
+const isPadding = (term: Term) =>
+  says(term, ...PADDING) ||
+  (is(term, 'filler') &&
+    (is(term, 'yes') || /ly$|^(for|as|right|real|straight|by) [a-z]/.test(term.text)));
+
 function trim(run: readonly Term[], isLoose: (term: Term) => boolean) {
   const isKept = (term: Term) => term.isProper || !isLoose(term);
   return run.slice(Math.max(0, run.findIndex(isKept)), run.findLastIndex(isKept) + 1);
@@ -49,7 +44,7 @@ function trim(run: readonly Term[], isLoose: (term: Term) => boolean) {
 
 /** Without the small words that joined it to the rest of the sentence. */
 export function trimmed(run: readonly Term[]) {
-  return trim(run, (term) => is(term, ...LOOSE_ENDS) || says(term, ...PADDING));
+  return trim(run, (term) => is(term, ...LOOSE_ENDS) || isPadding(term));
 }
 
 /** All that follows a term, such as the text of a note. */
@@ -78,7 +73,7 @@ export function namePart(run: readonly Term[]): Term[] {
   const end = run.findIndex((term, at) => {
     if (term.isProper || at === 0) return false;
     if (is(term, 'and')) return is(run[at + 1], 'article', ...VERB_CUES) && !run[at + 1]?.isProper;
-    if (says(term, ...WITHIN_NAME))
+    if (says(term, ...WITHIN_NAME) || (says(term, 'by') && says(run[at + 1], 'the')))
       return !says(term, "'s", 'of') && !run.slice(at + 1, at + 3).some((next) => next.isProper);
     return is(term, 'preposition', 'particle', ...ENDS_NAME);
   });

@@ -51,7 +51,7 @@ const NOT_TYPOS = new Set(
   plaid last old tick trick stick fist lose loose hose hone cause unset unsent resent dent bring brig
   filed fled ream steam rend trial liver plans planner planners prince stair stairs stone tile tiles
   print paint plant plants floor flat house barn shed wall walls hall chair chairs drawn board
-  thanking asking telling letting reminding attaching competition conversation conservation`.split(
+  thanking asking telling letting reminding attaching questions competition conversation conservation`.split(
     /\s+/,
   ),
 );

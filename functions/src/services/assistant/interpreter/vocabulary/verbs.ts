@@ -6,7 +6,8 @@ export const VERBS = {
   set: `mark, marking, set, setting, change, changing, update, updating, edit, amend, modify,
     correct, fix, adjust, revise, replace, switch, swap, flip, move, moving, make, put, putting,
     flag, tag, label, log, record, save, add, bump, advance, promote, upgrade, close, take, use,
-    raise, increase, lower, reduce, decrease, cut, drop, knock, link, place, note`,
+    raise, increase, lower, reduce, decrease, cut, drop, knock, link, place, note, reprice,
+    revalue`,
   /** Sets the state that it names. */
   setState: `qualify, disqualify, archive, unarchive, pause, unpause, suspend, shelve, park, freeze,
     resume, reactivate, activate, restart, complete, finish, tick, ticking, check off, cross off,

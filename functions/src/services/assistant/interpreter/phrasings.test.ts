@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+
+import { changesIn, stepsOf } from '@test/support/interpreter-scene';
+
+test.each([
+  ['Mark Gate Lodge lost, no wait, contacted', 'Mark Gate Lodge contacted'],
+  ['Mark the hotel spa won. Wrong: lost.', 'Mark the hotel spa lost'],
+  ['Delete Gate Lodge. Sorry, Salt Store.', 'Delete Salt Store'],
+  ['Delete Gate Lodge. Actually delete Salt Store instead', 'Delete Salt Store'],
+  ['Delete Gate Lodge. Actually, just mark it lost.', 'Mark Gate Lodge lost'],
+  ['Delete Gate Lodge. Actually, delete Salt Store too', 'Delete Gate Lodge. Delete Salt Store'],
+  ['Set the hotel spa to 5k, make that 6k', 'Set the hotel spa to 6k'],
+  ['log 2 hours no 3 hours on glebe house', 'Log 3h on Glebe House'],
+  ['Add a lead called Weir View, I mean Weir End', 'Add a lead called Weir End'],
+  ['Mark Salt Store, not Gate Lodge, as lost', 'Mark Salt Store lost'],
+  ['Mark the hotel spa lost, no negotiation', 'Mark the hotel spa lost'],
+  ['Mark Gate Lodge lost. No budget.', 'Mark Gate Lodge lost'],
+  ['mark gate lodge lost they never replied', 'Mark Gate Lodge lost'],
+  ['Delete all new leads but keep Gate Lodge', 'Delete Salt Store'],
+  ['Ada Finch rang about a porch, add her as a lead', 'Add a lead called Ada Finch'],
+  ['Add a lead called Home for Good real quick', 'Add a lead called "Home for Good"'],
+  ['Take 10% off the hotel spa', 'Set the value of the hotel spa to 0.90'],
+  ['set the hotel spa to six thousand five hundred', 'Set the hotel spa to 6,500'],
+  ['move the fire certificate to november twenty first', 'Move the fire certificate to 21/11'],
+])('"%s" means "%s"', (said, meant) => {
+  expect(changesIn(meant)).not.toEqual([]);
+  expect(changesIn(said)).toEqual(changesIn(meant));
+});
+
+test.each([
+  'Set Jane Carver’s phone to 01 555 0100',
+  'Unmark the hotel spa as lost',
+  'Another firm won the hotel spa',
+  '2 hours left on Glebe House',
+  'June Carver settled in',
+  'Bring the fire certificate to Friday’s meeting',
+  'the fire certificate is done right',
+  'Help me finish the fire certificate',
+  'Cancel the email to June',
+  'Give June my number, 01 555 0100',
+  'Delete the Glebe House list',
+  'Pass me the fire certificate',
+  'Create a contact form',
+  'Gate Lodge’s name is misspelt',
+])('"%s" changes nothing', (text) => {
+  expect(changesIn(text)).toEqual([]);
+});
+
+test('a correction keeps its mention, and leaves the text of a mail alone', () => {
+  const pin = { type: 'leads', id: 'other', start: 26, end: 30 } as const;
+  expect(stepsOf('Delete Gate Lodge, sorry, @Zed', [pin])).toEqual(changesIn('Delete Salt Store'));
+  expect(JSON.stringify(changesIn('Email June that we meet Monday, sorry, Tuesday'))).toContain(
+    'Monday, sorry, Tuesday',
+  );
+});
+
+test.each([
+  ['Which deadlines are not overdue?', { state: undefined, from: '2026-10-13' }],
+  ['Anything due this weekend?', { from: '2026-10-17', to: '2026-10-18' }],
+  ['Which projects are more than half done?', { statuses: undefined, above: 50 }],
+])('"%s" narrows its list', (text, input) => {
+  expect(stepsOf(text)).toMatchObject([{ input }]);
+});

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useLiveValue } from '@/hooks/use-live-value';
 import { useStudio } from '@/hooks/use-studio';
 import { type PageQuery, watchPage } from '@/services/copy/watch-page';
+import { rememberListed } from '@/stores/listed-records';
 import type { CollectionName, RecordOf } from '@domain/collections';
 
 const DEFAULT_PAGE_SIZE = 30;
@@ -34,10 +35,13 @@ export function usePagedRecords<N extends CollectionName>(
       }),
   );
 
+  const records = value?.records ?? NO_RECORDS;
+  useEffect(() => rememberListed(key, name, records), [key, name, records]);
+
   // Doubling keeps every loaded record live, while the reads stay in step with what is shown.
   function loadMore() {
     if (value?.fullAt === size) setGrown({ key, size: size * 2 });
   }
 
-  return { records: value?.records ?? NO_RECORDS, load, hasMore: Boolean(value?.fullAt), loadMore };
+  return { records, load, hasMore: Boolean(value?.fullAt), loadMore };
 }

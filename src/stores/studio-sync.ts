@@ -15,6 +15,7 @@ import {
 import { describeError } from '@/services/firebase/describe-error';
 import { isOnline, useConnectionStore } from '@/stores/connection-store';
 import { NO_COPY, updateCollection, useCopyStore } from '@/stores/copy-store';
+import { forgetListed } from '@/stores/listed-records';
 import { WHOLE_COLLECTIONS, type WholeCollection } from '@domain/collections';
 import { Refusal } from '@domain/contracts/errors';
 import { studioSchema } from '@domain/schemas/studio';
@@ -65,6 +66,9 @@ function keepWhole(
     onProgress: (progress) => updateCollection(name, { progress }),
     onCopy(copy) {
       updateCollection(name, { confirmed: copy.records, isLoaded: true });
+      // With nothing after the saved cursor, that cursor still serves.
+      if (copy.records === saved?.records) return;
+
       const save = () =>
         void (saving = saving.then(() => saveCollection(keyPrefix + name, epoch, copy, signal)));
       clearTimeout(saveTimer);
@@ -141,6 +145,7 @@ export function openStudio(userId: string, studioId: string) {
   const isSame = current.userId === userId && current.studioId === studioId;
   opening?.abort();
   opening = new AbortController();
+  forgetListed();
   useCopyStore.setState(
     isSame ? { error: null, isDenied: false } : { ...NO_COPY, userId, studioId },
   );

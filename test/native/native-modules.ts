@@ -6,8 +6,21 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+// Expo Router's testing library asks for this module by its own name.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   createAnimatedPropAdapter: jest.fn(),
   defineAnimation: jest.fn(),
+  useReducedMotion: () => true,
 }));
+
+// These ship none.
+jest.mock('expo-audio', () => {
+  const recorder = {};
+  return { RecordingPresets: { HIGH_QUALITY: {} }, useAudioRecorder: () => recorder };
+});
+jest.mock('expo-video', () => {
+  const player = { status: 'readyToPlay', addListener: () => ({ remove() {} }), pause() {} };
+  return { VideoView: 'VideoView', useVideoPlayer: () => player };
+});

@@ -27,7 +27,6 @@ export function SideRail() {
           <Pressable
             key={route}
             role="button"
-            aria-label={label}
             aria-current={isActive || undefined}
             onPress={open}
             className={classNames(

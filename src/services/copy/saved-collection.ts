@@ -59,6 +59,7 @@ export async function loadCollection<T extends Identified>(
   for (let index = 0; ; index += 1) {
     const part = await loadValue<Part<T>>(`${key}/${index}`);
     if (part?.epoch !== epoch || part.after > covered || !Array.isArray(part.records)) return null;
+    if (!part.records.every((record) => record?.id)) return null;
 
     groups.push(part.records.filter((record) => record.id > covered));
     cursorMs = Math.min(cursorMs, part.cursorMs);

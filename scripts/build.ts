@@ -41,13 +41,12 @@ async function buildFunctions() {
 function buildApp() {
   // The Hermes compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  // Metro's cache holds the EXPO_PUBLIC_ values of whichever build filled it.
   const args = [
     require.resolve('expo/bin/cli'),
     'export',
     '--platform=all',
     '--source-maps',
-    '--clear',
+
     ...bytecode,
   ];
   const { status } = spawnSync(process.execPath, args, {

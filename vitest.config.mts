@@ -23,6 +23,9 @@ export default defineConfig({
     hookTimeout: 90_000,
     expect: { poll: { timeout: 30_000 } },
     maxWorkers: 2,
+    // Loading the server afresh for each file would take a third of the time.
+    isolate: false,
+    unstubEnvs: true,
     setupFiles: ['test/support/seed-properties.ts'],
     projects: [
       project('unit', ['{domain,functions/src,dev/stand-ins,scripts}/**/*.test.ts']),

@@ -2,6 +2,9 @@ import { exitWith } from '@dev/stack/prerequisites';
 import { missingIndexes } from '@test/support/missing-indexes';
 import { buildWebApp, runNode, runWithBackend, serveWebApp } from '@test/support/test-backend';
 
+// A short run spends more on Java's optimising compiler than it gets back.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 const [suite = 'all', ...args] = process.argv.slice(2);
 const suites = suite === 'all' ? ['rules', 'functions', 'e2e'] : [suite];
 const built = suites.includes('e2e') && buildWebApp().catch(exitWith);

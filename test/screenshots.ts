@@ -12,7 +12,7 @@ import { buildWebApp, runWithBackend, serveWebApp } from '@test/support/test-bac
 
 const SETTLE_MS = 5000;
 const ROUTES = {
-  phone: ['', 'assistant/CONVERSATION', 'projects/tanner-row', 'studio'],
+  phone: ['', 'assistant/mail-to-helen', 'projects/tanner-row', 'studio'],
   tablet: ['management', 'crm/contacts/whitlock'],
 };
 

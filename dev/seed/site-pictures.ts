@@ -50,7 +50,7 @@ const SCENES = {
   ],
 };
 
-export type SiteScene = keyof typeof SCENES;
+type SiteScene = keyof typeof SCENES;
 
 /** A drawn picture of work on site, as a JPEG. */
 export function drawSitePicture(scene: SiteScene) {

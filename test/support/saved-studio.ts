@@ -2,7 +2,7 @@ import '@test/support/backend';
 
 import { type DocumentReference, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
-const TIME_FIELDS = ['createdAt', 'updatedAt'];
+const TIME_FIELDS = ['createdAt', 'updatedAt', 'executedAt'];
 
 function convertTimes(data, convert) {
   return Object.fromEntries(

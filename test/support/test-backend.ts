@@ -71,8 +71,6 @@ export function runWithBackend(name: string, work: (ports: LocalPorts) => Promis
     const folder = resolve('local', name);
     await rm(folder, { recursive: true, force: true });
 
-    // A short run spends more on Java's optimising compiler than it gets back.
-    process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
     const ports = KEPT_PORTS ?? (await findFreePorts());
     const backend = await startBackend({ folder, host: HOST, ports, keepsData: false });
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));

@@ -73,11 +73,31 @@ export function ActionCard({ action, hidesTarget }: ActionCardProps) {
       className={`gap-3 overflow-hidden rounded-2xl border bg-card p-4 pl-5 ${ACCENT_OUTLINES[accent]}`}
     >
       <View className="absolute inset-y-0 left-0 w-1" style={{ backgroundColor: COLORS[accent] }} />
-      <View className="flex-row items-center justify-between gap-3">
-        <Text variant="eyebrow" tone={accent} className="shrink">
-          {label}
-        </Text>
-        <Text variant="caption">{formatMoment(studio.timeZone, action.createdAt, today)}</Text>
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="eyebrow" tone={accent} className="shrink">
+            {label}
+          </Text>
+          <Text variant="caption">{formatMoment(studio.timeZone, action.createdAt, today)}</Text>
+        </View>
+        <View className="-my-3 flex-row">
+          {mayEdit && !isEditing && (
+            <IconButton
+              icon="create-outline"
+              label="Edit email"
+              tone="soft"
+              onPress={() => setWantsEditor(true)}
+            />
+          )}
+          {route ? (
+            <IconButton
+              icon="open-outline"
+              label="Open record"
+              tone="soft"
+              onPress={() => go.to(route)}
+            />
+          ) : null}
+        </View>
       </View>
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} accent={accent} />
@@ -85,22 +105,6 @@ export function ActionCard({ action, hidesTarget }: ActionCardProps) {
           <Text variant="title">{action.title}</Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
         </View>
-        {mayEdit && !isEditing && (
-          <IconButton
-            icon="create-outline"
-            label="Edit email"
-            tone="soft"
-            onPress={() => setWantsEditor(true)}
-          />
-        )}
-        {route ? (
-          <IconButton
-            icon="open-outline"
-            label="Open record"
-            tone="soft"
-            onPress={() => go.to(route)}
-          />
-        ) : null}
       </View>
       <ActionPreview rows={action.preview} />
       {isEditing && action.mail ? (

@@ -31,7 +31,7 @@ export function StageTotals({ deals, chosen, onChoose }: StageTotalsProps) {
             accent={DEAL_ACCENTS[stage]}
             isOn={stage === chosen}
             onPress={() => onChoose(stage === chosen ? undefined : stage)}
-            className="grow basis-2/5"
+            className="min-w-[45%] max-w-full grow min-[360px]:min-w-[48%]"
           />
         );
       })}

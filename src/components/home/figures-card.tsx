@@ -21,34 +21,34 @@ type FiguresCardProps = { figures: Figure[] };
 
 export function FiguresCard({ figures }: FiguresCardProps) {
   const isWide = useIsWide();
-  const columns = isWide ? 4 : 2;
 
   return (
-    <View className="flex-row flex-wrap overflow-hidden rounded-2xl border border-hairline bg-card">
-      {figures.map(({ label, value, caption, icon, accent, open }, index) => (
-        <Pressable
-          key={label}
-          role="button"
-          onPress={() => open()}
-          className={classNames(
-            'gap-0.5 border-hairline px-4 active:bg-well',
-            isWide ? 'w-1/4 py-4' : 'w-1/2 py-3',
-            index % columns > 0 && 'border-l',
-            index >= columns && 'border-t',
-          )}
-        >
-          <View className="flex-row items-center gap-1">
-            <Text variant="eyebrow" className="flex-1">
-              {label}
+    <View className="overflow-hidden rounded-2xl border border-hairline bg-card">
+      {/* The outermost hairlines fall outside the card, however large text makes the cells wrap. */}
+      <View className="-mb-px -mr-px flex-row flex-wrap">
+        {figures.map(({ label, value, caption, icon, accent, open }) => (
+          <Pressable
+            key={label}
+            role="button"
+            onPress={() => open()}
+            className={classNames(
+              'max-w-full grow gap-0.5 border-b border-r border-hairline active:bg-well',
+              isWide ? 'min-w-[24.9%] p-4' : 'min-w-[49.9%] px-3.5 py-3',
+            )}
+          >
+            <View className="flex-row items-center gap-1">
+              <Text variant="eyebrow" className="shrink grow">
+                {label}
+              </Text>
+              <Icon name={icon} tone={accent} size={16} />
+            </View>
+            <Text variant="figure">{value?.toLocaleString('en') ?? '–'}</Text>
+            <Text variant="caption" tone={accent === 'red' ? 'red' : 'soft'}>
+              {caption}
             </Text>
-            <Icon name={icon} tone={accent} size={16} />
-          </View>
-          <Text variant="figure">{value?.toLocaleString('en') ?? '–'}</Text>
-          <Text variant="caption" tone={accent === 'red' ? 'red' : 'soft'}>
-            {caption}
-          </Text>
-        </Pressable>
-      ))}
+          </Pressable>
+        ))}
+      </View>{' '}
     </View>
   );
 }

@@ -47,7 +47,7 @@ export function Screen({
       {!isBesideDetail && <ScreenTitle title={title} />}
       <View
         className={classNames(
-          'min-h-[68px] flex-row items-center gap-1 py-2 pr-4',
+          'min-h-[68px] flex-row flex-wrap items-center gap-1 py-2 pr-4',
           hasBack ? 'pl-2' : 'pl-5',
           scrolls && COLUMN,
         )}
@@ -60,17 +60,22 @@ export function Screen({
             onPress={() => go.back(backRoute)}
           />
         )}
-        <View className="flex-1">
+        <View className="grow basis-20">
           {eyebrow ? (
             <Text variant="eyebrow" numberOfLines={1}>
               {eyebrow}
             </Text>
           ) : null}
-          <Text role="heading" variant={hasBack || footer ? 'headline' : 'hero'} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={hasBack || footer ? 'headline' : 'hero'}
+            numberOfLines={scrolls ? 3 : 2}
+            maxFontSizeMultiplier={1.5}
+          >
             {title}
           </Text>
         </View>
-        {actions}
+        <View className="flex-row items-center gap-1">{actions}</View>
       </View>
       {scrolls ? <ScreenBody>{children}</ScreenBody> : children}
       {footer ? (

@@ -5,14 +5,14 @@ import { Section } from '@/components/ui/section';
 import { AUTONOMY_TEXTS } from '@/constants/autonomy';
 import { useStudio } from '@/hooks/use-studio';
 import { useTask } from '@/hooks/use-task';
+import { useVoiceOn } from '@/hooks/voice/use-voice-on';
 import { updateDocument } from '@/services/records/write-record';
 import { requireOnline } from '@/stores/connection-store';
 import { call } from '@/stores/server-calls';
-import { useSessionStore } from '@/stores/session-store';
 
 export function WorkingSettings() {
   const { studio, me, isStudioOwner } = useStudio();
-  const isVoiceOn = useSessionStore((state) => state.profile?.voiceOn ?? true);
+  const isVoiceOn = useVoiceOn();
   const savingVoice = useTask(async (voiceOn: boolean) => {
     requireOnline();
     await updateDocument(`users/${me.id}`, { voiceOn });

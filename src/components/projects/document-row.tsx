@@ -2,6 +2,7 @@ import { RowCard } from '@/components/ui/row-card';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
+import { isPreviewable } from '@/utils/is-previewable';
 import { dayIn, formatNearDay } from '@domain/rules/dates';
 import { firstName, formatBytes, joinFacts } from '@domain/rules/words';
 import type { ProjectDocument } from '@domain/schemas/projects';
@@ -16,7 +17,7 @@ export function DocumentRow({ document, hidesProject }: DocumentRowProps) {
 
   return (
     <RowCard
-      icon={document.file.mime.startsWith('image/') ? 'image-outline' : 'document-text-outline'}
+      icon={isPreviewable(document.file.mime) ? 'image-outline' : 'document-text-outline'}
       accent="sky"
       eyebrow={project?.name}
       title={document.name}

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { FailedUpload } from '@/components/ui/failed-upload';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import {
@@ -19,17 +18,11 @@ export function UploadRow({ upload }: UploadRowProps) {
 
   if (error) {
     return (
-      <Notice message={`${file.name}: ${error}`}>
-        <View className="flex-row gap-3">
-          <Button
-            look="outline"
-            label="Discard"
-            onPress={() => abandonDocument(upload)}
-            className="flex-1"
-          />
-          <Button label="Retry" onPress={() => sendDocument(upload)} className="flex-1" />
-        </View>
-      </Notice>
+      <FailedUpload
+        message={`${file.name}: ${error}`}
+        onDiscard={() => abandonDocument(upload)}
+        onRetry={() => sendDocument(upload)}
+      />
     );
   }
   return (

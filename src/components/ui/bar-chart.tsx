@@ -56,6 +56,7 @@ export function BarChart({ label, bars, format, accent, heightPx }: BarChartProp
             key={name}
             variant="tiny"
             tone={isStrong ? 'ink' : 'faint'}
+            maxFontSizeMultiplier={1.5}
             className="flex-1 text-center"
           >
             {tick}

@@ -18,7 +18,7 @@ export function CountBadge({ count, className }: CountBadgeProps) {
         className,
       )}
     >
-      <Text variant="tiny" tone="onBright">
+      <Text variant="tiny" tone="onBright" maxFontSizeMultiplier={1.3}>
         {badgeText(count)}
       </Text>
     </View>

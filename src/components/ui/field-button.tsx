@@ -23,7 +23,7 @@ export function FieldButton({ label, error, icon, text, placeholder, onPress }: 
       onPress={onPress}
       className={`${fieldBoxClasses(error)} flex-row items-center gap-2 active:opacity-70`}
     >
-      <Text tone={text ? 'ink' : 'faint'} className="flex-1">
+      <Text tone={text ? 'ink' : 'faint'} className="min-w-0 flex-1">
         {text || placeholder}
       </Text>
       <Icon name={icon} size={18} />

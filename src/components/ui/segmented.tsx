@@ -22,7 +22,7 @@ export function Segmented<Value extends string>({
     <View
       role="tablist"
       aria-label={label}
-      className="flex-row rounded-full border border-hairline bg-card p-0.5"
+      className="flex-row flex-wrap rounded-[25px] border border-hairline bg-card p-0.5"
     >
       {options.map((option) => (
         <Pressable
@@ -31,7 +31,7 @@ export function Segmented<Value extends string>({
           aria-selected={option.value === value}
           {...pressOnSpace(() => onChange(option.value))}
           className={classNames(
-            'min-h-11 flex-1 items-center justify-center rounded-full px-2 active:opacity-70',
+            'min-h-11 min-w-[33%] grow items-center justify-center rounded-full px-2 active:opacity-70',
             option.value === value && 'bg-lavender',
           )}
         >

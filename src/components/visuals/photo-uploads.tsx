@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { FailedUpload } from '@/components/ui/failed-upload';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import type { PhotoUploader } from '@/hooks/visuals/use-photo-uploads';
+import { sumOf } from '@domain/rules/sum';
 import { countOf } from '@domain/rules/words';
 
 type PhotoUploadsProps = { photos: PhotoUploader };
@@ -14,7 +14,7 @@ type PhotoUploadsProps = { photos: PhotoUploader };
 export function PhotoUploads({ photos: { uploads, retry, dismiss } }: PhotoUploadsProps) {
   const sending = uploads.filter((upload) => !upload.error);
   const failed = uploads.filter((upload) => upload.error);
-  const sent = sending.reduce((sum, { fraction }) => sum + fraction, 0);
+  const sent = sumOf(sending, ({ fraction }) => fraction);
   const status = `Adding ${countOf(sending.length, 'photo')}`;
   if (uploads.length === 0) return null;
 
@@ -27,12 +27,12 @@ export function PhotoUploads({ photos: { uploads, retry, dismiss } }: PhotoUploa
         </Card>
       )}
       {failed.map(({ file, error }) => (
-        <Notice key={file.uri} message={`${file.name} was not added. ${error}`}>
-          <View className="flex-row gap-3">
-            <Button look="text" label="Dismiss" onPress={() => dismiss(file)} className="flex-1" />
-            <Button look="outline" label="Retry" onPress={() => retry(file)} className="flex-1" />
-          </View>
-        </Notice>
+        <FailedUpload
+          key={file.uri}
+          message={`${file.name} was not added. ${error}`}
+          onDiscard={() => dismiss(file)}
+          onRetry={() => retry(file)}
+        />
       ))}
     </View>
   );

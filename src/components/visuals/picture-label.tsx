@@ -10,7 +10,9 @@ export function PictureLabel({ label, className }: PictureLabelProps) {
     <View
       className={`pointer-events-none absolute rounded-lg bg-page/70 px-1.5 py-0.5 ${className}`}
     >
-      <Text variant="tiny">{label}</Text>
+      <Text variant="tiny" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
     </View>
   );
 }

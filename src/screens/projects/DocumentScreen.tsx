@@ -8,6 +8,7 @@ import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { useOpenFile } from '@/hooks/projects/use-open-file';
 import { useRecord } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
+import { isPreviewable } from '@/utils/is-previewable';
 import { dayIn, formatDay } from '@domain/rules/dates';
 import { formatBytes, joinFacts } from '@domain/rules/words';
 import type { ProjectDocument } from '@domain/schemas/projects';
@@ -27,7 +28,7 @@ function DocumentDetail({ document }: DocumentDetailProps) {
       title={name}
       backTo={`projects/${projectId}`}
     >
-      {file.mime.startsWith('image/') && <OpenablePhoto photo={file} />}
+      {isPreviewable(file.mime) && <OpenablePhoto photo={file} />}
       <Button icon="open-outline" label="Open" onPress={opening.run} isBusy={opening.isBusy} />
       <RowGroup>
         <GroupRow

@@ -21,7 +21,7 @@ function NoteDetail({ note }: NoteDetailProps) {
       record={note}
       title={formatDayHeading(note.day, today)}
       backTo={`projects/${note.projectId}`}
-      noun="site note"
+
       consequence={note.photos.length > 0 ? 'Its photos are deleted with it.' : undefined}
     >
       <Card>

@@ -1,12 +1,10 @@
 import { describeError } from '@/services/firebase/describe-error';
 import { newId } from '@/services/firebase/new-id';
 import type { LocalFile } from '@/services/media/media-store';
-import { requireMediaStore } from '@/services/media/require-media-store';
 import { changeDraft, type DraftAttachment, readDraft } from '@/stores/assistant/draft-store';
-import { uploadFile } from '@/stores/upload-file';
+import { discardUpload, uploadFile } from '@/stores/upload-file';
 import { Refusal } from '@domain/contracts/errors';
 import { ATTACHMENTS_MAX } from '@domain/limits/conversations';
-import type { StoredFile } from '@domain/schemas/fields';
 
 export const TOO_MANY_FILES_MESSAGE = `A message can carry up to ${ATTACHMENTS_MAX} files.`;
 
@@ -21,19 +19,11 @@ function changeAttachment(key: string, id: string, change: Partial<DraftAttachme
   return true;
 }
 
-function discardUpload({ path }: StoredFile) {
-  const store = requireMediaStore();
-  store
-    .getUrl(path)
-    .then((url) => store.remove(url))
-    .catch((error: unknown) => console.warn(`Could not remove ${path}`, error));
-}
-
 export async function uploadAttachment(key: string, { id, file }: DraftAttachment) {
   changeAttachment(key, id, { progress: 0, error: null });
   try {
     const stored = await uploadFile(file, (progress) => changeAttachment(key, id, { progress }));
-    if (!changeAttachment(key, id, { stored })) discardUpload(stored);
+    if (!changeAttachment(key, id, { stored })) discardUpload(stored.path);
   } catch (error) {
     changeAttachment(key, id, { error: describeError(error) });
   }
@@ -58,5 +48,5 @@ export function attachFiles(key: string, files: LocalFile[]) {
 
 export function removeAttachment(key: string, { id, stored }: DraftAttachment) {
   changeDraft(key, { attachments: readDraft(key).attachments.filter((held) => held.id !== id) });
-  if (stored) discardUpload(stored);
+  if (stored) discardUpload(stored.path);
 }

@@ -1,7 +1,5 @@
-import { create } from 'zustand';
-
 import type { LocalFile } from '@/services/media/media-store';
-import { useSessionStore } from '@/stores/session-store';
+import { createUserStore } from '@/stores/user-store';
 import type { Mention } from '@domain/schemas/conversations';
 import type { StoredFile } from '@domain/schemas/fields';
 
@@ -24,7 +22,7 @@ export type Draft = {
 export const EMPTY_DRAFT: Draft = { text: '', mentions: [], attachments: [], voiceReceipt: null };
 
 /** Unsent messages, by `draftKey`, until sign-out. */
-export const useDraftStore = create<Record<string, Draft>>(() => ({}));
+export const useDraftStore = createUserStore<Record<string, Draft>>({});
 
 /** With no id, the key of the conversation that is yet to be started. */
 export function draftKey(studioId: string, conversationId = 'new') {
@@ -38,7 +36,3 @@ export function readDraft(key: string, drafts = useDraftStore.getState()) {
 export function changeDraft(key: string, change: Partial<Draft>) {
   useDraftStore.setState({ [key]: { ...readDraft(key), ...change } });
 }
-
-useSessionStore.subscribe(({ account }, earlier) => {
-  if (account?.id !== earlier.account?.id) useDraftStore.setState({}, true);
-});

@@ -1,6 +1,6 @@
 import { loadValue, removeValues, saveValue } from '@/services/device/saved-values';
 import type { LocalFile } from '@/services/media/media-store';
-import { createUserStore } from '@/stores/projects/user-store';
+import { createUserStore } from '@/stores/user-store';
 import type { NoteFields } from '@domain/schemas/projects';
 
 // Each part is saved by itself, so that a keystroke does not write the photos again.

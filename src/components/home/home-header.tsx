@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/avatar';
+import { Avatar, initialsOf } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Wordmark } from '@/components/ui/wordmark';
@@ -44,7 +44,7 @@ export function HomeHeader() {
         />
         <Pressable
           role="button"
-          aria-label="Open settings"
+          aria-label={`Open settings for ${initialsOf(me.name)}`}
           onPress={() => go.to('settings')}
           className="size-11 items-center justify-center active:opacity-60"
         >

@@ -7,7 +7,7 @@ import { GRAMMAR } from '@server/services/assistant/interpreter/vocabulary/gramm
 import { NOUNS } from '@server/services/assistant/interpreter/vocabulary/nouns';
 import { TOPICS } from '@server/services/assistant/interpreter/vocabulary/topics';
 import { VERBS } from '@server/services/assistant/interpreter/vocabulary/verbs';
-import { changesIn } from '@test/support/interpreter-scene';
+import { changesIn, stepsOf } from '@test/support/interpreter-scene';
 
 const ORDERS = [
   'delete Gate Lodge',
@@ -41,12 +41,26 @@ test('padding never gets in the way of an order or of news', () => {
         'When you get a chance, _.',
         'Right then, go ahead and _ for me',
         'Before I forget, _',
+        '_, thanks a million',
         'Sorry to bother you, can I get you to _?',
       ],
       ORDERS,
     ),
     ...inFrames(['_', 'FYI _.', 'Good news: _!', 'Just back from site. _'], NEWS),
   ];
+  expect(sentences.filter((text) => changesIn(text).length !== 1)).toEqual([]);
+});
+
+test('small talk or an occasion leaves an order for one record standing', () => {
+  const sentences = inFrames(
+    [
+      'Hope you had a good weekend. _',
+      'I was on site all afternoon. _',
+      '_. June rang this morning.',
+      '_. You’re a star.',
+    ],
+    ORDERS.filter((order) => !order.includes(' all ')),
+  );
   expect(sentences.filter((text) => changesIn(text).length !== 1)).toEqual([]);
 });
 
@@ -89,6 +103,15 @@ test('a question, a negation, a condition, a plan or hearsay never changes anyth
         'Never do the following. _',
         'Check with Will and then _',
         'In future, _',
+        '_. I was being sarcastic.',
+        '_. Will has the final word.',
+        '_. Cancel the above.',
+        '_. But check with Will first.',
+        '_. Not without June.',
+        '_. June signs on Thursday.',
+        '_, said no one ever',
+        'Option one. _',
+        'The second it is approved, _',
       ],
       ORDERS,
     ),
@@ -106,11 +129,25 @@ test('a question, a negation, a condition, a plan or hearsay never changes anyth
         'Suppose _',
         '_. That’s a lie.',
         'Best case, _',
+        'I had a nightmare. _',
+        '_. So goes the gossip.',
+        '_. I finished a third.',
       ],
       NEWS,
     ),
   ];
   expect(sentences.filter((text) => changesIn(text).length > 0)).toEqual([]);
+});
+
+test('a remark that is not understood turns a change into a question', () => {
+  const sentences = inFrames(
+    ['_. Zorp blick.', 'Zorp blick. _', '_. I am zorp.'],
+    [...ORDERS, ...NEWS],
+  );
+  expect(sentences.filter((text) => changesIn(text).length > 0)).toEqual([]);
+  expect(stepsOf('Delete Gate Lodge. Zorp blick.')).toEqual([
+    'Shall I delete the lead Gate Lodge?',
+  ]);
 });
 
 const phrases = Object.values({ ...GRAMMAR, ...DOUBTS, ...NOUNS, ...TOPICS, ...VERBS }).map(

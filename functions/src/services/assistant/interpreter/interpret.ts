@@ -26,6 +26,13 @@ const REPAIRS_MAX = 3;
 function focusAfter({ clause, meaning }: Reading, focus: Ref[], isOwn: boolean): Ref[] {
   if (meaning?.kind === 'change' && meaning.care !== 'confirm' && !clause.has('unknown'))
     return meaning.targets;
+  // A record that was ruled out is not what “it” or “them” goes on to mean.
+  if (
+    meaning?.kind === 'saying' &&
+    !clause.verb &&
+    clause.terms.some((term) => is(term, 'except', 'not'))
+  )
+    return [];
 
   const isClear = (term: Term) =>
     ![clause.before(term), clause.after(term)].some(

@@ -12,10 +12,10 @@ export type Change = {
   summary: string;
   targets: Ref[];
   /**
-   * How much has to be understood. `loose` bears unknown words around the request; `strict` none in
-   * its clause; `bulk` none in the message. `confirm` is always asked first.
+   * How its records were picked: `named` by their exact names, `implied` by part of one or a pronoun,
+   * `bulk` by a filter, which bears no unread word in the message. `confirm` is always asked first.
    */
-  care: 'loose' | 'strict' | 'bulk' | 'confirm';
+  care: 'named' | 'implied' | 'bulk' | 'confirm';
 };
 
 export type Saying = {

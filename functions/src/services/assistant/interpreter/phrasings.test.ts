@@ -16,6 +16,12 @@ test.each([
   ['Mark the hotel spa lost, no negotiation', 'Mark the hotel spa lost'],
   ['Mark Gate Lodge lost. No budget.', 'Mark Gate Lodge lost'],
   ['mark gate lodge lost they never replied', 'Mark Gate Lodge lost'],
+  ['Mark Gate Lodge lost, they’ve sold the house', 'Mark Gate Lodge lost'],
+  ['Mark Gate Lodge lost because the owners emigrated', 'Mark Gate Lodge lost'],
+  ['Archive Glebe House as the client has left', 'Archive Glebe House'],
+  ['The council approved it. Tick off the fire certificate.', 'Tick off the fire certificate'],
+  ['Delete Gate Lodge, but keep Salt Store', 'Delete Gate Lodge'],
+  ['The fire certificate is done. I sent it today.', 'Tick off the fire certificate'],
   ['Delete all new leads but keep Gate Lodge', 'Delete Salt Store'],
   ['Ada Finch rang about a porch, add her as a lead', 'Add a lead called Ada Finch'],
   ['Add a lead called Home for Good real quick', 'Add a lead called "Home for Good"'],
@@ -41,6 +47,16 @@ test.each([
   'Delete the Glebe House list',
   'Pass me the fire certificate',
   'Create a contact form',
+  'Mark the hotel spa won theoretically',
+  'Mark the hotel spa won. They haven’t signed.',
+  'June paid her invoice. The cheque bounced.',
+  'The fire certificate is basically done',
+  'Get the contract signed and mark the hotel spa won',
+  'Delete the hotel spa contact',
+  'Some of the fire certificate is done',
+  '2 hours on Glebe House sounds excessive',
+  'Delete Gate Lodge and Salt Store. Keep Gate Lodge.',
+  'Add a note to Glebe House: the scaffold is down. Never mind.',
   'Gate Lodge’s name is misspelt',
 ])('"%s" changes nothing', (text) => {
   expect(changesIn(text)).toEqual([]);
@@ -60,4 +76,14 @@ test.each([
   ['Which projects are more than half done?', { statuses: undefined, above: 50 }],
 ])('"%s" narrows its list', (text, input) => {
   expect(stepsOf(text)).toMatchObject([{ input }]);
+});
+
+test.each([
+  'Leads other than Gate Lodge',
+  'How many new leads apart from Gate Lodge?',
+  'Show the leads that are not Gate Lodge',
+])('"%s" names only the others', (text) => {
+  expect(stepsOf(text)).toEqual([
+    expect.stringMatching(/^That leaves 1 lead\.\s+- \[Salt Store\]\S+$/),
+  ]);
 });

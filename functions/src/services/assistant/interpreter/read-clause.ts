@@ -30,6 +30,7 @@ import {
 } from '@server/services/assistant/interpreter/queries/finance';
 import { followUp } from '@server/services/assistant/interpreter/queries/follow-up';
 import { lists } from '@server/services/assistant/interpreter/queries/lists';
+import { others } from '@server/services/assistant/interpreter/queries/others';
 import { colleague, record } from '@server/services/assistant/interpreter/queries/record';
 import { brief, smallTalk, studio } from '@server/services/assistant/interpreter/queries/studio';
 import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
@@ -58,6 +59,7 @@ const CHANGES = [
 const FINANCE_CHANGES = [chaseInvoices, recordPayment, draftInvoice];
 const QUERIES = [
   smallTalk,
+  others,
   followUp,
   studio,
   fees,

@@ -1,146 +1,136 @@
 import type { Clause } from '@server/services/assistant/interpreter/clause';
+import type { Change } from '@server/services/assistant/interpreter/meaning';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
-import { has } from '@server/services/assistant/interpreter/reading/clause-shapes';
+import { has, namesRecord } from '@server/services/assistant/interpreter/reading/clause-shapes';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
-import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { givesReason } from '@server/services/assistant/interpreter/reasons';
+import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
+import { STATES } from '@server/services/assistant/interpreter/slots/states';
+import {
+  SMALL_TALK,
+  SMALL_TALK_JOINTS,
+  SPARING,
+} from '@server/services/assistant/interpreter/vocabulary/asides';
+import {
+  DOUBT_CUES,
+  GLUE,
+  PLEASANTRIES,
+} from '@server/services/assistant/interpreter/vocabulary/cues';
+import { RECORD_TYPES } from '@server/services/assistant/memory';
 
-// Most remarks around a request tell its story. One that is about the request itself may unsay it.
+// The ways to unsay a request are endless, so this lists what may stand beside one instead.
 
-type Remark = Reading & {
+/** Another clause of the message that holds `request`. */
+export type Remark = Reading & {
   terms: readonly Term[];
   head: Term;
   /** The terms on either side of its border with the clause that is nearer to the request. */
   joint: Term[];
-  isBesideNews: boolean;
+  isBefore: boolean;
+  request: Clause;
+  change: Change;
 };
-type Sign = (remark: Remark) => boolean;
+type Kind = (remark: Remark) => boolean;
+
+/** "Check with Ann" and "get it signed" read as questions too, but are steps to take first. */
+const ASKS_TO_SEE = /^(show|list|count|pull up|(tell|give|let|remind) me)/;
 
 const saysAny = (terms: readonly Term[], ...phrases: string[]) =>
   terms.some((term) => says(term, ...phrases));
 
-const namesRecord = (terms: readonly Term[]) =>
-  terms.some(
+/** "Hope you're well", "what a relief". */
+const isCourtesy: Kind = ({ terms }) => {
+  const words = terms.filter((term) => !is(term, ...GLUE));
+  const isWarm =
+    saysAny(terms, ...SMALL_TALK) ||
+    has(terms, 'thanks', 'greeting') ||
+    (words.length === 0 && has(terms, ...PLEASANTRIES));
+  return isWarm && words.every((term) => says(term, ...SMALL_TALK, ...SMALL_TALK_JOINTS));
+};
+
+/** One that is read in full, or an order that is plainly about a record of its own. */
+const isRequest: Kind = ({ meaning, unread, clause, terms, head, joint, isBefore }) => {
+  if (meaning?.kind === 'change' && unread.length === 0) return true;
+  // In "ask Ann, then delete it", the first step has not been taken.
+  const comesFirst = (isBefore && saysAny(joint, 'then', 'after that')) || is(head, 'tell');
+  if (!clause.verb || !meaning || meaning.kind === 'query' || comesFirst) return false;
+  const isOfRecord =
+    namesRecord(terms) ||
+    terms.some((term) => is(term, ...RECORD_TYPES) || (term.isProper && is(term, 'unknown')));
+  return isOfRecord && !has(unread, ...DOUBT_CUES) && !saysAny(terms, 'first', 'keep', 'leave');
+};
+
+/** "…and what's due this week?", as against "what would that do?". */
+const isOwnQuestion: Kind = ({ meaning, unread, terms, head, clause, isBefore }) =>
+  meaning?.kind === 'query' &&
+  (clause.mood === 'question' || is(head, 'brief')) &&
+  !saysAny(terms, 'would') &&
+  (is(head, 'wh', 'brief') ||
+    ASKS_TO_SEE.test(head.words) ||
+    (!isBefore && is(head, 'auxiliary'))) &&
+  (unread.length === 0 || (has(terms, 'plural') && !has(terms, 'it', ...DOUBT_CUES)));
+
+/** "…, so update the lead", "…and confirm". */
+const repeats: Kind = ({ terms, head, isBefore }) =>
+  !isBefore &&
+  says(head, 'update', 'save', 'record', 'log', 'note', 'confirm', 'do it') &&
+  terms.every((term) => term === head || is(term, 'it', 'them', ...RECORD_TYPES, ...GLUE));
+
+/** "Keep the other", "don't email anyone", "nothing else". */
+const setsApart: Kind = ({ terms, head, clause, request, change }) => {
+  const isRefusal = is(says(head, 'do') ? clause.after(head) : head, 'not');
+  if (!isRefusal && !says(head, 'keep', 'leave')) return false;
+  const isPlain = terms.every(
+    (term) =>
+      isVerb(term) ||
+      is(term, 'name', 'it', 'them', ...RECORD_TYPES, ...STATES, ...GLUE) ||
+      says(term, ...SPARING),
+  );
+  if (!isPlain) return false;
+
+  const verb = terms.find((term) => term !== head && isVerb(term));
+  const isOtherAct =
+    isRefusal &&
+    is(verb, 'mail', 'tell', 'remove', 'convert', 'assign', 'setState', 'bill') &&
+    request.verb !== undefined &&
+    !is(verb, ...request.verb.cues);
+  const namesTarget = terms.some(
     (term) =>
       is(term, 'name') &&
-      term.names?.some(({ type, spelling }) => type !== 'members' && spelling !== 'guess'),
+      bestOf(term.names).some(({ id }) => change.targets.some((target) => target.id === id)),
   );
-
-const isStory = (head: Term) =>
-  is(head, 'we', 'my', 'it', 'them', 'name', 'article') && !says(head, 'that', 'this');
-
-/** "Translate this: …", "This is only a test. …" */
-const frames: Sign = ({ terms, head, unread }) => {
-  const isLabel = is(terms.at(-1), 'colon');
-  if (namesRecord(terms)) return isLabel && has(terms, 'letter', 'hearsay');
-  const isOwnNews = is(head, 'we') || says(head, 'update', 'back');
-  return has(terms, 'framing') || (isLabel && !isOwnNews && has(unread, 'unknown', 'name'));
+  const isOfOthers = namesRecord(terms) || saysAny(terms, 'else', 'other', 'others', 'rest');
+  return (
+    isOtherAct || (isOfOthers && !namesTarget && !is(clause.after(verb ?? head), 'it', 'them'))
+  );
 };
 
-/** "Every Friday, …", "At Christmas, …" */
-const setsTime: Sign = ({ terms, head, isBesideNews }) =>
-  !isBesideNews &&
-  is(terms.at(-1), 'comma') &&
-  (is(head, 'all') || says(head, 'in', 'on', 'at', 'from', 'by', 'with')) &&
-  has(terms, 'unknown', 'when') &&
-  !has(terms, 'we', 'name');
+const KINDS = [isCourtesy, isRequest, isOwnQuestion, repeats, setsApart, givesReason];
 
-/** "Never do the following. …". "Don't email her" forbids something else. */
-const forbids: Sign = ({ terms, head, clause }) =>
-  (says(head, 'never', 'dont') || (says(head, 'do') && is(clause.after(head), 'not'))) &&
-  !namesRecord(terms) &&
-  !saysAny(terms, 'else', 'worry') &&
-  terms.filter(isVerb).every((verb) => says(verb, 'change'));
-
-/** "Ask Ann. Then delete it": the first step cannot be seen through here. */
-const comesFirst: Sign = ({ head, joint, meaning, unread, isBesideNews }) => {
-  const isAnswered =
-    meaning?.kind === 'query' &&
-    !is(head, 'auxiliary') &&
-    !says(head, 'check') &&
-    unread.length === 0;
-  return !isBesideNews && saysAny(joint, 'then', 'after that') && !isAnswered && !isStory(head);
-};
-
-/** "Oops, wrong one". "No budget" and "sorry for the delay" take nothing back. */
-const hesitates: Sign = ({ terms, head, clause }) =>
-  terms.slice(0, terms.indexOf(head) + 1).some((term) => isRepair(clause, term));
-
-function isRepair(clause: Clause, term: Term) {
-  const next = clause.after(term);
-  return says(term, 'no') ? is(next, 'comma') : is(term, 'repair') && !says(next, 'for', 'about');
+/** "Oops, they rang". "No budget" and "sorry for the delay" take nothing back. */
+function hesitates({ terms, head, clause, isBefore, meaning, unread }: Remark) {
+  if (isBefore || (meaning && unread.length === 0)) return false;
+  return terms.slice(0, terms.indexOf(head) + 1).some((term) => {
+    const next = clause.after(term);
+    return says(term, 'no') ? is(next, 'comma') : is(term, 'repair') && !says(next, 'for', 'about');
+  });
 }
 
-/** "…, but ask first". "…, but keep the other" and "…, but don't delete it" only set it apart. */
-const objects: Sign = ({ terms, joint }) =>
-  (has(joint, 'contrast') || saysAny(terms, 'though')) &&
-  !namesRecord(terms) &&
-  !terms.some((term, at) => says(term, 'keep') || (is(term, 'not') && isVerb(terms[at + 1])));
-
-/** "Nix that", "let me think", "do it next week": said to the assistant, and not understood. */
-const instructs: Sign = ({ terms, head, unread }) =>
-  !isStory(head) &&
-  !namesRecord(terms) &&
-  (has(terms, 'me') ||
-    has(unread, 'condition') ||
-    (is(head, 'unknown') &&
-      saysAny(terms.filter((term) => !is(term, ...GLUE)).slice(-1), 'that', 'this')) ||
-    (says(head, 'do it') && has(terms, 'when', 'span', 'hedge', 'clockTime')) ||
-    (!says(head, 'you') && saysAny(terms, 'you') && has(unread, 'not')));
-
-/** "Is that wise?", "what would that do?", "maybe later", "that's a lie". */
-const weighs: Sign = ({ terms, head, clause, unread }) => {
-  const isOnlyHedge =
-    has(terms, 'hedge') && terms.every((term) => is(term, 'hedge', 'when', ...GLUE));
-  if (
-    isOnlyHedge ||
-    has(terms, 'denial') ||
-    (says(head, 'that', 'this') && has(unread, 'hedge', 'hearsay'))
-  )
-    return true;
-  if (clause.mood !== 'question' || has(terms, 'name', 'plural')) return false;
-  return (
-    saysAny(terms, 'would') || (!has(terms, 'wh', 'show') && has(unread, 'unknown', 'framing'))
-  );
-};
-
-/** "…, says Ann", "…, Ann said". */
-const attributes: Sign = ({ terms, head }) =>
-  [head, terms.findLast((term) => !is(term, ...GLUE))].some((term) =>
-    says(term, 'says', 'said', 'suggests', 'reckons'),
-  ) ||
-  (says(head, 'said no') && saysAny(terms, 'one'));
-
-/** "We lost it. Then they came back." */
-const supersedes: Sign = ({ clause, joint, isBesideNews }) =>
-  isBesideNews && clause.mood === 'statement' && saysAny(joint, 'then');
-
-const SIGNS_BEFORE = [frames, setsTime, forbids, comesFirst];
-const SIGNS_AFTER = [hesitates, objects, instructs, attributes, supersedes];
-
-/** Whether another clause of the message leaves open that the change at `at` is not meant. */
-export function isPutInDoubt(readings: Reading[], at: number) {
-  const isBesideNews = readings[at]?.clause.mood === 'statement';
-
-  return readings.some((reading, index) => {
-    const {
-      meaning,
-      unread,
-      clause: { terms },
-    } = reading;
+/** Whether every other clause of the message is of a kind that leaves the change standing. */
+export function isAccountedFor(readings: Reading[], own: Reading, change: Change) {
+  return readings.every((reading, index) => {
+    const { terms } = reading.clause;
     const head = headOf(terms);
-    const isChange = meaning?.kind === 'change';
-    if (!head || index === at || (isChange && (index < at || unread.length === 0))) return false;
+    if (reading === own) return true;
+    if (!head) return terms.every((term) => is(term, ...GLUE));
 
-    const [left, right] = readings.slice(index < at ? index : index - 1);
+    const isBefore = index < readings.indexOf(own);
+    const [left, right] = readings.slice(isBefore ? index : index - 1);
     const joint = [left?.clause.terms.at(-1), right?.clause.terms[0]].filter(
       (term) => term !== undefined,
     );
-    const remark = { ...reading, terms, head, joint, isBesideNews };
-    if (index < at) return SIGNS_BEFORE.some((sign) => sign(remark));
-
-    const isOwnQuestion =
-      meaning?.kind === 'query' && has(terms, 'wh', 'plural') && unread.length === 0;
-    return weighs(remark) || (!isOwnQuestion && SIGNS_AFTER.some((sign) => sign(remark)));
+    const remark = { ...reading, terms, head, joint, isBefore, request: own.clause, change };
+    return !hesitates(remark) && KINDS.some((isOfKind) => isOfKind(remark));
   });
 }

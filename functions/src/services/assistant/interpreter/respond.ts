@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { requestOf } from '@server/services/assistant/interpreter/answers';
 import type { Change, Query } from '@server/services/assistant/interpreter/meaning';
 import { EXAMPLES } from '@server/services/assistant/interpreter/queries/studio';
@@ -46,13 +48,27 @@ function isExplanation(readings: Reading[], { clause, meaning, unread }: Reading
   );
 }
 
+/** "It is finished. I sent it this morning" tells one piece of news twice. */
+function isRetold(earlier: Reading[], { clause, meaning }: Reading) {
+  return (
+    clause.mood === 'statement' &&
+    meaning?.kind === 'change' &&
+    earlier.some(
+      (other) =>
+        other.meaning?.kind === 'change' &&
+        other.unread.length === 0 &&
+        isDeepStrictEqual(other.meaning.calls, meaning.calls),
+    )
+  );
+}
+
 const isPleasantry = ({ clause }: Reading) => clause.terms.every((term) => is(term, ...GLUE));
 
 /** Whether a clause gets a response of its own, given the rest of the message. */
 function isHeeded(reading: Reading, at: number, readings: Reading[]) {
   const { meaning, clause, unread } = reading;
   if (isPleasantry(reading)) return readings.every(isPleasantry);
-  if (isExplanation(readings, reading)) return false;
+  if (isExplanation(readings, reading) || isRetold(readings.slice(0, at), reading)) return false;
   if (unread.some((term) => is(term, 'not') && isVerb(clause.after(term, 'filler', 'preposition'))))
     return false;
   if (meaning?.kind !== 'query')

@@ -2,13 +2,11 @@ import type { Change } from '@server/services/assistant/interpreter/meaning';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
-import { isPutInDoubt } from '@server/services/assistant/interpreter/remarks';
+import { isAccountedFor } from '@server/services/assistant/interpreter/remarks';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { type Cue, DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 // Whether a change that a pattern has found was really asked for, judged on the whole message.
-
-const LOOSE_MAX_UNKNOWN_WORDS = 3;
 
 const leaves = ({ unread }: Reading, ...cues: Cue[]) => unread.some((term) => is(term, ...cues));
 
@@ -124,43 +122,24 @@ export function isVetoed(readings: Reading[], at: number) {
   );
 }
 
-/** Unknown words before the verb or after the last value are taken for padding, unless they touch a name. */
-function isPadding({ clause, unread }: Reading) {
-  const read = clause.terms.filter((term) => !clause.isFree(term));
-  const start = Math.min(...read.map((term) => term.start));
-  const end = Math.max(...read.map((term) => term.end));
-
+/** "…. Never mind" and "…, oops", which free text or padding would swallow. */
+function trailsOff({ clause: { terms } }: Reading) {
+  const last = terms.findLastIndex((term) => !is(term, 'stop', 'comma', 'thanks'));
+  const mark = terms.findLastIndex((term, at) => at < last && is(term, 'stop', 'comma'));
+  const ending = mark < 0 ? [] : terms.slice(mark + 1);
   return (
-    unread.length <= LOOSE_MAX_UNKNOWN_WORDS &&
-    unread.every((term) => {
-      const isOutside =
-        term.end <= start ||
-        (term.start >= end &&
-          !is(
-            clause.before(term, 'article', 'possessive'),
-            'preposition',
-            'unknown',
-            'when',
-            'number',
-            'span',
-          ));
-      const touchesName = is(clause.before(term, 'possessive'), 'name') || term.isProper;
-      return is(term, 'unknown') && isOutside && !touchesName;
-    })
+    ending.some((term) => is(term, 'retract', 'repair') && !says(term, 'sorry', 'actually')) &&
+    ending.every((term) => is(term, 'retract', 'repair', ...GLUE))
   );
 }
 
-/** Whether enough was understood to act without asking. */
-export function isSure(readings: Reading[], reading: Reading, { care }: Change) {
-  if (reading.clause.has('suggestion') || isPutInDoubt(readings, readings.indexOf(reading)))
-    return false;
-  if (care === 'bulk') return readings.every(({ unread }) => unread.length === 0);
-  if (care === 'confirm') return false;
+/** Whether the whole message was understood well enough to act without asking. */
+export function isSure(readings: Reading[], reading: Reading, change: Change) {
+  if (change.care === 'confirm' || reading.unread.length > 0) return false;
+  if (reading.clause.has('suggestion')) return false;
+  if (trailsOff(reading) && !is(reading.clause.verb, 'undo')) return false;
+  if (!isAccountedFor(readings, reading, change)) return false;
+  if (change.care === 'bulk') return readings.every(({ unread }) => unread.length === 0);
   // A detail that was not understood would be missing from the record.
-  if (readings.some((other) => leaves(other, 'emailValue', 'phoneValue', 'money', 'percent')))
-    return false;
-  return (
-    reading.unread.length === 0 ||
-    (care === 'loose' && reading.clause.mood === 'order' && isPadding(reading))
-  );
+  return !readings.some((other) => leaves(other, 'emailValue', 'phoneValue', 'money', 'percent'));
 }

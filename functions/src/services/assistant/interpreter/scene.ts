@@ -11,7 +11,7 @@ export type NamedRecords = {
 
 /** All that the interpreter knows. It reads nothing else, and writes nothing. */
 export type Scene = NamedRecords & {
-  studio: Pick<Studio, 'name' | 'timeZone' | 'currency'>;
+  studio: Pick<Studio, 'id' | 'name' | 'timeZone' | 'currency'>;
   me: Member;
   members: readonly Member[];
   today: Day;

@@ -158,6 +158,7 @@ export const create: Pattern = (clause, scene) => {
     calls: [{ tool: 'createRecords', input: { type, records, owner: owner?.id } }],
     summary: `add ${isRepeat ? 'a second' : 'a'} ${noun} called ${allOf(names.map((name) => `“${name}”`))}`,
     targets: names.map((id) => ({ type, id, isPlanned: true })),
-    care: isRepeat || !isPlainlyNamed || isCommonNoun(clause, creation, run) ? 'confirm' : 'strict',
+    care:
+      isRepeat || !isPlainlyNamed || isCommonNoun(clause, creation, run) ? 'confirm' : 'implied',
   };
 };

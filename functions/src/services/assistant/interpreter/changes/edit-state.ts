@@ -94,7 +94,8 @@ function isLooselyPut(clause: Clause, target: Term, { type, term, care }: Subjec
     !is(target, 'contacted', 'negotiation')
   )
     return true;
-  if (is(target, 'converted') && care !== 'loose') return true;
+  if (says(clause.before(target), 'basically', 'roughly', 'briefly')) return true;
+  if (is(target, 'converted') && care !== 'named') return true;
   // Somebody else may have won it, and a deal that "is closed" may have gone either way.
   if (
     is(target, 'won') &&
@@ -112,7 +113,7 @@ function isLooselyPut(clause: Clause, target: Term, { type, term, care }: Subjec
   )
     return true;
   return (
-    type === 'projects' && is(target, 'done') && (!says(target, ...ENDINGS) || care !== 'loose')
+    type === 'projects' && is(target, 'done') && (!says(target, ...ENDINGS) || care !== 'named')
   );
 }
 

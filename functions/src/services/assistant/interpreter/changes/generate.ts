@@ -43,6 +43,6 @@ export const generate: Pattern = (clause, scene) => {
     calls: [{ tool: 'generateVisual', input: { kind, prompt, style, project: project?.id } }],
     summary: `prepare that ${ASSET_TYPES[kind].noun}`,
     targets: [],
-    care: 'loose',
+    care: 'named',
   };
 };

@@ -33,7 +33,7 @@ export const chaseInvoices: Pattern = (clause) => {
     calls,
     summary: 'draft reminders for the overdue invoices',
     targets: [],
-    care: 'strict',
+    care: 'implied',
   };
 };
 
@@ -85,7 +85,7 @@ export const recordPayment: Pattern = (clause, { studio, today }) => {
     ],
     summary: `record ${amount ? `a payment of ${amount.toLocaleString('en')}` : 'that invoice as paid in full'}`,
     targets: [],
-    care: isDefinite ? 'strict' : 'confirm',
+    care: isDefinite ? 'implied' : 'confirm',
   };
 };
 
@@ -110,9 +110,8 @@ export const draftInvoice: Pattern = (clause, scene) => {
   if (isSaying(work)) return work;
 
   const { subject, ...place } = work;
-  const change = changeOf(subject, `draft an invoice for ${subject.label}`, {
+  return changeOf(subject, `draft an invoice for ${subject.label}`, {
     tool: 'draftInvoice',
     input: { ...place, fromHours, amount },
   });
-  return change.care === 'loose' ? { ...change, care: 'strict' } : change;
 };

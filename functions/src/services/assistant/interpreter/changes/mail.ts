@@ -186,7 +186,7 @@ export const mail: Pattern = (clause, scene) => {
     subject.care === 'confirm' &&
     subject.matches.every(({ fit }) => fit !== 'whole') &&
     (subject.term?.text.length ?? 0) > SHORT_NAME_CHARS
-      ? 'strict'
+      ? 'implied'
       : subject.care;
   return changeOf({ ...subject, care }, `draft an email to ${subject.label}`, ...calls);
 };

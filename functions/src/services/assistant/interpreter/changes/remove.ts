@@ -25,7 +25,10 @@ export const remove: Pattern = (clause, scene) => {
   // "The Mill Lane list" is not Mill Lane.
   const isOfSomething =
     term && says(clause.after(term, 'possessive'), 'list', 'news', 'books', 'question');
+  // "The spa's contact" is a person whom the message never names.
+  const isByRelation = type === 'contacts' && term?.names?.every((name) => name.type !== type);
   const asksFirst =
+    isByRelation ||
     isOfSomething ||
     care === 'confirm' ||
     isWeak ||
@@ -36,6 +39,6 @@ export const remove: Pattern = (clause, scene) => {
   const summary = `delete ${matches.length === 1 ? `the ${specOf(type).noun} ` : ''}${label}`;
   return {
     ...changeOf(subject, summary, { tool: 'deleteRecords', input: { type, records: ids } }),
-    care: asksFirst ? 'confirm' : care === 'bulk' ? care : 'strict',
+    care: asksFirst ? 'confirm' : care === 'bulk' ? care : 'implied',
   };
 };

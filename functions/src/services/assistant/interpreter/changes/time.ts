@@ -9,8 +9,9 @@ import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cu
 
 export const logTime: Pattern = (clause, scene) => {
   const duration = clause.take('duration');
+  const isWorked = clause.takeAll('worked');
   const isTold =
-    clause.takeAll('worked') ||
+    isWorked ||
     (!duration?.text.includes(':') &&
       !clause.has('be', 'have', 'was', 'due', 'open', 'overdue', 'fees', 'above'));
   if (duration?.number === undefined || !(clause.verb ? clause.orders('create') : isTold))
@@ -32,10 +33,19 @@ export const logTime: Pattern = (clause, scene) => {
 
   // What is left says what the time went on, unless it is a doubt, a day to come or someone else.
   const run = firstRun(clause, clause.following(duration));
-  const isNote = !run.some(
-    (term) =>
-      is(term, 'when', 'duration', ...DOUBT_CUES) || namesOf(clause, 'members').includes(term),
-  );
+  // With no verb to say that it was worked, "2 hours on X sounds right" may be any remark.
+  const [first] = run;
+  const isSetOff =
+    first &&
+    (is(clause.before(first, 'article'), 'preposition', 'comma', 'colon') ||
+      first.words.endsWith('ing'));
+  const isNote =
+    (clause.verb || isWorked || isSetOff) &&
+    !run.some(
+      (term) =>
+        is(term, 'when', 'duration', 'denial', ...DOUBT_CUES) ||
+        namesOf(clause, 'members').includes(term),
+    );
   const note = isNote ? takeText(clause, run) : '';
 
   const { subject, ...place } = work;

@@ -27,6 +27,6 @@ export const undo: Pattern = (clause) => {
     calls: [{ tool: 'undoLast', input: {} }],
     summary: 'undo the last thing that I did here',
     targets: [],
-    care: 'strict',
+    care: 'implied',
   };
 };

@@ -18,6 +18,13 @@ export const VALUES: Cue[] = [
 export const has = (terms: readonly Term[], ...cues: readonly Cue[]) =>
   terms.some((term) => is(term, ...cues));
 
+export const namesRecord = (terms: readonly Term[]) =>
+  terms.some(
+    (term) =>
+      is(term, 'name') &&
+      term.names?.some(({ type, spelling }) => type !== 'members' && spelling !== 'guess'),
+  );
+
 export function fromHead(terms: Term[]) {
   const head = headOf(terms);
   return head ? terms.slice(terms.indexOf(head)) : [];

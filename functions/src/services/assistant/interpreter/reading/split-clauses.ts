@@ -150,6 +150,20 @@ function followsOrder(current: Term[], [term, ...rest]: Term[]) {
   );
 }
 
+/** In "archive it as the client has left", "as" means "because". */
+function opensReason(current: Term[], term: Term, rest: Term[]) {
+  return (
+    says(term, 'as') &&
+    is(rest[0], 'we', 'it', 'them', 'article', 'name') &&
+    startsClause(rest) &&
+    untilSeparator(rest).length > 2 &&
+    has(current, 'name') &&
+    moodOf(current) === 'order' &&
+    !isCreating(current) &&
+    !opensFreeText(current)
+  );
+}
+
 /** One row of terms for each request or remark. A separator stays with the clause before it. */
 export function splitClauses(terms: Term[]) {
   const clauses: Term[][] = [];
@@ -160,6 +174,9 @@ export function splitClauses(terms: Term[]) {
     if (is(term, ...SEPARATORS) && endsAt(current, term, rest)) {
       clauses.push([...current, term]);
       current = [...new Set(lentTerms(current, term, fromHead(rest)))];
+    } else if (opensReason(current, term, rest)) {
+      clauses.push([...current, { ...term, cues: ['reason'] }]);
+      current = [];
     } else if ([runsOn, followsOrder].some((test) => test(current, [term, ...rest]))) {
       clauses.push(current);
       current = [term];

@@ -28,7 +28,10 @@ import {
   selectProjects,
 } from '@server/services/assistant/records/selections';
 
-const SELECT: Record<RecordType, (clause: Clause, scene: Scene) => readonly { id: string }[]> = {
+export const SELECT: Record<
+  RecordType,
+  (clause: Clause, scene: Scene) => readonly { id: string }[]
+> = {
   leads: (clause, scene) => selectLeads(scene.leads, takeLeadFilter(clause, scene), scene),
   deals: (clause, scene) => selectDeals(scene.deals, takeDealFilter(clause, scene)),
   projects: (clause, scene) => selectProjects(scene.projects, takeProjectFilter(clause, scene)),

@@ -6,7 +6,21 @@ import {
   VERB_CUES,
 } from '@server/services/assistant/interpreter/vocabulary/cues';
 
-const PADDING = ['now', 'too', 'asap', 'instead', 'just', 'again', 'pronto', 'mate', 'um', 'uh'];
+const PADDING = [
+  'now',
+  'too',
+  'asap',
+  'instead',
+  'just',
+  'again',
+  'pronto',
+  'mate',
+  'pal',
+  'buddy',
+  'dude',
+  'um',
+  'uh',
+];
 const LOOSE_ENDS: Cue[] = [...SEPARATORS, 'preposition', 'article', 'be', 'polite', 'thanks', 'my'];
 const ENDS_NAME: Cue[] = [
   'wh',

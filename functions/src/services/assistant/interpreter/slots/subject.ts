@@ -45,7 +45,7 @@ export function toSubject<T extends Ref['type']>(
     term,
     ids: matches.map(({ id }) => id),
     label: allOf(matches.map(({ name }) => name)),
-    care: isGuess ? 'confirm' : isExact && is(term, 'name') ? 'loose' : 'strict',
+    care: isGuess ? 'confirm' : isExact && is(term, 'name') ? 'named' : 'implied',
   };
 }
 

@@ -24,7 +24,7 @@ export const DOUBTS = {
     the aim is, ideally, if only, in the running, on track to, bound to, due to be, scheduled to,
     waiting, awaiting, assume, assumed, could have, just about, make sure, ensure, promised,
     promise, promises, needs doing, need doing, needs to be done, needs finishing, false, ill, itll,
-    theyll, in future, in the future, from now on, next time, in due course`,
+    theyll, in future, in the future, from now on, next time, in due course, some of`,
   hearsay: `say, says, said, saying, told, tells, hear, heard, apparently, supposedly, allegedly,
     reportedly, according to, rumour, rumor, word is, claims, claimed, reckons, thinks, believes,
     mentioned, wrote, writes, reads, suggests, suggested, asked, asks, typed, texted, messaged`,

@@ -20,7 +20,7 @@ export const GRAMMAR = {
     a favor, small thing, one thing, last thing, one last thing, listen, you know, urgently, pronto,
     small request, quick request, small favour, small favor, in other news, on another note,
     on a separate note, in the meantime, as discussed, as agreed, i can not believe it,
-    i cant believe it, hm, hmmm`,
+    i cant believe it, hm, hmmm, buddy, pal, dude, my friend`,
   polite: `please, pls, plz, kindly, can you, could you, would you, will you, can u, could u,
     can you maybe, could you maybe, can you possibly, could you possibly, could you perhaps,
     would you mind, do you mind, would you be able to, are you able to, would you be so kind as to,
@@ -49,10 +49,13 @@ export const GRAMMAR = {
   /** Half a request and half a question, so the change is offered. */
   suggestion: `can we, could we, shall we, is it possible to, would it be possible to,
     why do not you, why dont you`,
-  greeting:
-    'hi, hello, hey, hiya, yo, good morning, good afternoon, good evening, morning, how are you',
+  greeting: `hi, hello, hey, hiya, yo, good morning, good afternoon, good evening, morning, how are you,
+    how are you doing, have a good night, have a good day, have a nice day, have a good weekend`,
   thanks: `thanks, thank you, thx, ta, cheers, many thanks, thanks a lot, thanks so much,
-    thank you very much, thanks very much, much appreciated, that 's all, bye, goodbye`,
+    thank you very much, thanks very much, much appreciated, that 's all, bye, goodbye,
+    thanks a million, thanks a bunch, thanks a ton, thanks in advance, thank you so much,
+    that 's it for today, that 's all for today, let me know when it is done,
+    let me know when it 's done, let me know when done`,
   yes: `yes, yep, yeah, yup, sure, ok, okay, go ahead, do it, confirm, correct, that 's right`,
 
   article: `a, an, the, another, that 's the, thats the, the following`,
@@ -108,5 +111,6 @@ export const GRAMMAR = {
     instruction, command, act on, obey, sent me, forwarded, pasted, quoting, goal, target,
     proofread, rephrase, advice, suggestion`,
   denial: `a lie, i lied, untrue, not true, not really, a joke, disagree, i wish, sarcasm, ignoring,
-    was a question, just asking, only asking, thinking aloud, thinking out loud`,
+    was a question, just asking, only asking, thinking aloud, thinking out loud, said no one,
+    objected, vetoed, disagreed`,
 };

@@ -56,7 +56,7 @@ function buildApp() {
   if (status !== 0) throw new Error('The app did not build.');
 
   const maps = readdirSync('dist', { recursive: true, encoding: 'utf8' }).filter((file) =>
-    /\.(js|hbc)\.map$/.test(file),
+    file.endsWith('.map'),
   );
   refuseAny(
     'There is no bundle to check for',

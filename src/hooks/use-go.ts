@@ -5,8 +5,8 @@ import { useStudio } from '@/hooks/use-studio';
 import type { CollectionName } from '@domain/collections';
 import { recordRoute, studioPath } from '@domain/contracts/paths';
 
-/** True inside a split view's list while a detail is open beside it. */
-export const ReplacesDetailContext = createContext(false);
+/** True inside a split view's list while a detail is open beside it. A ref, so that rows need not redraw. */
+export const ReplacesDetailContext = createContext({ current: false });
 
 /** Moves around the open studio. Routes are relative to it: "crm/leads/new". */
 export function useGo() {
@@ -18,7 +18,8 @@ export function useGo() {
   const navigation = useNavigation();
   const leave = (move: () => void) => void (navigation.isFocused() && move());
   const replace = (route: string) => leave(() => router.replace(href(route)));
-  const to = (route: string) => (replacesDetail ? replace(route) : router.push(href(route)));
+  const to = (route: string) =>
+    replacesDetail.current ? replace(route) : router.push(href(route));
 
   return {
     to,

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { DefaultBackContext } from '@/components/layout/screen';
@@ -21,12 +21,16 @@ type SplitViewProps = {
 export function SplitView({ route, list }: SplitViewProps) {
   const isWide = useIsWide();
   const hasDetail = useStudioRoute().join('/') !== route;
+  const hasDetailRef = useRef(hasDetail);
+  useEffect(() => {
+    hasDetailRef.current = hasDetail;
+  }, [hasDetail]);
 
   return (
     <View className="flex-1 flex-row">
       {isWide && (
         <View role="region" aria-label="List" className="w-[380px] border-r border-hairline">
-          <ReplacesDetailContext value={hasDetail}>{list}</ReplacesDetailContext>
+          <ReplacesDetailContext value={hasDetailRef}>{list}</ReplacesDetailContext>
         </View>
       )}
       <View role="region" aria-label={isWide ? 'Detail' : 'Content'} className="flex-1">

@@ -13,8 +13,9 @@ export function useRevealedText(text: string, isStreaming: boolean) {
   const isMotionReduced = useReducedMotion();
   const [length, setLength] = useState(text.length);
   const currentLength = useEffectEvent(() => length);
-  // A retry starts again from nothing.
-  if (length > text.length) setLength(text.length);
+  // A retry starts again from nothing, and an answer that comes in one piece is not held back.
+  const cameWhole = length === 0 && text !== '' && !isStreaming;
+  if (length > text.length || cameWhole) setLength(text.length);
 
   useEffect(() => {
     const from = currentLength();

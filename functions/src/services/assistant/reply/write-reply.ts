@@ -3,7 +3,6 @@ import { error as logError } from 'firebase-functions/logger';
 
 import { Refusal } from '@domain/contracts/errors';
 import { recordPath } from '@domain/contracts/paths';
-import { MESSAGES_PER_USER_PER_MINUTE } from '@domain/limits/assistant';
 import { dayIn } from '@domain/rules/dates';
 import { previewOf } from '@domain/rules/message-text';
 import type { Memory } from '@server/services/assistant/memory';
@@ -15,7 +14,6 @@ import { previewReply } from '@server/services/conversations/update-preview';
 import { notify } from '@server/services/notifications/notify';
 import { touched } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
-import { spendAllowance } from '@server/services/studio/spend-allowance';
 import { speakReply } from '@server/services/voice/speak-reply';
 
 type Asked = Pick<Turn, 'conversation' | 'message' | 'history'> & { memory: Memory };
@@ -25,12 +23,6 @@ export const loadToolLoop = () => import('@server/services/assistant/loop/run-tu
 
 async function compose(turn: Turn, onText: (text: string) => void) {
   try {
-    await spendAllowance(turn, {
-      key: `messages-${turn.me.id}`,
-      max: MESSAGES_PER_USER_PER_MINUTE,
-      per: 'minute',
-      refusal: `That is more than ${MESSAGES_PER_USER_PER_MINUTE} messages in a minute. Wait a moment, then retry.`,
-    });
     const { runTurn } = await loadToolLoop();
     const text = await runTurn(turn, onText);
     return { state: 'done' as const, text, choices: turn.draft.choices };

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { addConversation } from '@dev/seed/conversation-writer';
 import { mediaPath } from '@domain/contracts/paths';
 import { admitMessage } from '@server/services/conversations/admit-message';
-import { previewReply } from '@server/services/conversations/update-preview';
+import { previewMessage, previewReply } from '@server/services/conversations/update-preview';
 import { collectionRef } from '@server/services/store/records';
 import { addBooks } from '@test/support/finance';
 import { createStudio, uniqueId } from '@test/support/studio';
@@ -85,9 +85,11 @@ test('a member cannot be mentioned into a finance conversation', async () => {
 });
 
 test('the preview is of the latest message, whatever the order of the triggers', async () => {
-  const { context, conversation, admit, stored } = await setUp();
-  await admit('Second', 2000);
-  await admit('First', 1000);
+  const { context, conversation, stored } = await setUp();
+  const preview = (text, createdAt) =>
+    previewMessage(context, conversation.id, { role: 'user', text, attachments: [], createdAt });
+  await preview('Second', 2000);
+  await preview('First', 1000);
   await previewReply(context, conversation.id, { createdAt: 1000 }, 'To the first');
   expect((await stored()).lastMessagePreview).toBe('Second');
 

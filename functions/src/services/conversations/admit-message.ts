@@ -1,7 +1,6 @@
 import { isAddressedToColleague } from '@domain/rules/mentions';
 import type { Conversation, Message } from '@domain/schemas/conversations';
 import { bringInMentioned } from '@server/services/conversations/bring-in-mentioned';
-import { previewFields } from '@server/services/conversations/update-preview';
 import { commitOptimistically } from '@server/services/store/commit-optimistically';
 import { collectionRef, toRecord, touched } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
@@ -24,10 +23,7 @@ export function admitMessage(
     const conversation = toRecord('conversations', stored);
     if (!conversation?.participantIds.includes(message.authorId)) return null;
 
-    const changes = {
-      ...previewFields(conversation, message),
-      ...(await bringInMentioned(batch, context, conversation, message)),
-    };
+    const changes = { ...(await bringInMentioned(batch, context, conversation, message)) };
     // The precondition keeps a member from joining while a reply marks this for owners only.
     if (Object.keys(changes).length > 0)
       batch.update(stored.ref, { ...changes, ...touched() }, { lastUpdateTime: stored.updateTime });

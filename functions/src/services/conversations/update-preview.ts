@@ -1,33 +1,32 @@
 import { previewOf } from '@domain/rules/message-text';
-import type { Conversation, Message } from '@domain/schemas/conversations';
+import type { Message } from '@domain/schemas/conversations';
 import { commitOptimistically } from '@server/services/store/commit-optimistically';
 import { collectionRef, type Scope, toRecord, touched } from '@server/services/store/records';
 
 type Previewed = Pick<Message, 'role' | 'text' | 'attachments' | 'createdAt'>;
 
-/** Null where the conversation already shows this message or a later one. */
-export function previewFields(conversation: Conversation, message: Previewed) {
-  const lastMessagePreview = previewOf(message);
-  if (!lastMessagePreview || message.createdAt <= conversation.lastMessageAt) return null;
-  return { lastMessagePreview, lastMessageAt: message.createdAt };
-}
-
-/** Shows a finished reply in the conversation list, unless a later message is there. */
-export function previewReply(
-  { studio }: Scope,
-  conversationId: string,
-  question: Pick<Message, 'createdAt'>,
-  text: string,
-) {
-  const createdAt = question.createdAt + 1;
+/** Shows a message in the conversation list, unless a later one is there. */
+export function previewMessage({ studio }: Scope, conversationId: string, message: Previewed) {
+  const fields = { lastMessagePreview: previewOf(message), lastMessageAt: message.createdAt };
 
   return commitOptimistically(async (batch) => {
     const stored = await collectionRef(studio.id, 'conversations').doc(conversationId).get();
     const conversation = toRecord('conversations', stored);
-    const fields =
-      conversation &&
-      previewFields(conversation, { role: 'assistant', text, attachments: [], createdAt });
-    if (fields)
+    if (conversation && fields.lastMessagePreview && message.createdAt > conversation.lastMessageAt)
       batch.update(stored.ref, { ...fields, ...touched() }, { lastUpdateTime: stored.updateTime });
+  });
+}
+
+export function previewReply(
+  scope: Scope,
+  conversationId: string,
+  question: Pick<Message, 'createdAt'>,
+  text: string,
+) {
+  return previewMessage(scope, conversationId, {
+    role: 'assistant',
+    text,
+    attachments: [],
+    createdAt: question.createdAt + 1,
   });
 }

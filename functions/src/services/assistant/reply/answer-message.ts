@@ -11,6 +11,7 @@ import {
 } from '@server/services/assistant/reply/reply-document';
 import { writeReply } from '@server/services/assistant/reply/write-reply';
 import { admitMessage } from '@server/services/conversations/admit-message';
+import { previewMessage } from '@server/services/conversations/update-preview';
 import { findActiveMember, loadStudio } from '@server/services/studio/context';
 
 /**
@@ -32,18 +33,24 @@ export async function answerMessage(
 
   const context = { ports, studio, me, members };
   const admission = await admitMessage(context, place.conversationId, message);
-  if (!admission?.shouldAnswer) return;
+  if (!admission) return;
+  const { conversation, shouldAnswer } = admission;
 
-  const ref = replyRef(place, message.id);
-  // A worker lives in real time, whatever day the studio's clock is set to.
-  const blank = blankReply(message, Date.now());
-  const claiming = lastUpdateTime ? ref.update(blank, { lastUpdateTime }) : ref.create(blank);
-  const claimed = await claiming.catch(nullIfOvertaken);
-  if (!claimed) return;
+  async function answer() {
+    const ref = replyRef(place, message.id);
+    // A worker lives in real time, whatever day the studio's clock is set to.
+    const blank = blankReply(message, Date.now());
+    const claiming = lastUpdateTime ? ref.update(blank, { lastUpdateTime }) : ref.create(blank);
+    const claimed = await claiming.catch(nullIfOvertaken);
+    if (!claimed) return;
 
-  await writeReply(
-    context,
-    { ...past, message, conversation: admission.conversation },
-    { ref, attempt: blank.attempt, writeTime: claimed.writeTime },
-  );
+    await writeReply(
+      context,
+      { ...past, message, conversation },
+      { ref, attempt: blank.attempt, writeTime: claimed.writeTime },
+    );
+  }
+
+  // The answer does not wait for the conversation list.
+  await Promise.all([shouldAnswer && answer(), previewMessage(context, conversation.id, message)]);
 }

@@ -47,7 +47,12 @@ test('every screen renders', async () => {
   const profile = { ...documents['users/nora'], id: 'nora' };
   await act(async () =>
     useSessionStore.setState({
-      account: { id: profile.id, email: profile.email, isVerified: true },
+      account: {
+        id: profile.id,
+        email: profile.email,
+        isVerified: true,
+        providerIds: ['password'],
+      },
       profile,
     }),
   );

@@ -15,12 +15,20 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => true,
 }));
 
-// These ship none.
+// These ship none that loads without a native module.
 jest.mock('expo-audio', () => {
   const recorder = {};
-  return { RecordingPresets: { HIGH_QUALITY: {} }, useAudioRecorder: () => recorder };
+  return {
+    RecordingPresets: { HIGH_QUALITY: {} },
+    useAudioRecorder: () => recorder,
+    getRecordingPermissionsAsync: async () => ({ granted: true }),
+  };
 });
 jest.mock('expo-video', () => {
   const player = { status: 'readyToPlay', addListener: () => ({ remove() {} }), pause() {} };
   return { VideoView: 'VideoView', useVideoPlayer: () => player };
 });
+jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

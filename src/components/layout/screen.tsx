@@ -5,13 +5,16 @@ import { ScreenTitle } from '@/components/layout/page-title';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { MIC_CLEARANCE_PX } from '@/constants/layout';
-import { ReplacesDetailContext, useGo } from '@/hooks/use-go';
+import { useGo } from '@/hooks/use-go';
 import { classNames } from '@/utils/class-names';
 
 /** Where Back leads on a screen that names no place of its own. */
 export const DefaultBackContext = createContext<string | undefined>(undefined);
 
 const COLUMN = 'w-full max-w-4xl self-center';
+
+/** True for a list while a detail is open beside it. */
+export const BesideDetailContext = createContext(false);
 
 type ScreenProps = {
   title: string;
@@ -40,7 +43,7 @@ export function Screen({
   const defaultBackTo = use(DefaultBackContext);
   const backRoute = backTo ?? defaultBackTo;
   const hasBack = backRoute !== undefined;
-  const isBesideDetail = use(ReplacesDetailContext);
+  const isBesideDetail = use(BesideDetailContext);
 
   return (
     <View className="flex-1 bg-page">

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { DefaultBackContext } from '@/components/layout/screen';
+import { BesideDetailContext, DefaultBackContext } from '@/components/layout/screen';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
@@ -30,7 +30,9 @@ export function SplitView({ route, list }: SplitViewProps) {
     <View className="flex-1 flex-row">
       {isWide && (
         <View role="region" aria-label="List" className="w-[380px] border-r border-hairline">
-          <ReplacesDetailContext value={hasDetailRef}>{list}</ReplacesDetailContext>
+          <ReplacesDetailContext value={hasDetailRef}>
+            <BesideDetailContext value={hasDetail}>{list}</BesideDetailContext>
+          </ReplacesDetailContext>
         </View>
       )}
       <View role="region" aria-label={isWide ? 'Detail' : 'Content'} className="flex-1">

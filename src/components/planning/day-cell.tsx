@@ -51,6 +51,16 @@ function Titles({ deadlines, today }: MarksProps) {
   );
 }
 
+/** Voice control finds a button by the words that it shows. */
+function visibleWords(day: Day, deadlines: Deadline[]) {
+  const more = deadlines.length > TITLES_MAX ? [`${deadlines.length - TITLES_MAX} more`] : [];
+  return [
+    dateInMonth(day),
+    ...deadlines.slice(0, TITLES_MAX).map(({ title }) => title),
+    ...more,
+  ].join(' ');
+}
+
 type DayCellProps = {
   day: Day;
   deadlines: Deadline[];
@@ -73,6 +83,7 @@ export function DayCell({ day, deadlines, isInMonth, isChosen, isLarge, onPress 
         day === today && 'today',
         deadlines.length > 0 && countOf(deadlines.length, 'item'),
         isChosen && 'chosen',
+        isLarge && deadlines.length > 0 && visibleWords(day, deadlines),
       )}
       onPress={onPress}
       className={classNames(

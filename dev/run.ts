@@ -36,6 +36,8 @@ function startExpo() {
       flags.lan ? '--lan' : '--localhost',
     ],
     cwd: resolve('dev'),
+    // Or the screens after Home would be bundled only when the first of them is opened.
+    env: { EXPO_NO_METRO_LAZY: '1' },
     logFile: join(folder, 'expo.log'),
     readyText: /Waiting on/,
   });
@@ -76,7 +78,7 @@ async function run() {
     );
   if (flags.reset) await rm(folder, { recursive: true, force: true });
 
-  console.log('Starting the emulators and bundling the app. The first run takes a minute or two.');
+  console.log('Starting the emulators and bundling the app. The first run takes a few minutes.');
   const backend = await startBackend({ folder, host, ports, keepsData: true });
   const expo = startExpo();
   running.push(backend, expo);

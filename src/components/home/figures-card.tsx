@@ -48,7 +48,7 @@ export function FiguresCard({ figures }: FiguresCardProps) {
             </Text>
           </Pressable>
         ))}
-      </View>{' '}
+      </View>
     </View>
   );
 }

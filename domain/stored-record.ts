@@ -1,5 +1,8 @@
 import type { z } from 'zod';
 
+/** The version of everything Lintel stores, in Firestore and on the device. */
+export const FORMAT_VERSION = 1;
+
 /** The part of a document snapshot that the client and Admin SDKs have in common. */
 export type StoredDocument = { id: string; data(): Record<string, unknown> | undefined };
 

@@ -4,9 +4,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { type CollectionName, type RecordOf, specOf } from '@domain/collections';
-import { FORMAT_VERSION } from '@domain/schemas/fields';
 import { type Member, type Studio, studioSchema } from '@domain/schemas/studio';
 import { DEFAULT_STYLE_PROFILE } from '@domain/schemas/style-profile';
+import { FORMAT_VERSION } from '@domain/stored-record';
 import { collectionRef, created, studioRef } from '@server/services/store/records';
 
 const BATCH_SIZE = 400;

@@ -8,9 +8,6 @@ import {
   NAME_MAX_CHARS,
 } from '@domain/limits';
 
-/** The version of everything Lintel stores, in Firestore and on the device. */
-export const FORMAT_VERSION = 1;
-
 /** `firestore.rules` holds the same pattern. */
 const EMAIL_PATTERN = /^[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+$/;
 

@@ -1,9 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { COLLECTION_NAMES } from '@domain/collections';
-import { FORMAT_VERSION } from '@domain/schemas/fields';
 import { userSchema } from '@domain/schemas/studio';
-import { readStored } from '@domain/stored-record';
+import { FORMAT_VERSION, readStored } from '@domain/stored-record';
 import { memorySchema } from '@server/services/assistant/memory';
 import { studioRef, toRecord } from '@server/services/store/records';
 import { loadStudio } from '@server/services/studio/context';

@@ -1,5 +1,5 @@
 import { deviceStorage } from '@/services/device/storage';
-import { FORMAT_VERSION } from '@domain/schemas/fields';
+import { FORMAT_VERSION } from '@domain/stored-record';
 
 const ROOT = 'lintel/';
 

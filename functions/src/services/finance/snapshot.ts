@@ -1,8 +1,8 @@
 import { type Query, type QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 
 import { sumOf } from '@domain/rules/sum';
-import { FORMAT_VERSION } from '@domain/schemas/fields';
 import type { Studio } from '@domain/schemas/studio';
+import { FORMAT_VERSION } from '@domain/stored-record';
 import { studioRef } from '@server/services/store/records';
 
 /** A server timestamp can be earlier than its commit. */

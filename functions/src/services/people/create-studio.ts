@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { FORMAT_VERSION } from '@domain/schemas/fields';
 import type { Studio, StudioFields } from '@domain/schemas/studio';
 import { DEFAULT_STYLE_PROFILE } from '@domain/schemas/style-profile';
+import { FORMAT_VERSION } from '@domain/stored-record';
 import { addMembership } from '@server/services/people/add-membership';
 import { addressRef, requireVerifiedEmail } from '@server/services/people/addresses';
 import { profileRef, requireProfile } from '@server/services/people/profiles';

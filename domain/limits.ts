@@ -11,6 +11,10 @@ export const AMOUNT_MAX_MINOR = 1_000_000_000_000;
 export const PHASES_MAX = 12;
 export const FILE_MAX_BYTES = 25 * 1024 * 1024;
 export const FILE_NAME_MAX_CHARS = 200;
+export const FILE_PATH_MAX_CHARS = 1000;
+export const FILE_TYPE_MAX_CHARS = 200;
+/** For one read or write by the server. Two fit inside the 70 s that the app waits for a call. */
+export const FILE_STORAGE_TIMEOUT_MS = 30_000;
 /** Records that one action may write, links that the server mends included. */
 export const ACTION_MAX_CHANGES = 400;
 /** An action keeps what it deletes, for Undo, in one document. Firestore holds 1 MiB in each. */

@@ -31,6 +31,9 @@ export const assistantActions = {
   'mail.send': mailWordingSchema.extend({
     collection: z.enum(['contacts', 'leads']),
     id: idField,
-    documentIds: z.array(idField).max(MAIL_DOCUMENTS_MAX).default([]),
+    documentIds: z
+      .array(idField)
+      .max(MAIL_DOCUMENTS_MAX, `A mail can carry up to ${MAIL_DOCUMENTS_MAX} documents`)
+      .default([]),
   }),
 };

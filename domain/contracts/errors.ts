@@ -21,6 +21,11 @@ export class Refusal extends Error {
   }
 }
 
+/** A refusal that also says what came of it. Any other error stays as it is. */
+export function withOutcome(error: unknown, outcome: string) {
+  return error instanceof Refusal ? new Refusal(error.code, `${error.message} ${outcome}`) : error;
+}
+
 export function parseOrRefuse<T>(schema: z.ZodType<T>, input: unknown): T {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;

@@ -5,6 +5,8 @@ import {
   EMAIL_MAX_CHARS,
   FILE_MAX_BYTES,
   FILE_NAME_MAX_CHARS,
+  FILE_PATH_MAX_CHARS,
+  FILE_TYPE_MAX_CHARS,
   NAME_MAX_CHARS,
 } from '@domain/limits';
 
@@ -36,9 +38,9 @@ export const amountField = z
 
 /** A file in the media store. A record keeps the path; `MediaStore.getUrl` resolves it. */
 export const storedFileSchema = z.object({
-  path: z.string().max(1000),
+  path: z.string().max(FILE_PATH_MAX_CHARS),
   name: z.string().min(1).max(FILE_NAME_MAX_CHARS),
-  mime: z.string().max(200),
+  mime: z.string().max(FILE_TYPE_MAX_CHARS),
   sizeBytes: z.int().min(0).max(FILE_MAX_BYTES),
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;

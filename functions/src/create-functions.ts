@@ -7,6 +7,7 @@ import type { Chore } from '@server/handlers/area';
 import { AREAS } from '@server/handlers/areas';
 import { handleCall } from '@server/handlers/handle-call';
 import type { Ports } from '@server/ports/ports';
+import { guardMedia } from '@server/services/media/guard-media';
 
 /** Runs every chore, even where one fails, and then fails if any did. */
 async function runChores(chores: Chore[], ports: Ports) {
@@ -16,7 +17,8 @@ async function runChores(chores: Chore[], ports: Ports) {
 }
 
 /** An entry exports the result as the group `lintel`, so `api` deploys as `lintel-api`. */
-export function createFunctions(ports: Ports) {
+export function createFunctions({ media, ...otherPorts }: Ports) {
+  const ports = { ...otherPorts, media: media && guardMedia(media) };
   initializeApp();
   getFirestore().settings({ ignoreUndefinedProperties: true });
 

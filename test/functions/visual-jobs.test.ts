@@ -1,19 +1,17 @@
 import { expect, test, vi } from 'vitest';
 
-import { BLANK_ASSET, isUnderWay } from '@domain/rules/assets';
+import { isUnderWay } from '@domain/rules/assets';
 import { voiceCost } from '@domain/rules/credits';
-import { chargeFor } from '@domain/rules/job-credits';
 import { createRenderEngine } from '@server/adapters/imaging-engines';
 import { requestAction } from '@server/services/actions/request-action';
 import { postCreditEntry } from '@server/services/credits/ledger';
-import { collectionRef } from '@server/services/store/records';
 import { finishJob } from '@server/services/visuals/end-job';
 import { runJob } from '@server/services/visuals/run-job';
 import { submitJob } from '@server/services/visuals/submit-job';
 import { sweepJobs } from '@server/services/visuals/sweep-jobs';
 import { serve } from '@test/support/serve';
 import { createStudio, uniqueId } from '@test/support/studio';
-import { checkedBalance, media, renderOf, uploadPhoto } from '@test/support/visuals';
+import { checkedBalance, media, plantRender, renderOf, uploadPhoto } from '@test/support/visuals';
 
 async function endedAssets(studio) {
   await expect
@@ -23,23 +21,6 @@ async function endedAssets(studio) {
     })
     .toBe(false);
   return studio.list('assets');
-}
-
-/** A paid render that the emulator's own worker leaves alone, since it was not created as queued. */
-async function plantRender(studio, fields) {
-  const { source, ...job } = renderOf(await uploadPhoto(studio, studio.member));
-  const asset = await studio.add('assets', {
-    ...BLANK_ASSET,
-    ...job,
-    title: 'Hall',
-    state: 'running',
-    creditCost: 5,
-    sourcePath: source.path,
-    createdBy: studio.member.id,
-  });
-  await postCreditEntry(await studio.contextOf(studio.member), chargeFor(asset));
-  await collectionRef(studio.id, 'assets').doc(asset.id).update(fields);
-  return asset;
 }
 
 test('a repeated request makes one job, which ends done and tells its maker', async () => {

@@ -1,5 +1,9 @@
 import { createLocalPorts } from '@dev/functions/local-ports';
 import { mediaPath } from '@domain/contracts/paths';
+import { BLANK_ASSET } from '@domain/rules/assets';
+import { chargeFor } from '@domain/rules/job-credits';
+import { postCreditEntry } from '@server/services/credits/ledger';
+import { collectionRef } from '@server/services/store/records';
 import { redOverBlue } from '@test/support/photos';
 import { type TestStudio, uniqueId } from '@test/support/studio';
 
@@ -28,4 +32,21 @@ export async function checkedBalance(studio: TestStudio) {
   const sum = (await studio.list('creditEntries')).reduce((total, { delta }) => total + delta, 0);
   if (sum !== creditBalance) throw new Error(`The ledger sums to ${sum}, not ${creditBalance}`);
   return creditBalance;
+}
+
+/** A paid render that the emulator's own worker leaves alone, since it was not created as queued. */
+export async function plantRender(studio, fields) {
+  const { source, ...job } = renderOf(await uploadPhoto(studio, studio.member));
+  const asset = await studio.add('assets', {
+    ...BLANK_ASSET,
+    ...job,
+    title: 'Hall',
+    state: 'running',
+    creditCost: 5,
+    sourcePath: source.path,
+    createdBy: studio.member.id,
+  });
+  await postCreditEntry(await studio.contextOf(studio.member), chargeFor(asset));
+  await collectionRef(studio.id, 'assets').doc(asset.id).update(fields);
+  return asset;
 }

@@ -1,6 +1,6 @@
 import { error as logError } from 'firebase-functions/logger';
 
-import { Refusal } from '@domain/contracts/errors';
+import { Refusal, withOutcome } from '@domain/contracts/errors';
 import { MAILS_PER_STUDIO_PER_DAY } from '@domain/limits';
 import type { Plan } from '@server/services/actions/kind';
 import type { StudioContext } from '@server/services/studio/context';
@@ -29,7 +29,9 @@ export async function sendClaimedMail(context: StudioContext, mail: NonNullable<
       per: 'day',
       refusal: `The studio has sent its ${MAILS_PER_STUDIO_PER_DAY} mails for today. Nothing was sent.`,
     });
-    const attachments = await mail.loadAttachments?.();
+    const attachments = await mail.loadAttachments?.().catch((error: unknown) => {
+      throw withOutcome(error, 'Nothing was sent.');
+    });
 
     failure =
       'The mail server did not confirm. The mail may have been sent, so Lintel will not send it again.';

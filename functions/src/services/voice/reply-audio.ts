@@ -1,4 +1,4 @@
-import { Refusal } from '@domain/contracts/errors';
+import { Refusal, withOutcome } from '@domain/contracts/errors';
 import { SPOKEN_REPLIES_PER_USER_PER_DAY } from '@domain/limits/conversations';
 import { spokenText } from '@domain/rules/message-text';
 import { requireConversation } from '@server/services/conversations/require-conversation';
@@ -32,9 +32,7 @@ export async function replyAudio(
   const { voiceReceipt } = reply;
   const audio = await ports.speaker.speak(spokenText(reply.text)).catch(async (error: unknown) => {
     const isRefunded = await refundRecording(ports, studio.id, voiceReceipt, 'heard');
-    throw isRefunded && error instanceof Refusal
-      ? new Refusal(error.code, `${error.message} The recording was refunded.`)
-      : error;
+    throw isRefunded ? withOutcome(error, 'The recording was refunded.') : error;
   });
   await advanceReceipt(studio.id, voiceReceipt, 'heard', { state: 'spoken' });
   return { audioBase64: Buffer.from(audio).toString('base64') };

@@ -1,5 +1,5 @@
 import { VOICE_NOT_SET_UP_MESSAGE } from '@domain/contracts/conversations';
-import { Refusal } from '@domain/contracts/errors';
+import { Refusal, withOutcome } from '@domain/contracts/errors';
 import { MESSAGE_MAX_CHARS, RECORDINGS_PER_USER_PER_MINUTE } from '@domain/limits/conversations';
 import { voiceCost } from '@domain/rules/credits';
 import { postCreditEntry } from '@server/services/credits/ledger';
@@ -65,9 +65,7 @@ export async function transcribe(
     .transcribe(recording, names)
     .catch(async (error: unknown) => {
       await refund();
-      throw error instanceof Refusal
-        ? new Refusal(error.code, `${error.message} Nothing was charged.`)
-        : error;
+      throw withOutcome(error, 'Nothing was charged.');
     });
 
   const text = heard.replace(/\s+/g, ' ').trim().slice(0, MESSAGE_MAX_CHARS);

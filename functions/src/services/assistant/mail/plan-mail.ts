@@ -5,6 +5,7 @@ import { Refusal } from '@domain/contracts/errors';
 import { FILE_MAX_BYTES } from '@domain/limits';
 import { formatBytes } from '@domain/rules/words';
 import type { Plan, PlanContext } from '@server/services/actions/kind';
+import { readWholeFile } from '@server/services/media/read-whole-file';
 import { requireMedia } from '@server/services/media/require-media';
 import { requireRecord } from '@server/services/store/records';
 
@@ -44,7 +45,7 @@ export async function planMail(
         Promise.all(
           files.map(async (file) => ({
             ...file,
-            bytes: await requireMedia(context.ports).read(file.path),
+            bytes: await readWholeFile(context.ports, file),
           })),
         ),
     },

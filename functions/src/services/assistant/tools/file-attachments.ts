@@ -12,6 +12,7 @@ import { requestActions } from '@server/services/assistant/tools/request-actions
 import { defineTool } from '@server/services/assistant/tools/tool';
 import type { Turn } from '@server/services/assistant/turn';
 import { linkTo } from '@server/services/assistant/wording/markdown';
+import { readWholeFile } from '@server/services/media/read-whole-file';
 import { requireMedia } from '@server/services/media/require-media';
 
 /** A file belongs to one record, so the document gets its own copy. */
@@ -19,7 +20,7 @@ async function copyOf({ ports, studio, me }: Turn, file: StoredFile): Promise<St
   const media = requireMedia(ports);
   const path = mediaPath(studio.id, me.id, randomUUID(), file.name);
   try {
-    await media.write(path, await media.read(file.path), file.mime);
+    await media.write(path, await readWholeFile(ports, file), file.mime);
   } catch {
     throw new Refusal('unavailable', `${file.name} could not be copied, so nothing was filed.`);
   }

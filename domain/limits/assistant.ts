@@ -5,6 +5,7 @@ export const BULK_MAX_RECORDS = 50;
 /** Records that a reply names. The rest are counted. */
 export const LISTED_MAX_RECORDS = 20;
 export const MAIL_DOCUMENTS_MAX = 5;
+export const SHIFT_MAX_DAYS = 3650;
 
 export const MODEL_MAX_STEPS = 6;
 export const MODEL_TIMEOUT_MS = 120_000;

@@ -24,18 +24,21 @@ type ActionRequest = {
   };
 };
 
+/** `isRepeat` tells the assistant that an earlier attempt at its reply made this action. */
+export type RequestOutcome = ActionOutcome & { isRepeat?: boolean };
+
 /** The one way in for screens and the assistant: runs the action, or leaves it waiting for approval. */
 export function requestAction(
   context: StudioContext,
   { requestId, kind, payload, assistant }: ActionRequest,
-): Promise<ActionOutcome> {
+): Promise<RequestOutcome> {
   const { studio, me, members, ports } = context;
 
   return getFirestore().runTransaction(async (transaction) => {
     const planContext = { ...context, transaction, actionId: requestId };
     const earlier = await findRecord(planContext, 'actions', requestId);
     if (earlier?.requesterId === me.id && earlier.readerIds.includes(me.id))
-      return outcomeOf(earlier);
+      return { ...outcomeOf(earlier), ...(assistant && { isRepeat: true }) };
     if (earlier) throw new Refusal('already-exists', 'That request id is taken.');
 
     const origin = assistant ? 'assistant' : 'screen';

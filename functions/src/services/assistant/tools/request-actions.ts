@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { CollectionName } from '@domain/collections';
 import type { ActionKindName, ActionPayload } from '@domain/contracts/actions';
-import type { ActionOutcome } from '@domain/contracts/core';
 import { Refusal } from '@domain/contracts/errors';
 import { BULK_MAX_RECORDS } from '@domain/limits/assistant';
 import { replyIdFor } from '@domain/schemas/conversations';
-import { requestAction } from '@server/services/actions/request-action';
+import { requestAction, type RequestOutcome } from '@server/services/actions/request-action';
 import { RECORD_TYPES } from '@server/services/assistant/memory';
 import type { ToolResult, ToolTurn } from '@server/services/assistant/tools/tool';
 import { bullets, eitherOf, escapeMarkdown } from '@server/services/assistant/wording/markdown';
@@ -14,19 +13,29 @@ import { memberName } from '@server/services/assistant/wording/record-lines';
 
 type Wish<K extends ActionKindName> = {
   payload: ActionPayload<K>;
+  /** Names what an edit sets. A retry of "10% off" comes to another value, and must still act once. */
+  key?: string;
   /** What to say if it runs at once. */
   done?: (targetId: string) => string;
 };
 
-function tell(turn: ToolTurn, outcome: ActionOutcome, done?: (targetId: string) => string) {
-  const { state, approverIds, targetId } = outcome;
+function tell(turn: ToolTurn, outcome: RequestOutcome, done?: (targetId: string) => string) {
+  const { state, approverIds, targetId, isRepeat } = outcome;
   const title = escapeMarkdown(outcome.title);
-  if (state === 'executed') return done?.(targetId) ?? `Done: ${title}.`;
+  if (state === 'executed') return done && !isRepeat ? done(targetId) : `Done: ${title}.`;
   if (state !== 'proposed') return `“${title}” was asked for before, and is now ${state}.`;
 
-  if (approverIds.includes(turn.me.id)) return `“${title}” is waiting for your approval.`;
-  const approvers = eitherOf(approverIds.map((id) => memberName(turn, id)));
-  return `“${title}” is waiting for approval from ${approvers}.`;
+  // The reply is kept, so it must stay true after the card is decided.
+  const approvers = approverIds.includes(turn.me.id)
+    ? 'you'
+    : eitherOf(approverIds.map((id) => memberName(turn, id)));
+  return `I have asked ${approvers} to approve “${title}”.`;
+}
+
+/** The same in every attempt at a reply. A key that comes up again gets the next id. */
+function requestIdOf(turn: ToolTurn, key: string): string {
+  const id = hash('sha256', `${turn.conversation.id}/${turn.message.id}/${key}`).slice(0, 32);
+  return turn.draft.actions.some((action) => action.id === id) ? requestIdOf(turn, id) : id;
 }
 
 /** How every tool changes anything: one action for each wish, which runs or waits by the rules. */
@@ -54,12 +63,9 @@ export async function requestActions<K extends ActionKindName>(
   const lines: string[] = [];
   const targetIds: string[] = [];
 
-  for (const [index, { payload, done }] of wishes.entries()) {
+  for (const [index, { payload, key, done }] of wishes.entries()) {
     if (turn.signal.aborted) break;
-    const requestId = createHash('sha256')
-      .update(`${conversation.id}/${message.id}/${callKey}/${index}`)
-      .digest('hex')
-      .slice(0, 32);
+    const requestId = requestIdOf(turn, key ?? `${callKey}/${index}`);
     try {
       const outcome = await requestAction(turn, { requestId, kind, payload, assistant });
       draft.actions.push(outcome);

@@ -22,6 +22,7 @@ export const setPhase = defineTool({
     return requestActions(turn, 'record.update', 'projects', [
       {
         payload: { collection: 'projects', id: project.id, fields: { phases } },
+        key: `${project.id}/${id}`,
         done: () =>
           `I set ${escapeMarkdown(name)} to ${percent}%, so ${linkTo(turn, 'projects', project)} is ${projectProgress(phases)}% complete.`,
       },

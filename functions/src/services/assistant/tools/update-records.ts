@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { RecordOf } from '@domain/collections';
 import { Refusal } from '@domain/contracts/errors';
+import { SHIFT_MAX_DAYS } from '@domain/limits/assistant';
 import { addDays } from '@domain/rules/dates';
 import type { FieldValues } from '@domain/schemas/action';
 import { describeField, fieldLabels } from '@server/services/actions/preview';
@@ -12,8 +13,6 @@ import { requestActions } from '@server/services/assistant/tools/request-actions
 import { defineTool, recordsInput } from '@server/services/assistant/tools/tool';
 import type { Turn } from '@server/services/assistant/turn';
 import { allOf, escapeMarkdown, linkTo } from '@server/services/assistant/wording/markdown';
-
-const SHIFT_MAX_DAYS = 3650;
 
 function shiftedDate(record: RecordOf<RecordType>, days: number) {
   const date = 'dueAt' in record ? record.dueAt : 'expectedClose' in record && record.expectedClose;
@@ -50,6 +49,7 @@ export const updateRecords = defineTool({
       const news = await sayFields(turn, type, record, fields);
       return {
         payload: { collection: type, id: record.id, fields },
+        key: `${record.id}/${Object.keys(fields).join()}`,
         done: () => `I updated ${linkTo(turn, type, record)}: the ${news}.`,
       };
     });

@@ -10,6 +10,8 @@ export const FINANCE = [
   answers('Are any invoices past due?', ['8,400'], ['5,150']),
   answers('What does Søren owe?', ['5,150'], ['8,400']),
   answers('Is the Boat Club invoice settled?', ['paid', '2,900']),
+  answers('Which invoices went out in September?', ['8,400'], ['5,150', '2,900', '1,770']),
+  answers('invoices due next month', ['5,150'], ['8,400']),
   answers('show draft invoices', ['1,770'], ['8,400']),
   answers('What was our turnover in September?', ['8,400']),
   answers('How much have we billed this year?', ['16,450']),

@@ -1,6 +1,9 @@
 import { answers, asMember } from '@test/eval/cases/shorthand';
 
 export const QUESTIONS = [
+  answers('What’s the pipeline worth without the hotel spa?', ['50,250'], ['91,500']),
+  answers('What’s the biggest deal apart from the spa?', ['Glebe refit'], ['91,500']),
+  answers('How many credits have we got left for renders?', ['The studio has']),
   answers('How many leads are on the books?', ['6']),
   answers('number of new leads pls', ['2']),
   answers('Did any enquiries come in this week?', ['Tanyard Cottage'], ['Pharmacy']),

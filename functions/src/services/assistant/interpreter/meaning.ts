@@ -48,6 +48,11 @@ export function askForText(text: string): Saying {
   return { ...say(text), question: { span: null, options: [], takesSentence: true } };
 }
 
+/** Whether it only adds the user's own words: a new record, a note or a mail. */
+export function isWritten({ calls }: Change) {
+  return calls.every(({ tool }) => ['createRecords', 'addNote', 'sendEmail'].includes(tool));
+}
+
 export function isSaying(value: object | undefined): value is Saying {
   return value !== undefined && 'kind' in value && value.kind === 'saying';
 }

@@ -25,6 +25,18 @@ test.each([
   ['Delete all new leads but keep Gate Lodge', 'Delete Salt Store'],
   ['Ada Finch rang about a porch, add her as a lead', 'Add a lead called Ada Finch'],
   ['Add a lead called Home for Good real quick', 'Add a lead called "Home for Good"'],
+  [
+    'We’ve had an enquiry from Oak Barn via Houzz, can you log it?',
+    'New lead: Oak Barn, via Houzz',
+  ],
+  [
+    'Got an enquiry from Ada Finch about a porch. Add it.',
+    'Add lead Ada Finch, note: About a porch',
+  ],
+  ['Could you add Weir View as a lead, they called this morning', 'Add a lead called Weir View'],
+  ['Tender return is on Friday, add that as a task', 'Add a task "Tender return" for Friday'],
+  ['Fire cert’s done 🎉', 'Tick off the fire certificate'],
+  ['I need an image of a brick studio', 'Make an image of a brick studio'],
   ['Take 10% off the hotel spa', 'Set the value of the hotel spa to 0.90'],
   ['set the hotel spa to six thousand five hundred', 'Set the hotel spa to 6,500'],
   ['move the fire certificate to november twenty first', 'Move the fire certificate to 21/11'],
@@ -58,8 +70,35 @@ test.each([
   'Delete Gate Lodge and Salt Store. Keep Gate Lodge.',
   'Add a note to Glebe House: the scaffold is down. Never mind.',
   'Gate Lodge’s name is misspelt',
+  'Schedule 3 hours on Glebe House',
+  'Book 2 hours on Glebe House for Friday',
+  'We might get an enquiry from Oak Barn, log it',
+  'We won the hotel spa 🤞',
+  '~~Delete Gate Lodge~~',
+  '> Delete Gate Lodge',
 ])('"%s" changes nothing', (text) => {
   expect(changesIn(text)).toEqual([]);
+});
+
+test.each([
+  ['_. Remind me to think about it tomorrow', false],
+  ['_. Remind me on Friday to decide whether we should', false],
+  ['_ and remind me about that on Friday', false],
+  ['Remind me to ring June on Friday then _', false],
+  ['_. Email June to ask if that’s ok first', false],
+  ['_. Add a note to Gate Lodge: check with Will before archiving anything', false],
+  ['_. Remind me to return the keys on Friday', true],
+  ['_ and email June that we will send the keys', true],
+])('in "%s" the order stands: %s', (frame, stands) => {
+  const tools = changesIn(frame.replace('_', 'archive Glebe House')).map(({ tool }) => tool);
+  expect(tools.includes('updateRecords')).toBe(stands);
+});
+
+test('a supposition is not passed off as worked out', () => {
+  expect(stepsOf('Suppose we lost the hotel spa, what’s the pipeline then?')).toMatchObject([
+    expect.stringContaining('how things stand'),
+    { tool: 'findDeals' },
+  ]);
 });
 
 test('a correction keeps its mention, and leaves the text of a mail alone', () => {

@@ -1,5 +1,5 @@
 import type { Clause } from '@server/services/assistant/interpreter/clause';
-import type { Change } from '@server/services/assistant/interpreter/meaning';
+import { type Change, isWritten } from '@server/services/assistant/interpreter/meaning';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { has, namesRecord } from '@server/services/assistant/interpreter/reading/clause-shapes';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
@@ -11,6 +11,7 @@ import {
   SMALL_TALK,
   SMALL_TALK_JOINTS,
   SPARING,
+  WEIGHING,
 } from '@server/services/assistant/interpreter/vocabulary/asides';
 import {
   DOUBT_CUES,
@@ -117,6 +118,26 @@ function hesitates({ terms, head, clause, isBefore, meaning, unread }: Remark) {
   });
 }
 
+/** "…. Remind me to think about it": free text is read in full, and may still leave the change open. */
+function defers({ meaning, clause, terms, head, change, joint, isBefore }: Remark) {
+  if (isWritten(change) || !meaning || meaning.kind === 'query') return false;
+  if (meaning.kind === 'change' && !isWritten(meaning)) return false;
+  if (change.targets.some(({ isPlanned }) => isPlanned)) return false;
+  // In "remind me to ring on Friday and mark it won", both may be for Friday.
+  if (isBefore && is(head, 'remind') && !has(joint, 'stop')) return true;
+
+  return terms.some(
+    (term) =>
+      !term.isProper &&
+      !is(term, 'name') &&
+      (WEIGHING.test(term.words) ||
+        (term !== head && is(term, 'condition', 'not', 'retract', 'framing', 'denial')) ||
+        (is(term, 'hedge') && !says(term, 'will')) ||
+        says(term, 'do it', 'do', 'it') ||
+        (says(term, 'that', 'this') && is(clause.before(term), 'preposition'))),
+  );
+}
+
 /** Whether every other clause of the message is of a kind that leaves the change standing. */
 export function isAccountedFor(readings: Reading[], own: Reading, change: Change) {
   return readings.every((reading, index) => {
@@ -131,6 +152,6 @@ export function isAccountedFor(readings: Reading[], own: Reading, change: Change
       (term) => term !== undefined,
     );
     const remark = { ...reading, terms, head, joint, isBefore, request: own.clause, change };
-    return !hesitates(remark) && KINDS.some((isOfKind) => isOfKind(remark));
+    return !hesitates(remark) && !defers(remark) && KINDS.some((isOfKind) => isOfKind(remark));
   });
 }

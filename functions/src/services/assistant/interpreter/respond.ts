@@ -25,6 +25,7 @@ export type Interpretation = {
 const UNREAD_SHOWN_TERMS = 8;
 
 export const UNCHANGED = 'I have changed nothing.';
+const AS_IT_STANDS = `${UNCHANGED} This is how things stand.`;
 const NOT_UNDERSTOOD =
   'Sorry, I did not understand that, so I have changed nothing. I can answer questions about your leads, contacts, deals, projects and deadlines, keep them up to date, log time and draft emails.';
 
@@ -71,8 +72,11 @@ function isHeeded(reading: Reading, at: number, readings: Reading[]) {
   if (isExplanation(readings, reading) || isRetold(readings.slice(0, at), reading)) return false;
   if (unread.some((term) => is(term, 'not') && isVerb(clause.after(term, 'filler', 'preposition'))))
     return false;
-  if (meaning?.kind !== 'query')
-    return !(meaning?.kind === 'change' || clause.verb) || !isVetoed(readings, at);
+  if (meaning?.kind !== 'query') {
+    // "Hopefully it moves to May" needs no question about the day.
+    const isNews = clause.mood === 'statement' && clause.terms.some((term) => is(term, 'name'));
+    return !(meaning?.kind === 'change' || clause.verb || isNews) || !isVetoed(readings, at);
+  }
 
   const isAsked = clause.terms.some((term) => is(term, 'wh', 'show', 'questionMark'));
   const isRemark = clause.mood === 'order' || (unread.length > 0 && !isAsked);
@@ -110,7 +114,7 @@ function answerSteps({ clause, unread }: Reading, { calls }: Query): Step[] {
 
   const namesRecord = clause.terms.some((term) => is(term, 'name'));
   if (clause.mood !== 'question' && unread.length > 0 && (namesRecord || clause.verb))
-    return [`${UNCHANGED} This is how things stand.`, ...calls];
+    return [AS_IT_STANDS, ...calls];
 
   const limits = unread.filter((term) =>
     is(term, 'when', 'span', 'number', 'percent', 'except', 'name'),
@@ -144,7 +148,7 @@ export function respond(readings: Reading[], request: Request): Interpretation {
       if (meaning.question)
         memory.question = { ...requestOf(clause, request), ...meaning.question };
     } else if (meaning) {
-      if (isSure(readings, reading, meaning)) steps.push(...meaning.calls);
+      if (isSure(readings, reading, meaning, request.text)) steps.push(...meaning.calls);
       else if (meaning.care === 'bulk' && !clause.has('suggestion'))
         steps.push(...sayUnread(readings));
       else offers.set(reading, meaning);
@@ -156,12 +160,18 @@ export function respond(readings: Reading[], request: Request): Interpretation {
   if (offers.size > 0) {
     const changes = [...offers.values()];
     const summary = escapeMarkdown(allOf(changes.map((change) => change.summary)));
-    const asking = only(
-      [...steps, ...sayUnread([...offers.keys()]), `Shall I ${summary}?`],
-      ['Yes', 'No'],
+    const unclear = readings.filter(
+      (one) => offers.has(one) || one.unread.some((term) => is(term, 'emailValue', 'phoneValue')),
     );
+    const asking = only([...steps, ...sayUnread(unclear), `Shall I ${summary}?`], ['Yes', 'No']);
     return { ...asking, memory: { offer: changes.flatMap(({ calls }) => calls) } };
   }
+
+  // "Suppose we lost it, what is the pipeline then?" is answered without supposing.
+  const supposes = readings.some(({ unread }) =>
+    unread.some((term) => says(term, 'if', 'suppose', 'supposing', 'assuming', 'imagine')),
+  );
+  if (supposes && typeof steps[0] === 'object') steps.unshift(AS_IT_STANDS);
 
   const isPlainQuestion = readings.every(
     (one) => isPleasantry(one) || (one.meaning?.kind === 'query' && one.unread.length === 0),

@@ -1,4 +1,4 @@
-import type { Change } from '@server/services/assistant/interpreter/meaning';
+import { type Change, isWritten } from '@server/services/assistant/interpreter/meaning';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
@@ -103,8 +103,7 @@ export function isVetoed(readings: Reading[], at: number) {
   const isChecked = readings.slice(at + 1).some(isTagQuestion);
 
   return (
-    leaves(reading, ...DOUBT_CUES) ||
-    leaves(reading, 'bound') ||
+    leaves(reading, ...DOUBT_CUES, 'bound', 'denial') ||
     told.some(setsCondition) ||
     (isNews && (isChecked || told.some((other) => leaves(other, 'hedge', 'hearsay')))) ||
     readings.slice(0, at).some(framesAllAfter) ||
@@ -133,10 +132,15 @@ function trailsOff({ clause: { terms } }: Reading) {
   );
 }
 
+/** Struck-out or quoted text, and any emoji but a glad one. Terms hold none of these. */
+const UNREAD_SIGN =
+  /~~|^ *>|(?![🎉🥳🍾🥂🙌👏👍🙏✅🚀😀😃😊🙂])\p{Emoji_Presentation}(?<!\p{Emoji_Modifier})/mu;
+
 /** Whether the whole message was understood well enough to act without asking. */
-export function isSure(readings: Reading[], reading: Reading, change: Change) {
+export function isSure(readings: Reading[], reading: Reading, change: Change, text: string) {
   if (change.care === 'confirm' || reading.unread.length > 0) return false;
   if (reading.clause.has('suggestion')) return false;
+  if (UNREAD_SIGN.test(text) && !isWritten(change)) return false;
   if (trailsOff(reading) && !is(reading.clause.verb, 'undo')) return false;
   if (!isAccountedFor(readings, reading, change)) return false;
   if (change.care === 'bulk') return readings.every(({ unread }) => unread.length === 0);

@@ -6,7 +6,7 @@ import { formatMoney, formatTotals, toMinor, totalByCurrency } from '@domain/rul
 import { sumOf } from '@domain/rules/sum';
 import { countOf, joinFacts, sentenceCase } from '@domain/rules/words';
 import { type Deal, DEAL_STAGES } from '@domain/schemas/crm';
-import { idOf } from '@server/services/assistant/records/look-up';
+import { idOf, lookUpAll } from '@server/services/assistant/records/look-up';
 import { selectDeals } from '@server/services/assistant/records/selections';
 import { defineTool, periodInput } from '@server/services/assistant/tools/tool';
 import type { Turn } from '@server/services/assistant/turn';
@@ -53,13 +53,16 @@ export const findDeals = defineTool({
     owner: z.string().optional(),
     above: z.number().optional(),
     below: z.number().optional(),
+    except: z.array(z.string()).optional(),
     ...periodInput,
   }),
-  async run(turn, { show = 'list', ...filter }) {
+  async run(turn, { show = 'list', except = [], ...filter }) {
     const { stages = [], above, below } = filter;
     const owner = await idOf(turn, 'members', filter.owner);
     const contact = await idOf(turn, 'contacts', filter.contact);
-    const deals = selectDeals(await turn.records.of('deals'), { ...filter, owner, contact });
+    const fitting = selectDeals(await turn.records.of('deals'), { ...filter, owner, contact });
+    const excepted = new Set(await lookUpAll(turn, 'deals', except));
+    const deals = fitting.filter((deal) => !excepted.has(deal));
 
     const { currency } = turn.studio;
     const money = (amount: number) => formatMoney(toMinor(amount, currency), currency);
@@ -103,6 +106,7 @@ export const findDeals = defineTool({
       result.text,
       show === 'average' && deals.length > 0 && sayAverage(turn, deals),
       show === 'stages' && sayStages(turn, deals),
+      except.length > 0 && `That leaves out ${countOf(fitting.length - deals.length, 'deal')}.`,
     );
     return { ...result, text };
   },

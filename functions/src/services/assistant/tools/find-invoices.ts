@@ -10,6 +10,7 @@ import type { Project } from '@domain/schemas/projects';
 import {
   INVOICE_STATES,
   invoiceFilter,
+  invoicePeriod,
   LATEST_INVOICES_MAX,
   selectInvoices,
 } from '@server/services/assistant/records/invoices';
@@ -22,7 +23,7 @@ import {
   linkTo,
   paragraphs,
 } from '@server/services/assistant/wording/markdown';
-import { sayDay, sayStatus } from '@server/services/assistant/wording/record-lines';
+import { sayDay, sayPeriod, sayStatus } from '@server/services/assistant/wording/record-lines';
 
 function invoiceLine(turn: Turn, invoice: Invoice, projects: readonly Project[]) {
   const { amount, currency, dueAt, buyer } = invoice;
@@ -65,12 +66,15 @@ export const findInvoices = defineTool({
   description: 'List invoices, and say who owes what.',
   access: 'finance',
   effect: 'reads',
-  input: invoiceFilter.extend({ state: z.enum(INVOICE_STATES).optional() }),
+  input: invoiceFilter.extend({ state: z.enum(INVOICE_STATES).optional(), ...invoicePeriod.shape }),
   async run(turn, { state = 'any', ...filter }) {
     const { invoices, isPartial } = await selectInvoices(turn, state, filter);
     const noun = state === 'any' ? 'invoice' : `${state} invoice`;
     const opening = isPartial ? `Among the latest ${LATEST_INVOICES_MAX}, you have` : 'You have';
-    const scope = filter.project || filter.client || filter.number ? ' like that' : '';
+    const period = sayPeriod(filter, turn.today);
+    const scope =
+      (filter.project || filter.client || filter.number ? ' like that' : '') +
+      (period && ` ${filter.of === 'dueAt' ? 'due' : 'issued'} ${period}`);
     if (invoices.length === 0) return { text: `${opening} no ${noun}s${scope}.`, focus: [] };
 
     const isOwed = state === 'unpaid' || state === 'overdue';

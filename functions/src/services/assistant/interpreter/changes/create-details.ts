@@ -5,6 +5,7 @@ import type { Scene } from '@server/services/assistant/interpreter/scene';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import {
+  capitalised,
   phraseAfter,
   restAfter,
   takeText,
@@ -106,6 +107,18 @@ const readNotes: DetailReader = (clause) => {
   return { notes: opener && takeText(clause, restAfter(clause, opener)) };
 };
 
+/** What an enquiry is about goes into its notes. */
+const readTopic: DetailReader = (clause) => {
+  const label = clause
+    .all('preposition')
+    .find((term) => says(term, 'about', 're', 'regarding') && is(clause.after(term), 'article'));
+  const hasNote = clause.terms.some((term) => is(term, 'notes'));
+  const topic = label && !label.isProper && !hasNote ? phraseAfter(clause, label) : [];
+  return label && topic.length > 0
+    ? { notes: capitalised(takeText(clause, [label, ...topic])) }
+    : {};
+};
+
 const readCompany: DetailReader = (clause) => {
   const label =
     clause.find('company') ??
@@ -146,6 +159,7 @@ const readValue: DetailReader = (clause, { studio }) => {
 const READERS: Record<RecordType, DetailReader[]> = {
   leads: [
     readNotes,
+    readTopic,
     readReach,
     (clause) => ({ status: takeState(clause, STATES_OF.leads) }),
     (clause, scene) => ({ source: takeSource(clause, scene, clause.has('called', 'quote')) }),

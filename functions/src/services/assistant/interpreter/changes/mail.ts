@@ -123,6 +123,7 @@ export const mail: Pattern = (clause, scene) => {
     );
   const isSending = is(clause.verb, 'send') && (clause.has('letter') || document !== undefined);
   if (!is(clause.verb, 'mail', 'tell') && !isSending) return undefined;
+  if (says(clause.verb, 'let') && is(clause.after(clause.verb as Term), 'me')) return undefined;
   clause.use(clause.verb);
 
   const end = recipientEnd(clause);

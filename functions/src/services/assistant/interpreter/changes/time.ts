@@ -1,6 +1,6 @@
 import { formatDuration } from '@domain/rules/duration';
 import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
-import { is } from '@server/services/assistant/interpreter/reading/term';
+import { is, says } from '@server/services/assistant/interpreter/reading/term';
 import { firstRun, takeText } from '@server/services/assistant/interpreter/slots/free-text';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
@@ -50,8 +50,17 @@ export const logTime: Pattern = (clause, scene) => {
 
   const { subject, ...place } = work;
   const input = { ...place, minutes: duration.number, day: dated?.when?.behind.to, billable, note };
-  return changeOf(subject, `log ${formatDuration(input.minutes)} on ${subject.label} for you`, {
-    tool: 'logTime',
-    input,
-  });
+  // "Schedule 2 hours" and "book 2 hours for Friday" more likely plan work than report it.
+  const isPlan =
+    says(clause.verb, 'schedule', 'pencil') ||
+    (says(clause.verb, 'book') && (dated?.when?.ahead.to ?? '') > scene.today);
+  const care = isPlan ? 'confirm' : subject.care;
+  return changeOf(
+    { ...subject, care },
+    `log ${formatDuration(input.minutes)} on ${subject.label} for you`,
+    {
+      tool: 'logTime',
+      input,
+    },
+  );
 };

@@ -22,6 +22,21 @@ const isOfSales = (clause: Clause) =>
   (namesOf(clause, 'deals').length > 0 &&
     namesOf(clause, 'projects').length + namesOf(clause, 'contacts').length === 0);
 
+/** "Paid in May" dates a payment, and "owed today" no invoice at all, so those are left unread. */
+function takeInvoicePeriod(clause: Clause) {
+  if (!clause.has('when')) return {};
+  if (clause.has('due')) {
+    const side = clause.has('was') ? 'behind' : 'ahead';
+    return { ...takePeriod(clause, side), of: 'dueAt' as const };
+  }
+  const issuing = clause.terms.filter((term) =>
+    says(term, 'issued', 'issue', 'sent', 'send', 'raised', 'raise', 'dated', 'went', 'from'),
+  );
+  clause.use(...issuing);
+  const isOfState = clause.has('paid', 'owed', 'overdue', 'open') && issuing.length === 0;
+  return isOfState || clause.has('draft') ? {} : takePeriod(clause, 'behind');
+}
+
 export const invoices: Pattern = (clause) => {
   const asksSum =
     clause.has('total') && clause.has('overdue', 'open') && !clause.has('deadlines', 'leads');
@@ -40,6 +55,7 @@ export const invoices: Pattern = (clause) => {
     (clause.has('paid') && clause.has('not', 'hedge'));
   const stored = clause.has('draft') ? 'draft' : clause.has('paid') && !isOfOne ? 'paid' : 'any';
   const state = clause.has('overdue') ? 'overdue' : isUnpaid ? 'unpaid' : stored;
+  const period = takeInvoicePeriod(clause);
   clause.takeAll(
     'overdue',
     'owed',
@@ -53,7 +69,7 @@ export const invoices: Pattern = (clause) => {
     'value',
     'revenue',
   );
-  return query({ tool: 'findInvoices', input: { ...filter, state } });
+  return query({ tool: 'findInvoices', input: { ...filter, ...period, state } });
 };
 
 export const kpis: Pattern = (clause, { today }) => {

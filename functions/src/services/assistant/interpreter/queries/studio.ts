@@ -37,6 +37,8 @@ export const smallTalk: Pattern = (clause, { me }) => {
 };
 
 function takeTopic(clause: Clause) {
+  const asksBalance = clause.has('credits') && clause.has('open', 'have');
+  if (asksBalance) clause.takeAll(...JOB_KINDS);
   if (clause.has(...JOB_KINDS) && clause.has('cost', 'credits', 'total')) {
     clause.takeAll(...JOB_KINDS, 'cost', 'credits');
     return 'prices';

@@ -10,7 +10,8 @@ import { cuesOf } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 const TELLING_WORD_CHARS = 6;
 const SHORT_WORD_CHARS = 4;
-const SHORT_FORMS = ['tech', 'dev', 'spec', 'ext', 'refurb', 'reno', 'admin'];
+const SHORT_FORMS =
+  'tech dev spec ext refurb reno admin cert app elec mech struct sched pres'.split(' ');
 
 /** `isWord` tells a word that stands for itself, and so is never a slip for another. */
 function compare(typed: string, meant: string, isWord: (word: string) => boolean) {

@@ -1,3 +1,4 @@
+import { nameNews, nameStranger } from '@server/services/assistant/interpreter/reading/antecedents';
 import {
   fromHead,
   has,
@@ -21,7 +22,7 @@ import {
 import type { Request } from '@server/services/assistant/memory';
 
 /** The stretches of a text that remain, in their new order. The last runs to the text's end. */
-type Pieces = [start: number, end?: number][];
+export type Pieces = [start: number, end?: number][];
 
 /** A clause that breaks off at `last`, and all that follows it. */
 type Break = { clause: Term[]; last: Term; rest: Term[] };
@@ -117,36 +118,9 @@ function dropContrast({ clause, last, rest }: Break): Pieces | undefined {
   return [[0, last.end], [goesOn ? next.end : end.end]];
 }
 
-const hasCapital = (term: Term | undefined) => /^\p{Lu}/u.test(term?.text ?? '');
-
-/** "Ada Finch rang, add her as a lead": the one stranger in the story is who is meant. */
-function nameStranger(terms: Term[]): Pieces | undefined {
-  const at = terms.findIndex(
-    (term, index) =>
-      says(term, 'him', 'her', 'them') &&
-      is(terms[index - 1], 'create') &&
-      says(terms[index + 1], 'as', 'to', 'in', 'down'),
-  );
-  const pronoun = terms[at];
-  const story = terms.slice(0, Math.max(at, 0));
-  const name = story.filter(
-    (term, index) =>
-      is(term, 'unknown', 'name') &&
-      hasCapital(term) &&
-      (term.isProper || story[index + 1]?.isProper),
-  );
-  const [first, last] = [name[0], name.at(-1)];
-  if (!pronoun || !first || !last?.isProper || !has(name, 'unknown')) return undefined;
-
-  const [from, to] = [story.indexOf(first), story.indexOf(last)];
-  const isOneName =
-    to - from + 1 === name.length && ![story[from - 1], story[to + 1]].some(hasCapital);
-  return isOneName ? [[0, pronoun.start], [first.start, last.end], [pronoun.end]] : undefined;
-}
-
 /** The request put more plainly by one step, such as a slip taken out. Undefined where it is plain. */
 export function repaired(request: Request, terms: Term[]) {
-  const named = nameStranger(terms);
+  const named = nameStranger(terms) ?? nameNews(terms);
   if (named) return rewrite(request, named);
 
   if (!terms.some((term) => is(term, 'repair', 'not') || says(term, 'make'))) return undefined;

@@ -1,3 +1,4 @@
+import { JOB_KINDS } from '@domain/schemas/visuals';
 import { isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { STATES } from '@server/services/assistant/interpreter/slots/states';
@@ -89,12 +90,13 @@ function settle(term: Term, neighbours: Neighbours): Term {
 
   if (says(term, ...BOUNDS) && (after?.when || (says(after, 'the') && afterNext?.when)))
     return { ...term, cues: ['bound'] };
-  const namesNewRecord =
-    says(after, 'a') &&
-    later.slice(1, 3).some((one) => is(one, ...RECORD_TYPES)) &&
-    later.some((one) => is(one, 'called'));
-  if (says(term, 'i need', 'i want', 'i would like') && namesNewRecord)
-    return { ...term, cues: ['create'] };
+  if (says(term, 'i need', 'i want', 'i would like') && says(after, 'a', 'an')) {
+    if (is(afterNext, ...JOB_KINDS) && says(later[2], 'of')) return { ...term, cues: ['generate'] };
+    const namesNewRecord =
+      later.slice(1, 3).some((one) => is(one, ...RECORD_TYPES)) &&
+      later.some((one) => is(one, 'called'));
+    if (namesNewRecord) return { ...term, cues: ['create'] };
+  }
   // "It should be 13,000, please fix it" is a correction.
   const asksForFix = later.some(
     (one, at) =>
@@ -114,6 +116,9 @@ function settle(term: Term, neighbours: Neighbours): Term {
     return { ...term, cues: ['stop', 'questionMark'] };
   // "The following Monday" counts from a day that is not said.
   if (says(term, 'the following') && after?.when) return { ...term, cues: ['unknown'] };
+  // "They called" names nothing.
+  if (says(term, 'called') && (says(before, 'they', 'he', 'she', 'who') || is(after, 'when')))
+    return { ...term, cues: after?.isProper ? term.cues : ['contacted'] };
   if (says(term, 'as') && is(after, 'we', 'it', 'them')) return { ...term, cues: ['reason'] };
   if (says(term, 'when') && after && !is(after, 'auxiliary', 'be', 'stop') && !is(before, 'show'))
     return { ...term, cues: ['condition'] };

@@ -59,3 +59,7 @@ export const SMALL_TALK = listOf(`well, weekend, holiday, happy, glad, pleased, 
 export const SMALL_TALK_JOINTS = listOf(`you, your, me, it, that, what, no, all, very, much, hope,
   had, having, doing, thank, pop, day, week, morning, afternoon, evening, night, while, ages,
   late, job, task, bit, help, people, work, stuff, one, new, year, monday, friday, the weekend`);
+
+/** A task, note or mail with one of these may be about whether to make the change beside it. */
+export const WEIGHING =
+  /^((re)?think|(re)?consider|deci[ds]|(double )?check|confirm|verif|discuss|ask|sleep on|mull|weigh|review|revisit|(make |un|not )?sure|approv|agree|permission|object|first|yet|undecided|tbc)/;

@@ -66,7 +66,7 @@ export const TOPICS = {
     hit rate`,
   fees: `fee, fees, budget, budgets, profitable, unprofitable, profitability, losing money, hourly rate,
     hourly rates, rates, unbilled, to bill, to invoice`,
-  hours: 'hours, time, timesheet, timesheets',
+  hours: 'hours, hrs, time, timesheet, timesheets',
   worked: 'spent, worked, did, put in, clock, clocked, track',
   billable: 'billable, chargeable',
   unbillable: 'non billable, nonbillable, not billable, unbillable, non chargeable, no charge',

@@ -2,7 +2,7 @@
 export const VERBS = {
   create: `add, adding, create, creating, make, log, logging, enter, save, record, register, start,
     open, set up, setup, put, pop, stick, set, schedule, book, pencil, insert, capture, note down,
-    jot down, write down, kick off, raise, draft, prepare, generate, draw up, track`,
+    jot down, write down, kick off, raise, draft, prepare, generate, draw up, knock up, put together, track`,
   set: `mark, marking, set, setting, change, changing, update, updating, edit, amend, modify,
     correct, fix, adjust, revise, replace, switch, swap, flip, move, moving, make, put, putting,
     flag, tag, label, log, record, save, add, bump, advance, promote, upgrade, close, take, use,

@@ -1,4 +1,5 @@
 const TEXT_MIN_CONTRAST = 4.5;
+const LOGO_MIN_CONTRAST = 2.5;
 const [WHITE, BLACK] = ['#FFFFFF', '#000000'];
 
 function luminance(colour: string) {
@@ -17,4 +18,9 @@ export function contrast(one: string, other: string) {
 /** The first of the palette's colours that can be read on `ground`, or else white or black. */
 export function inkOn(ground: string, palette: readonly string[]) {
   return [...palette, WHITE].find((ink) => contrast(ink, ground) >= TEXT_MIN_CONTRAST) ?? BLACK;
+}
+
+/** A logo with no one colour has a ground of its own. */
+export function isLogoLostOn(ground: string, logoColour: string | null) {
+  return logoColour !== null && contrast(logoColour, ground) < LOGO_MIN_CONTRAST;
 }

@@ -1,9 +1,8 @@
 import type { StyleProfile } from '@domain/schemas/style-profile';
-import { contrast } from '@domain/slides/colours';
+import { isLogoLostOn } from '@domain/slides/colours';
 import { fitText, type TextStyle } from '@domain/slides/fit-text';
 import { ANCHOR_SHARES, type Box, type Scene, type TextLine } from '@domain/slides/scene';
 
-const LOGO_MIN_CONTRAST = 2.5;
 /** From the middle of a line down to its baseline, as a part of the size. */
 const BASELINE_DROP = 0.34;
 
@@ -61,6 +60,6 @@ export function placeLogo(
       width,
       height,
     },
-    tint: logoColour && contrast(logoColour, ground) < LOGO_MIN_CONTRAST ? ink : null,
+    tint: isLogoLostOn(ground, logoColour) ? ink : null,
   };
 }

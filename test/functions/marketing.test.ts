@@ -4,6 +4,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { proofOf } from '@domain/rules/marketing';
 import { approvePiece } from '@server/services/marketing/approve-piece';
+import { layOutPiece } from '@server/services/marketing/lay-out-piece';
 import { addPicture, mediaOf } from '@test/support/marketing';
 import { createStudio } from '@test/support/studio';
 
@@ -167,4 +168,14 @@ test('a reel becomes a 9:16 H.264 video', async () => {
   const { codec, displayWidth, displayHeight } = await video.getPrimaryVideoTrack();
   expect([codec, displayWidth, displayHeight]).toEqual(['avc', 720, 1280]);
   expect(await video.computeDuration()).toBeCloseTo(3, 1);
+});
+
+test('words that a slide cannot print are refused, not left out', async () => {
+  await expect(approve(await addPiece({ headlines: ['光 Light'] }))).rejects.toThrow('print “光”');
+
+  const piece = await addPiece();
+  const renamed = { ...studio.studio, name: '山田 Design' };
+  await expect(layOutPiece({ studio: renamed }, piece)).rejects.toThrow(/“山”.*Add a logo/);
+  const styleProfile = { ...renamed.styleProfile, logoPath: 'logo.png' };
+  expect(await layOutPiece({ studio: { ...renamed, styleProfile } }, piece)).toHaveLength(1);
 });

@@ -1,14 +1,16 @@
 import { type CollectionName, titleOf } from '@domain/collections';
 import type { ArchiveCursor, ArchivePage } from '@domain/contracts/archive';
 import type { CallInput } from '@domain/contracts/calls';
+import { Refusal } from '@domain/contracts/errors';
 import { ARCHIVE_PAGE_MAX_BYTES, ARCHIVE_PAGE_MAX_PDFS } from '@domain/limits/archive';
 import { safeFileName } from '@domain/rules/file-name';
 import type { FieldValues } from '@domain/schemas/action';
+import type { Invoice } from '@domain/schemas/invoice';
 import { archiveGuide } from '@server/services/archive/archive-guide';
 import { readableRecords } from '@server/services/archive/readable-records';
 import { recordFiles } from '@server/services/archive/record-files';
 import { recordsCsv } from '@server/services/archive/records-csv';
-import { invoicePdf } from '@server/services/finance/pdf/invoice-pdf';
+import { invoicePdf, invoicePdfName } from '@server/services/finance/pdf/invoice-pdf';
 import type { StudioContext } from '@server/services/studio/context';
 
 const FOLDER_TITLE_MAX_CHARS = 36;
@@ -61,6 +63,16 @@ async function recordsPage(
   return result;
 }
 
+/** One invoice that cannot be printed must not keep a studio from taking the rest. */
+async function invoiceFile(context: StudioContext, invoice: Invoice) {
+  try {
+    return await invoicePdf(context, invoice);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { name: `${invoicePdfName(invoice)}.txt`, bytes: Buffer.from(error.message) };
+  }
+}
+
 async function invoicePdfsPage(
   context: StudioContext,
   after: ArchiveCursor | null,
@@ -71,9 +83,9 @@ async function invoicePdfsPage(
   for await (const { parentId, record } of readableRecords(context, 'invoices', after)) {
     if (record.status === 'draft') continue;
 
-    const pdf = await invoicePdf(context, record);
-    entries.push(entry(`invoices/${safeFileName(pdf.name)}`, pdf.bytes));
-    bytes += pdf.bytes.length;
+    const file = await invoiceFile(context, record);
+    entries.push(entry(`invoices/${safeFileName(file.name)}`, file.bytes));
+    bytes += file.bytes.length;
     if (bytes >= ARCHIVE_PAGE_MAX_BYTES || entries.length === ARCHIVE_PAGE_MAX_PDFS)
       return {
         entries,

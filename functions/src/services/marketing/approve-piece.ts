@@ -9,7 +9,8 @@ import { filePaths } from '@domain/rules/files';
 import { proofOf } from '@domain/rules/marketing';
 import type { StoredFile } from '@domain/schemas/fields';
 import { contentOf } from '@domain/schemas/marketing';
-import { drawPiece, layOutPiece } from '@server/services/marketing/draw-piece';
+import { drawPiece } from '@server/services/marketing/draw-piece';
+import { layOutPiece } from '@server/services/marketing/lay-out-piece';
 import { requireMedia } from '@server/services/media/require-media';
 import { notify } from '@server/services/notifications/notify';
 import {

@@ -27,6 +27,10 @@ test('each point lies on its line of sight, at its depth, scaled to a room', () 
   expect([...positions.slice(-3)]).toEqual([1, -0.5, -2]);
 });
 
+test('a point with no depth lies farthest away', () => {
+  expect(worldMesh({ ...nearBelow, depth: [0, 800, 400, 400] }, 2).positions[2]).toBe(-40);
+});
+
 test('wild depths and lenses still give a finite mesh in front of the camera', () => {
   const wild = fc.double({ noNaN: true, noDefaultInfinity: true });
   fc.assert(

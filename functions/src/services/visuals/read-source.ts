@@ -3,6 +3,7 @@ import { isOwnMediaPath } from '@domain/contracts/paths';
 import { PHOTO_MIN_SIDE_PX } from '@domain/limits/visuals';
 import type { JobSource } from '@domain/schemas/visuals';
 import type { Ports } from '@server/ports/ports';
+import { readMedia } from '@server/services/media/read-media';
 import { requireMedia } from '@server/services/media/require-media';
 import { requireRecord, type Scope } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
@@ -24,13 +25,7 @@ export async function locateSource(context: StudioContext & Scope, source: JobSo
 }
 
 export async function readPhoto(ports: Ports, path: string) {
-  const bytes = await requireMedia(ports)
-    .read(path)
-    .catch(() => {
-      throw new Refusal('unavailable', 'The photo could not be fetched from file storage.');
-    });
-
-  const photo = await toUprightJpeg(bytes);
+  const photo = await toUprightJpeg(await readMedia(requireMedia(ports), path, 'The photo'));
   if (Math.min(photo.width, photo.height) >= PHOTO_MIN_SIDE_PX) return photo;
   throw new Refusal(
     'invalid-argument',

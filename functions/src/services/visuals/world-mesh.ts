@@ -38,7 +38,9 @@ export function worldMesh({ width, height, depth, focalPx }: DepthMap, aspect: n
 
   const spread = focalPx ? clamp(width / 2 / focalPx, SPREAD.least, SPREAD.most) : SPREAD.usual;
   const positions = points.flatMap(({ u, v, distance }) => {
-    const metres = clamp((distance / median) * MEDIAN_DEPTH_M, NEAREST_M, FARTHEST_M);
+    // A point with no depth, such as sky, belongs behind the rest and not against the lens.
+    const relative = distance > 0 ? distance / median : Infinity;
+    const metres = clamp(relative * MEDIAN_DEPTH_M, NEAREST_M, FARTHEST_M);
     return [(2 * u - 1) * spread * metres, ((1 - 2 * v) * spread * metres) / aspect, -metres];
   });
 

@@ -4,7 +4,7 @@ import type { Billing } from '@domain/schemas/billing';
 import type { Party } from '@domain/schemas/finance-fields';
 import type { InvoiceFields } from '@domain/schemas/invoice';
 import type { StyleProfile } from '@domain/schemas/style-profile';
-import { contrast } from '@domain/slides/colours';
+import { isLogoLostOn } from '@domain/slides/colours';
 import {
   drawRow,
   label,
@@ -19,7 +19,6 @@ const LEFT = { x: 0, width: 230 };
 const RIGHT = { x: 260 };
 const FACT_COLUMNS = [{ x: 0, width: 120 }, { x: 130, width: 120 }, RIGHT];
 
-const LOGO_MIN_CONTRAST = 2.5;
 const LOGO_PLATE_MARGIN = 8;
 
 export type InvoicePrint = {
@@ -39,8 +38,7 @@ function drawLogo(
 ) {
   const width = Math.min(LOGO_BOX.width, LOGO_BOX.height * logoAspect);
   const height = width / logoAspect;
-  const inset =
-    logoColour && contrast(logoColour, PAPER) < LOGO_MIN_CONTRAST ? LOGO_PLATE_MARGIN : 0;
+  const inset = isLogoLostOn(PAPER, logoColour) ? LOGO_PLATE_MARGIN : 0;
 
   if (inset > 0)
     pdf.rect(PAGE.margin, PAGE.margin, width + 2 * inset, height + 2 * inset).fill(heading);

@@ -5,6 +5,7 @@ import { sentenceCase } from '@domain/rules/words';
 import { inkOn } from '@domain/slides/colours';
 import { drawHeading, type InvoicePrint } from '@server/services/finance/pdf/draw-heading';
 import { drawLines, drawTotals } from '@server/services/finance/pdf/draw-lines';
+import { fontPath } from '@server/services/finance/pdf/fonts';
 import {
   drawRow,
   heightOf,
@@ -17,12 +18,6 @@ import {
 } from '@server/services/finance/pdf/sheet';
 
 const BAND_HEIGHT = 10;
-
-const FONTS = {
-  regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  sans: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
-  serif: '@expo-google-fonts/eb-garamond/600SemiBold/EBGaramond_600SemiBold.ttf',
-};
 
 function drawParagraph(sheet: Sheet, title: string, text: string) {
   if (!text) return;
@@ -62,9 +57,9 @@ export async function renderInvoice(print: InvoicePrint) {
     info: { Title: title, Author: seller.name },
   });
   // The standard PDF fonts have no letters beyond Western Europe's.
-  pdf.registerFont('regular', require.resolve(FONTS.regular));
-  pdf.registerFont('bold', require.resolve(FONTS.sans));
-  pdf.registerFont('title', require.resolve(FONTS[style.typeface]));
+  pdf.registerFont('regular', fontPath('regular'));
+  pdf.registerFont('bold', fontPath('sans'));
+  pdf.registerFont('title', fontPath(style.typeface));
 
   const sheet = { pdf, heading: inkOn(PAPER, style.palette), accent: style.palette[2] };
   drawHeading(sheet, print);

@@ -1,3 +1,5 @@
+import { asPrinted } from '@server/services/finance/pdf/fonts';
+
 /** A4 in points, with the same margin on every side and a strip for the footer. */
 export const PAGE = { width: 595.28, height: 841.89, margin: 52, footer: 24 };
 const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
@@ -32,16 +34,8 @@ function prepare(
 
 export function heightOf(sheet: Sheet, cells: Cell[]) {
   return Math.max(
-    ...cells.map((cell) => sheet.pdf.heightOfString(printable(cell.text), prepare(sheet, cell))),
+    ...cells.map((cell) => sheet.pdf.heightOfString(asPrinted(cell.text), prepare(sheet, cell))),
   );
-}
-
-/** The font draws a box for a tab, and a run of blank lines could fill a page. */
-function printable(text: string) {
-  return text
-    .normalize()
-    .replace(/[^\S\n]+/g, ' ')
-    .replace(/\n\s+\n/g, '\n\n');
 }
 
 /** Starts a new page unless `height` fits on this one, and says whether it did. */
@@ -58,13 +52,13 @@ export function drawRow(sheet: Sheet, cells: Cell[], gapBelow = 0) {
   const top = pdf.y;
   // The tallest goes last: it may run onto another page, and the next row starts where it ends.
   for (const cell of cells.toSorted((a, b) => heightOf(sheet, [a]) - heightOf(sheet, [b])))
-    pdf.text(printable(cell.text), PAGE.margin + (cell.x ?? 0), top, prepare(sheet, cell));
+    pdf.text(asPrinted(cell.text), PAGE.margin + (cell.x ?? 0), top, prepare(sheet, cell));
   pdf.y += gapBelow;
 }
 
-export function drawRule({ pdf }: Sheet, colour: string, gapBelow: number, x = 0) {
+export function drawRule({ pdf }: Sheet, colour: string, gapBelow: number) {
   pdf
-    .moveTo(PAGE.margin + x, pdf.y)
+    .moveTo(PAGE.margin, pdf.y)
     .lineTo(PAGE.width - PAGE.margin, pdf.y)
     .lineWidth(0.75)
     .stroke(colour);

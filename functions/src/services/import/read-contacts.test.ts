@@ -7,7 +7,7 @@ import { describe, expect, test } from 'vitest';
 import { Refusal } from '@domain/contracts/errors';
 import { IMPORT_MAX_BYTES, IMPORT_MAX_ROWS } from '@domain/limits/import';
 import { readImport } from '@server/services/import/read-import';
-import { workbook } from '@test/support/workbook';
+import { CHART_SHEET, workbook } from '@test/support/workbook';
 
 const read = (file, choices = {}) =>
   readImport(Buffer.from(file), { list: 'contacts', ...choices }, 'GBP');
@@ -93,12 +93,19 @@ describe('a table', () => {
   });
 
   test('gives the place and the reason of each refused row', async () => {
-    const file = `Name,Email,Notes\n\nAl,al berg@x.example,\n,,hello\n${'x'.repeat(121)},,\nBo,,a,b`;
+    const file = `Name,Email,Notes\n\nAl,al berg@x.example,\n,,hello\n${'x'.repeat(121)},,\nBo,,a,b\nTotal,,4`;
     expect((await read(file)).refused).toMatchObject([
       { row: 3, reason: '“al berg@x.example” is not a valid email address.' },
       { row: 4, reason: 'There is no name, company, email or phone.' },
       { row: 5, reason: 'Name: Use at most 120 characters.' },
       { row: 6, reason: expect.stringMatching(/more cells than columns/) },
+      { row: 7, reason: 'This row is a total.' },
+    ]);
+  });
+
+  test('refuses a phone number whose digits a spreadsheet has rounded away', async () => {
+    expect((await read('Name,Phone\nAl,4.47911E+11')).refused).toMatchObject([
+      { reason: expect.stringMatching(/rounded the phone number/) },
     ]);
   });
 
@@ -161,6 +168,7 @@ describe('a vCard', () => {
 
 test('a workbook opens at its likeliest sheet, or the chosen one', async () => {
   const file = workbook({
+    Chart: CHART_SHEET,
     Suppliers: [['Company'], ['Brick Ltd']],
     Clients: [['Our clients'], [], ['Name', 'Phone'], ['Zoë Vidal', 33612345678]],
   });

@@ -15,7 +15,7 @@ test('amounts take decimal commas, and words are refused instead of becoming 0',
   expect(column(result, 'value')).toEqual([98_045, 4_820_000]);
   expect(result.refused).toEqual([
     { row: 4, title: 'Hof', reason: '“Auf Anfrage” is not an amount.' },
-    { row: 6, title: 'Summe', reason: 'This row is a total, not a deal.' },
+    { row: 6, title: 'Summe', reason: 'This row is a total.' },
   ]);
 });
 
@@ -97,4 +97,27 @@ test("leads take other products' words for their status", async () => {
   const result = await read(file, { list: 'leads' });
   expect(column(result, 'status')).toEqual(['lost', 'contacted', 'new', 'qualified', 'new']);
   expect(result.entries.at(-1).unknownStatus).toBe('Warm');
+});
+
+test.each(['Not accepted', "Won't proceed", 'Contract to be signed', 'Nicht beauftragt'])(
+  'a deal marked “%s” is not won',
+  async (stage) =>
+    expect(column(await read(`Title,Stage\nRoof,${stage}\nDeck,closedwon`), 'stage')).toEqual([
+      expect.not.stringMatching('won'),
+      'won',
+    ]),
+);
+
+test('a lead is converted only by words that say so', async () => {
+  const file = 'Name,Status\nA,Potential client\nB,Not converted\nC,Client contacted\nD,Customer';
+  const statuses = column(await read(file, { list: 'leads' }), 'status');
+  expect(statuses).toEqual(['new', 'new', 'contacted', 'converted']);
+});
+
+test('an amount that contradicts its currency column is refused', async () => {
+  const result = await read('Title,Fee,Currency\nRoof,€500,GBP\nDeck,$500,CAD');
+  expect([column(result, 'currency'), result.refused]).toMatchObject([
+    ['CAD'],
+    [{ title: 'Roof' }],
+  ]);
 });

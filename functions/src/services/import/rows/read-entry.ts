@@ -35,9 +35,15 @@ export type Entry = { unknownStatus?: string } & (
 /** What holds for the whole file. */
 type Conventions = { dayOrder?: DayOrder; currency: string };
 
+function refuseTotal(name: string) {
+  if (TOTAL_ROW.test(name)) throw unreadable('This row is a total.');
+}
+
 function requirePerson(cells: Cell[]) {
   const person = readPerson(cells);
   if (!person) throw unreadable('There is no name, company, email or phone.');
+  // Suma is also a name, and Total a company.
+  if (!person.email && !person.phone) refuseTotal(person.name);
   return person;
 }
 
@@ -65,6 +71,8 @@ function moneyOf(cells: Cell[], { currency: usual }: Conventions) {
   if (value === null) throw unreadable(`“${shortened(amount)}” is not an amount.`);
   if (own === null)
     throw unreadable(`The currency of “${shortened(named ?? amount)}” is not known.`);
+  if (currency !== (currencyIn(amount, currency) ?? currency))
+    throw unreadable(`“${shortened(amount)}” is not in the row’s currency, ${currency}.`);
   return { value, currency };
 }
 
@@ -91,7 +99,7 @@ function readLead(cells: Cell[], conventions: Conventions): Entry {
 function readDeal(cells: Cell[], conventions: Conventions): Entry {
   const contact = readPerson(cells);
   const title = oneLine(textsOf(cells, 'title')[0] ?? contact?.name);
-  if (TOTAL_ROW.test(title)) throw unreadable('This row is a total, not a deal.');
+  refuseTotal(title);
 
   const stageText = valuesOf(cells, 'status').join(', ');
   const stage = readDealStage(stageText);

@@ -16,6 +16,9 @@ const EMAIL_SEPARATORS = new RegExp(`${VALUE_SEPARATOR}|[,;\\n]| [/|] `);
 /** Phones wrap a copied number in marks of writing direction. */
 const INVISIBLE = /\p{Cf}/gu;
 
+/** What a spreadsheet makes of a long number when it saves CSV: 4.47911E+11. */
+const ROUNDED_NUMBER = /^\d[.,]\d+E\+\d+$/i;
+
 function distinct(texts: string[]) {
   return [...new Set(texts.map((text) => text.trim()))].filter(Boolean);
 }
@@ -39,8 +42,15 @@ function readEmails(cells: Cell[]) {
 }
 
 function readPhones(cells: Cell[]) {
+  const texts = valuesOf(cells, 'phone');
+  const rounded = texts.find((text) => ROUNDED_NUMBER.test(text));
+  if (rounded)
+    throw unreadable(
+      `A spreadsheet has rounded the phone number to “${shortened(rounded)}”. Import the original file, or type the number as text.`,
+    );
+
   return distinct(
-    valuesOf(cells, 'phone')
+    texts
       .flatMap((text) => text.split(VALUE_SEPARATOR))
       .flatMap((text) =>
         contactFields.shape.phone.safeParse(text).success ? text : text.split(/[,;\n]| \/ /),

@@ -1,19 +1,28 @@
 import { spawnSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { isBuiltin } from 'node:module';
+import { parseEnv } from 'node:util';
 
 import { build } from 'esbuild';
 
 import { readFirebaseSettings } from '@/config/firebase-settings';
+import { configurePorts } from '@server/config/ports';
 
 import { FUNCTIONS_BUNDLE } from './functions-bundle';
 import { unshippableSources } from './unshippable-sources';
+
+const PLATFORMS = ['web', 'ios', 'android'];
+const TARGETS = ['functions', ...PLATFORMS];
 
 function refuseAny(problem: string, names: string[]) {
   if (names.length > 0) throw new Error(`${problem}:\n  ${[...new Set(names)].join('\n  ')}`);
 }
 
 async function buildFunctions() {
+  // Once deployed, a wrong setting would show only as a function that does not start.
+  if (existsSync('functions/.env'))
+    configurePorts({ ...parseEnv(readFileSync('functions/.env', 'utf8')) });
+
   const { metafile } = await build({
     ...FUNCTIONS_BUNDLE,
     entryPoints: ['functions/src/index.ts'],
@@ -38,15 +47,14 @@ async function buildFunctions() {
   );
 }
 
-function buildApp() {
+function buildApp(platforms: string[]) {
   // The Hermes compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const args = [
     require.resolve('expo/bin/cli'),
     'export',
-    '--platform=all',
+    ...platforms.map((platform) => `--platform=${platform}`),
     '--source-maps',
-
     ...bytecode,
   ];
   const { status } = spawnSync(process.execPath, args, {
@@ -60,9 +68,7 @@ function buildApp() {
   );
   refuseAny(
     'There is no bundle to check for',
-    ['web', 'ios', 'android'].filter(
-      (platform) => !maps.some((map) => map.includes(`/${platform}/`)),
-    ),
+    platforms.filter((platform) => !maps.some((map) => map.includes(`/${platform}/`))),
   );
   for (const map of maps) {
     const { sources } = JSON.parse(readFileSync(`dist/${map}`, 'utf8')) as { sources: string[] };
@@ -71,14 +77,8 @@ function buildApp() {
   }
 }
 
-async function buildAll() {
-  await buildFunctions();
-  buildApp();
-  console.log(
-    '\nWrote the web, iOS and Android bundles to dist/, and the functions to functions/lib/.',
-  );
-
-  if (readdirSync('.').includes('.env')) process.loadEnvFile();
+function warnOfMissingSettings() {
+  if (existsSync('.env')) process.loadEnvFile();
   const { missing } = readFirebaseSettings();
   if (missing.length > 0)
     console.warn(
@@ -86,7 +86,26 @@ async function buildAll() {
     );
 }
 
-buildAll().catch((error: Error) => {
+async function buildAll(named: string[]) {
+  refuseAny(
+    `The targets are ${TARGETS.join(', ')}. There is no`,
+    named.filter((target) => !TARGETS.includes(target)),
+  );
+  const targets = named.length > 0 ? named : TARGETS;
+  if (targets.includes('functions')) {
+    await buildFunctions();
+    console.log('Wrote the functions to functions/lib/.');
+  }
+
+  const platforms = PLATFORMS.filter((platform) => targets.includes(platform));
+  if (platforms.length > 0) {
+    buildApp(platforms);
+    console.log(`\nWrote the app to dist/, for ${platforms.join(', ')}.`);
+    warnOfMissingSettings();
+  }
+}
+
+buildAll(process.argv.slice(2)).catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });

@@ -18,7 +18,7 @@ const USAGE = `Usage: npm run operator -- <command>
   block-mail <studio ID>
 
 Set GOOGLE_CLOUD_PROJECT, and either GOOGLE_APPLICATION_CREDENTIALS (a credentials file)
-or FIRESTORE_EMULATOR_HOST. See docs/team.md.`;
+or FIRESTORE_EMULATOR_HOST. See docs/using/team.md.`;
 
 /** The SDK retries an unreachable Firestore for many minutes. */
 const GIVE_UP_MS = 60_000;

@@ -1,6 +1,6 @@
 /** Metres: x to the right, y up, z towards the far wall. */
 export type Point = [x: number, y: number, z: number];
-export type Face = { corners: Point[]; fill: string };
+type Face = { corners: Point[]; fill: string };
 type Span = [from: number, to: number];
 
 const [LEFT, RIGHT, CEILING, FAR, NEAR] = [-2.1, 2.1, 2.6, 5, -3];

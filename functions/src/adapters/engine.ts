@@ -1,3 +1,4 @@
+import { warn } from 'firebase-functions/logger';
 import type { z } from 'zod';
 
 import { Refusal } from '@domain/contracts/errors';
@@ -52,6 +53,7 @@ export async function postToEngine(engine: Engine, request: EngineRequest) {
     return Buffer.from(await response.arrayBuffer());
   } catch (error) {
     if (error instanceof Refusal) throw error;
+    warn(`The ${request.job} engine gave no answer`, error);
     throw refuse(signal.aborted ? 'took too long to answer' : 'could not be reached');
   } finally {
     await dispatcher.destroy();

@@ -1,3 +1,5 @@
+import { warn } from 'firebase-functions/logger';
+
 import { Refusal } from '@domain/contracts/errors';
 import type { Mailer } from '@server/ports/mail';
 
@@ -50,6 +52,7 @@ export function createSmtpMailer(
         });
       } catch (error) {
         if (isOnItsWay && !wasRefused(error as SmtpFailure)) throw error;
+        warn('The mail server took no message', error);
         throw new Refusal(
           'unavailable',
           'The mail server refused the message or could not be reached. Nothing was sent.',

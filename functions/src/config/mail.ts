@@ -1,10 +1,16 @@
+import { emailField } from '@domain/schemas/fields';
 import { createSmtpMailer } from '@server/adapters/smtp-mailer';
-import type { Environment } from '@server/config/environment';
+import { type Environment, readAddress } from '@server/config/environment';
 import type { MailPorts } from '@server/ports/mail';
 
-export function configureMail({ LINTEL_SMTP_URL, LINTEL_MAIL_FROM }: Environment): MailPorts {
-  if (!LINTEL_SMTP_URL) return {};
-  if (!LINTEL_MAIL_FROM)
-    throw new Error('LINTEL_SMTP_URL is set, so LINTEL_MAIL_FROM is needed too.');
-  return { mailer: createSmtpMailer(LINTEL_SMTP_URL, LINTEL_MAIL_FROM) };
+export function configureMail(environment: Environment): MailPorts {
+  const url = readAddress(environment, 'LINTEL_SMTP_URL', 'smtp');
+  if (!url) return {};
+
+  const from = emailField.safeParse(environment.LINTEL_MAIL_FROM).data;
+  if (!from)
+    throw new Error(
+      'LINTEL_SMTP_URL is set, so LINTEL_MAIL_FROM must be an email address, with no name.',
+    );
+  return { mailer: createSmtpMailer(url, from) };
 }

@@ -15,6 +15,8 @@ export type Turn = StudioContext & {
   records: RecordReader;
   /** Aborted by Stop. */
   signal: AbortSignal;
+  /** Comes before whatever must happen once. Throws where another worker has the message. */
+  claim: () => Promise<void>;
   /** What the reply carries beside its text. It fills up as tools run. */
   draft: { actions: ActionOutcome[]; choices: string[]; memory: Memory; holdsFinance: boolean };
 };

@@ -27,6 +27,7 @@ export async function runTurn(turn: Turn, onText: (text: string) => void) {
   draft.memory = withoutOpenQuestions(draft.memory);
 
   if (ports.chatModel && !(isPlainQuestion && turn.message.attachments.length === 0)) {
+    await turn.claim();
     await spendAllowance(turn, {
       key: 'model-turns',
       max: MODEL_TURNS_PER_STUDIO_PER_DAY,

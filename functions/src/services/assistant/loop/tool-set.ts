@@ -24,6 +24,7 @@ function withoutNulls(input: unknown): unknown {
 
 async function runTool(turn: Turn, name: string, tool: AnyTool, input: Input, callKey: string) {
   turn.signal.throwIfAborted();
+  if (tool.effect === 'changes') await turn.claim();
   if (tool.access === 'finance') await openFinance(turn);
 
   const { text, focus, choices } = await tool.run({ ...turn, callKey }, input);

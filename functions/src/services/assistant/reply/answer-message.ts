@@ -1,56 +1,51 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import type { Timestamp } from 'firebase-admin/firestore';
 
+import { isAddressedToColleague } from '@domain/rules/mentions';
 import type { Message } from '@domain/schemas/conversations';
 import type { Ports } from '@server/ports/ports';
 import { readHistory } from '@server/services/assistant/reply/read-history';
-import {
-  blankReply,
-  nullIfOvertaken,
-  type Place,
-  replyRef,
-} from '@server/services/assistant/reply/reply-document';
+import type { Place } from '@server/services/assistant/reply/reply-document';
+import { createReplyWriter } from '@server/services/assistant/reply/reply-writer';
 import { writeReply } from '@server/services/assistant/reply/write-reply';
-import { admitMessage } from '@server/services/conversations/admit-message';
+import { admitMentioned } from '@server/services/conversations/admit-mentioned';
 import { previewMessage } from '@server/services/conversations/update-preview';
+import { findRecord } from '@server/services/store/records';
 import { findActiveMember, loadStudio } from '@server/services/studio/context';
 
-/**
- * Whoever writes the blank reply answers, so a repeated trigger or a second tap on Retry does nothing.
- * `lastUpdateTime` is that of the ended reply which a retry replaces.
- */
+/** An answer that comes sooner is the conversation's preview, and its question need not be. */
+const PREVIEW_DELAY_MS = 1000;
+
+/** `replacedAt` is the update time of the ended reply that a retry replaces. */
 export async function answerMessage(
   ports: Ports,
   place: Place,
   message: Message,
-  lastUpdateTime?: Timestamp,
+  replacedAt?: Timestamp,
 ) {
-  const [{ studio, members }, past] = await Promise.all([
-    loadStudio(place.studioId),
+  const { studioId, conversationId } = place;
+  const [{ studio, members }, past, found] = await Promise.all([
+    loadStudio(studioId),
     readHistory(ports, place, message),
+    findRecord({ studio: { id: studioId } }, 'conversations', conversationId),
   ]);
   const me = findActiveMember(members, message.authorId);
-  if (!studio || !me) return;
+  if (!studio || !me || !found?.participantIds.includes(me.id)) return;
 
   const context = { ports, studio, me, members };
-  const admission = await admitMessage(context, place.conversationId, message);
-  if (!admission) return;
-  const { conversation, shouldAnswer } = admission;
+  const conversation = message.mentions.some(({ type }) => type === 'member')
+    ? await admitMentioned(context, conversationId, message)
+    : found;
+  if (!conversation) return;
 
-  async function answer() {
-    const ref = replyRef(place, message.id);
-    // A worker lives in real time, whatever day the studio's clock is set to.
-    const blank = blankReply(message, Date.now());
-    const claiming = lastUpdateTime ? ref.update(blank, { lastUpdateTime }) : ref.create(blank);
-    const claimed = await claiming.catch(nullIfOvertaken);
-    if (!claimed) return;
-
-    await writeReply(
+  const answering =
+    !isAddressedToColleague(message) &&
+    writeReply(
       context,
       { ...past, message, conversation },
-      { ref, attempt: blank.attempt, writeTime: claimed.writeTime },
+      createReplyWriter(place, message, replacedAt),
     );
-  }
-
-  // The answer does not wait for the conversation list.
-  await Promise.all([shouldAnswer && answer(), previewMessage(context, conversation.id, message)]);
+  await Promise.race([answering, delay(PREVIEW_DELAY_MS)]);
+  await Promise.all([answering, previewMessage(context, conversationId, message)]);
 }

@@ -1,45 +1,72 @@
-import type { DocumentReference, DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 
 import { REPLY_WRITE_INTERVAL_MS } from '@domain/limits/assistant';
-import { nullIfOvertaken } from '@server/services/assistant/reply/reply-document';
+import type { Message } from '@domain/schemas/conversations';
+import {
+  blankReply,
+  nullIfOvertaken,
+  type Place,
+  replyRef,
+} from '@server/services/assistant/reply/reply-document';
 import { touched } from '@server/services/store/records';
 
 const STOP_CHECK_INTERVAL_MS = 1000;
 
-/** The right to write a reply, won by creating or resetting its document. */
-export type Claim = { ref: DocumentReference; attempt: string; writeTime: Timestamp };
-
-/** Writes a reply for as long as the claim holds. `signal` aborts once it is stopped or deleted. */
-export function createReplyWriter({ ref, attempt, writeTime }: Claim) {
+/**
+ * Writes a message's reply. The first write claims it, so a repeated trigger or a second tap on
+ * Retry loses, and a quick answer takes one write. `signal` aborts once the reply is lost, stopped
+ * or deleted. `replacedAt` is the update time of the ended reply that a retry replaces.
+ */
+export function createReplyWriter(place: Place, message: Message, replacedAt?: Timestamp) {
+  const ref = replyRef(place, message.id);
+  // A worker lives in real time, whatever day the studio's clock is set to.
+  const blank = blankReply(message, Date.now());
   const control = new AbortController();
-  let lastUpdateTime: Timestamp | undefined = writeTime;
+  let isClaimed = false;
+  let lastUpdateTime = replacedAt;
   let queue: Promise<unknown> = Promise.resolve();
   let waitingText: string | undefined;
   let pause: NodeJS.Timeout | undefined;
 
   function check(reply: DocumentSnapshot) {
-    if (reply.get('state') !== 'streaming' || reply.get('attempt') !== attempt) control.abort();
+    if (reply.get('state') !== 'streaming' || reply.get('attempt') !== blank.attempt)
+      control.abort();
   }
 
-  // A model that is still thinking causes no write, which would notice Stop.
-  const watch = setInterval(() => void ref.get().then(check, warn), STOP_CHECK_INTERVAL_MS);
-
-  async function write(fields: object): Promise<boolean> {
+  async function write(change: object): Promise<boolean> {
     if (control.signal.aborted) return false;
-    const result = await ref
-      .update({ ...fields, ...touched() }, { lastUpdateTime })
-      .catch(nullIfOvertaken);
+    const fields = { ...(isClaimed ? touched() : blank), ...change };
+    const writing = lastUpdateTime ? ref.update(fields, { lastUpdateTime }) : ref.create(fields);
+    const result = await writing.catch(nullIfOvertaken);
     if (result) {
       lastUpdateTime = result.writeTime;
-      return true;
+      return (isClaimed = true);
     }
 
     const reply = await ref.get();
     lastUpdateTime = reply.updateTime;
     check(reply);
-    return write(fields);
+    return write(change);
   }
+
+  function inTurn<T>(step: () => T | Promise<T>) {
+    const result = queue.then(step);
+    queue = result.catch(warn);
+    return result;
+  }
+
+  /** Throws unless this worker is the one that answers, and has not been stopped. */
+  async function claim() {
+    await inTurn(() => isClaimed || write({}));
+    control.signal.throwIfAborted();
+  }
+
+  // A slow answer must show that it has begun, and a model that is still thinking must notice Stop.
+  const watch = setInterval(
+    () => void inTurn<unknown>(() => (isClaimed ? ref.get().then(check) : write({}))),
+    STOP_CHECK_INTERVAL_MS,
+  );
 
   /** The first text is written at once, and later text after a pause. */
   function show(text: string | undefined) {
@@ -47,20 +74,23 @@ export function createReplyWriter({ ref, attempt, writeTime }: Claim) {
     if (pause || text === undefined) return;
 
     waitingText = undefined;
-    queue = queue.then(() => write({ text })).catch(warn);
+    void inTurn(() => write({ text }));
     pause = setTimeout(() => {
       pause = undefined;
       show(waitingText);
     }, REPLY_WRITE_INTERVAL_MS);
   }
 
-  /** False where the reply had been stopped. */
-  async function finish(fields: object) {
+  /** False where the reply was lost or stopped. `cards` are written even then, since they ran. */
+  async function finish(fields: object, cards?: object) {
     clearTimeout(pause);
     clearInterval(watch);
-    await queue;
-    return write(fields);
+    const isWritten = await inTurn(() => write({ ...fields, ...cards }));
+    if (!isWritten && cards) await ref.update({ ...cards, ...touched() }).catch(nullIfOvertaken);
+    return isWritten;
   }
 
-  return { signal: control.signal, show, finish };
+  return { signal: control.signal, claim, show, finish };
 }
+
+export type ReplyWriter = ReturnType<typeof createReplyWriter>;

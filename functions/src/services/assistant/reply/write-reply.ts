@@ -7,12 +7,10 @@ import { dayIn } from '@domain/rules/dates';
 import { previewOf } from '@domain/rules/message-text';
 import type { Memory } from '@server/services/assistant/memory';
 import { createRecordReader } from '@server/services/assistant/records/record-cache';
-import { nullIfOvertaken } from '@server/services/assistant/reply/reply-document';
-import { type Claim, createReplyWriter } from '@server/services/assistant/reply/reply-writer';
+import type { ReplyWriter } from '@server/services/assistant/reply/reply-writer';
 import type { Turn } from '@server/services/assistant/turn';
 import { previewReply } from '@server/services/conversations/update-preview';
 import { notify } from '@server/services/notifications/notify';
-import { touched } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 import { speakReply } from '@server/services/voice/speak-reply';
 
@@ -51,26 +49,27 @@ async function tellOfFinishedTask(turn: Turn, text: string) {
 export async function writeReply(
   context: StudioContext,
   { memory, ...asked }: Asked,
-  claim: Claim,
+  { signal, claim, show, finish }: ReplyWriter,
 ) {
   const { studio, ports } = context;
   const { conversation, message } = asked;
-  const { signal, show, finish } = createReplyWriter(claim);
   const draft: Turn['draft'] = { actions: [], choices: [], memory, holdsFinance: false };
   const today = dayIn(studio.timeZone, ports.now());
-  const turn = { ...context, ...asked, today, records: createRecordReader(studio), signal, draft };
+  const records = createRecordReader(studio);
+  const turn = { ...context, ...asked, today, records, signal, claim, draft };
 
   const ending = await compose(turn, show);
   const actionIds = draft.actions.map(({ id }) => id);
-  const cards = actionIds.length > 0 && {
-    actionIds: FieldValue.arrayUnion(...actionIds),
-    memory: { ...draft.memory, lastActionIds: actionIds },
-  };
+  const cards =
+    actionIds.length > 0
+      ? {
+          actionIds: FieldValue.arrayUnion(...actionIds),
+          memory: { ...draft.memory, lastActionIds: actionIds },
+        }
+      : undefined;
 
-  if (!(await finish({ ...ending, memory: draft.memory, ...cards }))) {
-    // What ran before Stop still needs its card.
-    if (cards) await claim.ref.update({ ...cards, ...touched() }).catch(nullIfOvertaken);
-  } else if (ending.state === 'done') {
+  const isWritten = await finish({ ...ending, memory: draft.memory }, cards);
+  if (isWritten && ending.state === 'done') {
     await Promise.all([
       speakReply(context, conversation.id, message),
       previewReply(context, conversation.id, message, ending.text),

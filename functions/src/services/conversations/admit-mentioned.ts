@@ -1,21 +1,18 @@
-import { isAddressedToColleague } from '@domain/rules/mentions';
 import type { Conversation, Message } from '@domain/schemas/conversations';
 import { bringInMentioned } from '@server/services/conversations/bring-in-mentioned';
 import { commitOptimistically } from '@server/services/store/commit-optimistically';
 import { collectionRef, toRecord, touched } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
 
-type Admission = { conversation: Conversation; shouldAnswer: boolean };
-
 /**
- * Takes a user's message into its conversation; a repeat changes nothing.
+ * The conversation with the colleagues whom a message mentions; a repeat changes nothing.
  * Null where the conversation is gone, or the author is no longer in it.
  */
-export function admitMessage(
+export function admitMentioned(
   context: StudioContext,
   conversationId: string,
   message: Message,
-): Promise<Admission | null> {
+): Promise<Conversation | null> {
   return commitOptimistically(async (batch) => {
     const stored = await collectionRef(context.studio.id, 'conversations')
       .doc(conversationId)
@@ -23,14 +20,10 @@ export function admitMessage(
     const conversation = toRecord('conversations', stored);
     if (!conversation?.participantIds.includes(message.authorId)) return null;
 
-    const changes = { ...(await bringInMentioned(batch, context, conversation, message)) };
+    const changes = await bringInMentioned(batch, context, conversation, message);
     // The precondition keeps a member from joining while a reply marks this for owners only.
-    if (Object.keys(changes).length > 0)
+    if (changes)
       batch.update(stored.ref, { ...changes, ...touched() }, { lastUpdateTime: stored.updateTime });
-
-    return {
-      conversation: { ...conversation, ...changes },
-      shouldAnswer: !isAddressedToColleague(message),
-    };
+    return { ...conversation, ...changes };
   });
 }

@@ -1,7 +1,7 @@
 const { colors } = require('./src/constants/tokens.json');
 
 // The host of the web app. Links to it open in the installed app.
-const linkHost = process.env.LINTEL_APP_URL && new URL(process.env.LINTEL_APP_URL).host;
+const linkHost = process.env.LINTEL_APP_URL && new URL(process.env.LINTEL_APP_URL).hostname;
 const appId = process.env.LINTEL_APP_ID ?? 'studio.lintel.app';
 const asset = (name) => require.resolve(`./assets/${name}.png`);
 
@@ -23,6 +23,9 @@ module.exports = {
   },
   android: {
     package: appId,
+    // A backup would carry the session and the studio's records off the device.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: asset('mark'), backgroundColor: colors.page },
     intentFilters: linkHost
       ? [
@@ -30,7 +33,11 @@ module.exports = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: [{ scheme: 'https', host: linkHost }],
+            // Not every path, or a sign-in in the phone's browser would be pulled into the app.
+            data: [
+              { scheme: 'https', host: linkHost, pathPrefix: '/s/' },
+              { scheme: 'https', host: linkHost, path: '/studios' },
+            ],
           },
         ]
       : [],

@@ -1,6 +1,7 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { useDialogStore } from '@/stores/dialog-store';
 
@@ -10,13 +11,7 @@ export function DialogHost() {
 
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, answer } = open;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay label={title} onClose={() => answer(false)}>
       <ScrollView
         className="bg-page/70"
         contentContainerClassName="grow items-center justify-center p-5"
@@ -42,6 +37,6 @@ export function DialogHost() {
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { GUTTER_PX } from '@/constants/layout';
 
@@ -28,17 +29,11 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** Open while it is mounted. The modal gives it Escape, Android's Back and a focus trap. */
+/** Open while it is mounted. */
 export function Sheet({ title, onClose, isTall, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" className="flex-1 items-center bg-page/70">
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
@@ -71,7 +66,7 @@ export function Sheet({ title, onClose, isTall, children }: SheetProps) {
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

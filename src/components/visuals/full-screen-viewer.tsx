@@ -1,8 +1,9 @@
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { WorldViewer } from '@/components/visuals/world-viewer';
 import { ZoomableImage } from '@/components/visuals/zoomable-image';
@@ -15,12 +16,7 @@ export function FullScreenViewer({ asset, onClose }: FullScreenViewerProps) {
   const { top, right, bottom, left } = useSafeAreaInsets();
 
   return (
-    <Modal
-      statusBarTranslucent
-      aria-label={asset.title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={asset.title} onClose={onClose}>
       <GestureHandlerRootView>
         <View
           className="flex-1 bg-page"
@@ -39,6 +35,6 @@ export function FullScreenViewer({ asset, onClose }: FullScreenViewerProps) {
           )}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }

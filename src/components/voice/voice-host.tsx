@@ -1,9 +1,10 @@
 import { useAudioRecorder } from 'expo-audio';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Overlay } from '@/components/ui/overlay';
 import { CaptureCard } from '@/components/voice/capture-card';
 import { RECORDING_OPTIONS } from '@/services/voice/record';
 import { useCaptureStore } from '@/stores/voice/capture-store';
@@ -36,13 +37,7 @@ export function VoiceHost() {
     );
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label="Voice"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={cancelCapture}
-    >
+    <Overlay label="Voice" onClose={cancelCapture}>
       <KeyboardAvoidingView
         behavior="padding"
         className="flex-1 bg-page/70"
@@ -55,6 +50,6 @@ export function VoiceHost() {
           <CaptureCard capture={capture} />
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
 /** A calendar day, `YYYY-MM-DD`. It is the same day in every time zone. */
 export type Day = string;
@@ -8,9 +7,14 @@ export type DayRange = { from: Day; to: Day };
 const DAY_MS = 86_400_000;
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
+/** What the zone's clocks read, as ISO text. A `TZDate` would look the offset up several times. */
+function wallClockIn(timeZone: string, instantMs: number) {
+  return new Date(instantMs + tzOffset(timeZone, new Date(instantMs)) * 60_000).toISOString();
+}
+
 /** The day that an instant falls on in a time zone. */
 export function dayIn(timeZone: string, instantMs: number): Day {
-  return lightFormat(new TZDate(instantMs, timeZone), 'yyyy-MM-dd');
+  return wallClockIn(timeZone, instantMs).slice(0, 10);
 }
 
 function partsOf(day: Day) {
@@ -58,7 +62,5 @@ export function formatNearDay(day: Day, today: Day) {
 /** The time for an instant of today, and otherwise its day. */
 export function formatMoment(timeZone: string, instantMs: number, today: Day) {
   const day = dayIn(timeZone, instantMs);
-  return day === today
-    ? lightFormat(new TZDate(instantMs, timeZone), 'HH:mm')
-    : formatNearDay(day, today);
+  return day === today ? wallClockIn(timeZone, instantMs).slice(11, 16) : formatNearDay(day, today);
 }

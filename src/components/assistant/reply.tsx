@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { ReplyActions } from '@/components/assistant/reply-actions';
@@ -13,16 +13,19 @@ import { useTask } from '@/hooks/use-task';
 import { sendText } from '@/stores/assistant/send-message';
 import { replyProblem, type Turn } from '@domain/rules/thread';
 
-type ReplyProps = Omit<Turn, 'id'> & { conversationId: string; isLatest: boolean };
+type ReplyProps = Turn & { conversationId: string; isLatest: boolean };
 
-/** The assistant's side of a turn, from the wait for its first word to its cards and choices. */
-export function Reply({ conversationId, question, reply, isLatest }: ReplyProps) {
+/**
+ * The assistant's side of a turn, from the wait for its first word to its cards and choices.
+ * The list recycles it for other turns, so whatever holds state goes by `id`.
+ */
+export function Reply({ conversationId, id, question, reply, isLatest }: ReplyProps) {
   const nowMs = useNow();
   // The wait is counted here and not from the message's time, since the device's clock may be wrong.
-  const [shownAtMs] = useState(nowMs);
+  const [shownAtMs] = useRecyclingState(nowMs, [id]);
   const problem = replyProblem(reply, nowMs - shownAtMs);
   const isWriting = !problem && (!reply || reply.state === 'streaming');
-  const { shown, isRevealing } = useRevealedText(reply?.text ?? '', isWriting);
+  const { shown, isRevealing } = useRevealedText(id, reply?.text ?? '', isWriting);
   const choosing = useTask((text: string) => sendText(conversationId, text));
 
   return (
@@ -35,9 +38,11 @@ export function Reply({ conversationId, question, reply, isLatest }: ReplyProps)
         </View>
       )}
       {reply && reply.actionIds.length > 0 && (
-        <ReplyActions replyId={reply.id} actionIds={reply.actionIds} />
+        <ReplyActions key={`actions/${id}`} replyId={reply.id} actionIds={reply.actionIds} />
       )}
-      {problem && <ReplyFailure conversationId={conversationId} question={question} {...problem} />}
+      {problem && (
+        <ReplyFailure key={id} conversationId={conversationId} question={question} {...problem} />
+      )}
       {reply && isLatest && !isRevealing && (
         <Suggestions prompts={reply.choices} onSend={choosing.run} />
       )}

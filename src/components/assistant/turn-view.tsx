@@ -32,9 +32,8 @@ export function TurnView({
       )}
       {question && <UserMessage message={question} />}
       {isAnswered && (
-        // The list recycles its rows, and a reply's state must not pass to another.
         <Reply
-          key={id}
+          id={id}
           conversationId={conversationId}
           question={question}
           reply={reply}

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { Platform, type Role, Text as InheritingText, View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 
@@ -46,7 +47,12 @@ function variantUnder(blockType: string) {
 export const MARKDOWN_RULES: RenderRules = {
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, block('pt-1')])),
   body: block('gap-3'),
-  paragraph: block(''),
+  paragraph: (node, children) =>
+    children.length === 1 ? (
+      <Fragment key={node.index}>{children}</Fragment>
+    ) : (
+      <View key={node.index}>{children}</View>
+    ),
   blockquote: block('gap-2 border-l-2 border-lavender/35 pl-3'),
   hr: block('h-px bg-hairline'),
   bullet_list: block('gap-1.5', 'list'),

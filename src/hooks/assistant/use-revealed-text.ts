@@ -9,13 +9,15 @@ const FRAME_MS = 32;
 const SLOWEST_CHARS_PER_MS = 0.25;
 
 /** Spreads each piece of a reply over the time until the next. What was there at first shows whole. */
-export function useRevealedText(text: string, isStreaming: boolean) {
+export function useRevealedText(id: string, text: string, isStreaming: boolean) {
   const isMotionReduced = useReducedMotion();
-  const [length, setLength] = useState(text.length);
+  const [progress, setProgress] = useState({ id, length: text.length });
+  const length = progress.id === id ? progress.length : text.length;
   const currentLength = useEffectEvent(() => length);
   // A retry starts again from nothing, and an answer that comes in one piece is not held back.
   const cameWhole = length === 0 && text !== '' && !isStreaming;
-  if (length > text.length || cameWhole) setLength(text.length);
+  if (progress.id !== id || length > text.length || cameWhole)
+    setProgress({ id, length: text.length });
 
   useEffect(() => {
     const from = currentLength();
@@ -31,11 +33,11 @@ export function useRevealedText(text: string, isStreaming: boolean) {
         text.length,
         from + Math.ceil((Date.now() - startedAt) * charsPerMs),
       );
-      setLength(reached);
+      setProgress({ id, length: reached });
       if (reached === text.length) clearInterval(timer);
     }, FRAME_MS);
     return () => clearInterval(timer);
-  }, [text.length]);
+  }, [id, text.length]);
 
   const shownLength = isMotionReduced ? text.length : length;
   const isRevealing = isStreaming || shownLength < text.length;

@@ -1,5 +1,6 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { start } from '@/start';
@@ -14,9 +15,10 @@ const ports = portsFrom(Number(port));
 
 start({
   firebase: { options: { projectId: PROJECT_ID, apiKey: 'local' }, missing: [] },
-  prepareFirebase({ auth, db, functions }) {
+  prepareFirebase({ auth, db, liteDb, functions }) {
     connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
     connectFirestoreEmulator(db, hostname, ports.firestore);
+    connectLiteEmulator(liteDb, hostname, ports.firestore);
     connectFunctionsEmulator(functions, hostname, ports.functions);
   },
   mediaStore: createLocalMediaStore(`http://${hostname}:${ports.files}`),

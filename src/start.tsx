@@ -7,7 +7,6 @@ import { ExpoRoot } from 'expo-router';
 
 import { MissingSettingsScreen } from '@/screens/system/MissingSettingsScreen';
 import { type AppServices, provideServices } from '@/services/app-services';
-import { connectFirebase } from '@/services/firebase/client';
 import { watchConnection } from '@/stores/connection-store';
 import { startSession } from '@/stores/session-store';
 
@@ -22,7 +21,6 @@ export function start(services: AppServices) {
   }
 
   provideServices(services);
-  connectFirebase(services);
   watchConnection();
   void startSession();
   registerRootComponent(() => <ExpoRoot context={routes} />);

@@ -3,12 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { LoadState } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
 import { accountKnown } from '@/services/auth/watch-account';
-import {
-  loadValue,
-  removeValues,
-  saveValue,
-  studioKeyPrefix,
-} from '@/services/device/saved-values';
+import { loadCopy, saveCopy } from '@/services/copy/copied-values';
+import { afterPaint } from '@/services/device/after-paint';
+import { removeValues, studioKeyPrefix } from '@/services/device/saved-values';
 import { describeError } from '@/services/firebase/describe-error';
 import { useCopyStore } from '@/stores/copy-store';
 
@@ -38,29 +35,32 @@ export function useLiveValue<T>(
     let isStopped = false;
     let stop: (() => void) | undefined;
 
-    void loadValue<T>(key).then((value) => {
+    void loadCopy<T>(key).then((value) => {
       if (value !== null && !isStopped)
         setHeld((earlier) => (earlier?.key === key ? earlier : { key, value }));
     });
-    void accountKnown().then(() => {
-      if (isStopped) return;
-      stop = startWatching({
-        show: (value) => setHeld({ key, value }),
-        keep(value) {
-          if (useCopyStore.getState().studio) void saveValue(key, value);
-        },
-        onError(error) {
-          const isDenied = 'code' in error && error.code === 'permission-denied';
-          if (isDenied) void removeValues(key);
-          setHeld({
-            key,
-            error: isDenied
-              ? 'This does not exist, or you do not have access to it.'
-              : describeError(error),
-          });
-        },
+    // Starting a listener takes long enough to hold up the screen that has just opened.
+    void afterPaint()
+      .then(accountKnown)
+      .then(() => {
+        if (isStopped) return;
+        stop = startWatching({
+          show: (value) => setHeld({ key, value }),
+          keep(value) {
+            if (useCopyStore.getState().studio) void saveCopy(key, value);
+          },
+          onError(error) {
+            const isDenied = 'code' in error && error.code === 'permission-denied';
+            if (isDenied) void removeValues(key);
+            setHeld({
+              key,
+              error: isDenied
+                ? 'This does not exist, or you do not have access to it.'
+                : describeError(error),
+            });
+          },
+        });
       });
-    });
 
     return () => {
       isStopped = true;

@@ -5,7 +5,7 @@ import type { Studio } from '@domain/schemas/studio';
 
 type Identified = { id: string };
 
-export type CollectionState = {
+type CollectionState = {
   confirmed: readonly Identified[];
   /** One's own edits, shown until the server confirms or refuses them. */
   overlay: readonly Identified[];
@@ -67,8 +67,10 @@ export function updateCollection(
   const next = { ...earlier, ...change };
 
   if (next.confirmed !== earlier.confirmed || next.overlay !== earlier.overlay) {
-    next.byId = new Map([...next.confirmed, ...next.overlay].map((record) => [record.id, record]));
-    next.records = [...next.byId.values()];
+    const byId = new Map<string, Identified>();
+    for (const record of next.confirmed.concat(next.overlay)) byId.set(record.id, record);
+    next.byId = byId;
+    next.records = [...byId.values()];
   }
   useCopyStore.setState(({ collections }) => ({ collections: { ...collections, [name]: next } }));
 }

@@ -1,14 +1,21 @@
 import { create } from 'zustand';
 
 import { signInWithProof, type SocialSignIn } from '@/services/auth/social-sign-in';
-import { type Account, signOutOfAccount, watchAccount } from '@/services/auth/watch-account';
+import {
+  type Account,
+  holdAuthUntil,
+  signOutOfAccount,
+  watchAccount,
+} from '@/services/auth/watch-account';
+import { loadCopy, saveCopy } from '@/services/copy/copied-values';
 import { watchDocument } from '@/services/copy/watch-document';
-import { loadValue, removeValues, saveValue } from '@/services/device/saved-values';
+import { afterPaint } from '@/services/device/after-paint';
+import { removeValues } from '@/services/device/saved-values';
 import { describeError } from '@/services/firebase/describe-error';
 import { isOnline, reportServerReachable } from '@/stores/connection-store';
 import { formDrafts } from '@/stores/form-drafts';
 import { turnPushOff, usePushStore } from '@/stores/push-store';
-import { closeStudio, forgetStudio } from '@/stores/studio-sync';
+import { closeStudio, forgetStudio, openStudio } from '@/stores/studio-sync';
 import { type UserProfile, userSchema } from '@domain/schemas/studio';
 
 const SESSION_KEY = 'session';
@@ -45,7 +52,7 @@ function updateSession(change: Partial<SessionState>) {
   useSessionStore.setState(change);
   const { account, profile, lastStudioId } = useSessionStore.getState();
   if (account)
-    void saveValue(SESSION_KEY, { account, profile, lastStudioId } satisfies SavedSession);
+    void saveCopy(SESSION_KEY, { account, profile, lastStudioId } satisfies SavedSession);
 }
 
 function watchProfile(userId: string) {
@@ -83,10 +90,18 @@ async function followAccount(account: Account | null) {
   stopProfile ??= watchProfile(account.id);
 }
 
-/** Shows the last user's copy at once, since Auth can take half a minute on a bad connection. */
+async function showLastSession() {
+  const saved = await loadCopy<SavedSession>(SESSION_KEY);
+  if (!saved?.account) return;
+
+  if (saved.lastStudioId) await openStudio(saved.account.id, saved.lastStudioId);
+  useSessionStore.setState({ ...saved, isRestoring: false });
+  await afterPaint();
+}
+
+/** Shows the last user's copy first: Firebase is slow to load, and Auth can take half a minute on a bad connection. */
 export async function startSession() {
-  const saved = await loadValue<SavedSession>(SESSION_KEY);
-  if (saved?.account) useSessionStore.setState({ ...saved, isRestoring: false });
+  await holdAuthUntil(showLastSession());
   watchAccount((account) => void followAccount(account));
 }
 

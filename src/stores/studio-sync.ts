@@ -4,14 +4,10 @@ import {
   loadCollection,
   saveCollection,
 } from '@/services/copy/saved-collection';
+import { loadSavedStudio, saveStudio } from '@/services/copy/saved-studio';
 import { syncCollection } from '@/services/copy/sync-collection';
 import { watchDocument } from '@/services/copy/watch-document';
-import {
-  loadValue,
-  removeValues,
-  saveValue,
-  studioKeyPrefix,
-} from '@/services/device/saved-values';
+import { removeValues, studioKeyPrefix } from '@/services/device/saved-values';
 import { describeError } from '@/services/firebase/describe-error';
 import { isOnline, useConnectionStore } from '@/stores/connection-store';
 import { NO_COPY, updateCollection, useCopyStore } from '@/stores/copy-store';
@@ -78,25 +74,24 @@ function keepWhole(
 }
 
 async function showSavedCopy({ keyPrefix, signal }: Opening) {
-  const studio = studioSchema.safeParse(await loadValue(`${keyPrefix}studio`)).data;
-  if (!studio) return null;
+  const saved = await loadSavedStudio(keyPrefix);
+  if (!saved) return null;
 
-  const copies = await Promise.all(
-    WHOLE_COLLECTIONS.map((name) => loadCollection(keyPrefix + name, studio.epoch)),
+  const { studio, names } = saved;
+  const loaded = await Promise.all(
+    names.map((name) => loadCollection(keyPrefix + name, studio.epoch)),
   );
   if (signal.aborted) return null;
 
-  WHOLE_COLLECTIONS.forEach((name, index) => {
-    const copy = copies[index];
+  const copies = new Map(names.map((name, index) => [name, loaded[index]]));
+  for (const [name, copy] of copies)
     if (copy) updateCollection(name, { confirmed: copy.records, isLoaded: true });
-  });
   useCopyStore.setState({ studio });
   return { epoch: studio.epoch, copies };
 }
 
-async function sync(open: Opening) {
+async function sync(open: Opening, saved: Awaited<ReturnType<typeof showSavedCopy>>) {
   const { studioId, keyPrefix, signal } = open;
-  const saved = await showSavedCopy(open);
   await accountKnown();
   if (signal.aborted) return;
 
@@ -117,13 +112,13 @@ async function sync(open: Opening) {
 
       epoch = studio.epoch;
       useCopyStore.setState({ studio });
-      void saveValue(`${keyPrefix}studio`, studio);
+      void saveStudio(keyPrefix, studio);
       if (isSyncing) return;
 
       isSyncing = true;
-      WHOLE_COLLECTIONS.forEach((name, index) => {
-        keepWhole(open, name, studio.epoch, saved?.copies[index] ?? null).catch((error: unknown) =>
-          fail(open, error),
+      WHOLE_COLLECTIONS.forEach((name) => {
+        keepWhole(open, name, studio.epoch, saved?.copies.get(name) ?? null).catch(
+          (error: unknown) => fail(open, error),
         );
       });
     },
@@ -139,15 +134,17 @@ async function startAfresh({ userId, studioId, keyPrefix }: Opening) {
   retrySync();
 }
 
-/** Shows the device's copy of a studio, then keeps it up to date. */
-export function openStudio(userId: string, studioId: string) {
+function isOpen(userId: string, studioId: string) {
   const current = useCopyStore.getState();
-  const isSame = current.userId === userId && current.studioId === studioId;
+  return current.userId === userId && current.studioId === studioId;
+}
+
+async function startSync(userId: string, studioId: string) {
   opening?.abort();
   opening = new AbortController();
   forgetListed();
   useCopyStore.setState(
-    isSame ? { error: null, isDenied: false } : { ...NO_COPY, userId, studioId },
+    isOpen(userId, studioId) ? { error: null, isDenied: false } : { ...NO_COPY, userId, studioId },
   );
 
   const open = {
@@ -156,12 +153,18 @@ export function openStudio(userId: string, studioId: string) {
     keyPrefix: studioKeyPrefix(userId, studioId),
     signal: opening.signal,
   };
-  sync(open).catch((error: unknown) => fail(open, error));
+  sync(open, await showSavedCopy(open)).catch((error: unknown) => fail(open, error));
+}
+
+/** Resolves once the device's copy of a studio shows, and goes on to keep it up to date. */
+export async function openStudio(userId: string, studioId: string) {
+  const { error, isDenied } = useCopyStore.getState();
+  if (!isOpen(userId, studioId) || error || isDenied) await startSync(userId, studioId);
 }
 
 export function retrySync() {
   const { userId, studioId } = useCopyStore.getState();
-  if (userId && studioId) openStudio(userId, studioId);
+  if (userId && studioId) void startSync(userId, studioId);
 }
 
 useConnectionStore.subscribe((state, earlier) => {

@@ -102,7 +102,7 @@ test('a damaged or full device copy gives way to the server, and signing out wip
   await expect.poll(() => savedKeys(page)).toMatch(/\/leads[^]*\/members/);
 
   await damageCopy(page, '/members', /.{20}$/, '');
-  await damageCopy(page, '/leads', '"records":[', '"records":7,"lost":[');
+  await damageCopy(page, '/leads', '"Canal Loft"', 'null');
   await page.addInitScript(() => {
     const { put } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.put = function (...args) {

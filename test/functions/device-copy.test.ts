@@ -5,13 +5,15 @@ import {
   enableNetwork,
   setLogLevel,
 } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { Timestamp } from 'firebase-admin/firestore';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
+import { provideServices } from '@/services/app-services';
 import { signInWithEmail } from '@/services/auth/email-sign-in';
 import { syncCollection } from '@/services/copy/sync-collection';
 import { takeCursor } from '@/services/copy/sync-cursor';
-import { connectFirebase, firebase } from '@/services/firebase/client';
+import { firebase } from '@/services/firebase/client';
 import { updateDocument } from '@/services/records/write-record';
 import { PROJECT_ID } from '@dev/ports';
 import { collectionRef } from '@server/services/store/records';
@@ -25,11 +27,12 @@ let studio;
 
 beforeAll(async () => {
   setLogLevel('silent');
-  connectFirebase({
+  provideServices({
     firebase: { options: { projectId: PROJECT_ID, apiKey: 'local' } },
-    prepareFirebase({ auth, db }) {
+    prepareFirebase({ auth, db, liteDb }) {
       connectAuthEmulator(auth, `http://127.0.0.1:${ports.auth}`, { disableWarnings: true });
       connectFirestoreEmulator(db, '127.0.0.1', ports.firestore);
+      connectLiteEmulator(liteDb, '127.0.0.1', ports.firestore);
     },
   });
   studio = await createStudio();

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 
 import { provideServices } from '@/services/app-services';
-import { connectFirebase } from '@/services/firebase/client';
 import { useSessionStore } from '@/stores/session-store';
 import { studioPath } from '@domain/contracts/paths';
 import documents from '@test/fixtures/studio-v1.json';
@@ -39,7 +38,6 @@ async function open(path) {
 test('every screen renders', async () => {
   const errors = jest.spyOn(console, 'error');
   provideServices(services);
-  connectFirebase(services);
   useSessionStore.setState({ isRestoring: false });
   renderRouter('src/app', { initialUrl: '/sign-in' });
   for (const path of ['/sign-up', '/reset-password', '/sign-in']) await open(path);

@@ -9,14 +9,19 @@ import { sendText } from '@/stores/assistant/send-message';
 import type { Transcript } from '@domain/contracts/conversations';
 import { CRM_LISTS } from '@domain/schemas/crm';
 
-const ROOTS = [...SECTIONS.map(({ route }) => route), ...CRM_LISTS.map((list) => `crm/${list}`)];
+function isRoot(route: string) {
+  return (
+    SECTIONS.some((section) => section.route === route) ||
+    CRM_LISTS.some((list) => `crm/${list}` === route)
+  );
+}
 
 /** Starts a conversation by voice. It keeps to section roots, which have no footer to cover. */
 export function FloatingMic() {
   const route = useStudioRoute().join('/');
   const { keyboardShown } = useKeyboard();
   const go = useGo();
-  if (!ROOTS.includes(route) || route === 'assistant' || keyboardShown) return null;
+  if (!isRoot(route) || route === 'assistant' || keyboardShown) return null;
 
   async function startConversation({ text, receipt }: Transcript) {
     go.toRecord('conversations', await sendText(undefined, text, receipt));

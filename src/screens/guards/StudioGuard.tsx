@@ -1,5 +1,5 @@
 import { Redirect, useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
@@ -29,11 +29,13 @@ export function StudioGuard({ studioId, children }: StudioGuardProps) {
   const isOnline = useIsOnline();
   const nowMs = useNow();
   const role = studio?.id === studioId ? me?.role : undefined;
+  // After a sign-in the whole frame is new, so it is drawn in slices while the first sync goes on.
+  const isDrawn = useDeferredValue(role !== undefined);
   usePreloadedScreens(role !== undefined);
 
   useEffect(() => {
     if (!userId || !isFocused) return;
-    openStudio(userId, studioId);
+    void openStudio(userId, studioId);
     rememberStudio(studioId);
   }, [userId, studioId, isFocused]);
 
@@ -54,7 +56,7 @@ export function StudioGuard({ studioId, children }: StudioGuardProps) {
 
   if (isDenied)
     return isDeparting ? <Redirect href="/studios" /> : <DeadEndScreen reason="noAccess" />;
-  if (studio?.id !== studioId || !me?.active)
+  if (studio?.id !== studioId || !me?.active || !isDrawn)
     return <StartingScreen error={error} retry={retrySync} />;
 
   const today = dayIn(studio.timeZone, nowMs);

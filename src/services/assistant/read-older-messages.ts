@@ -2,14 +2,14 @@ import {
   collection,
   doc,
   getDoc,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
   startAfter,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import { firebase } from '@/services/firebase/client';
+import { readPage } from '@/services/firebase/read-page';
 import { collectionPath } from '@domain/collections';
 import { messageSchema } from '@domain/schemas/conversations';
 import { readStored } from '@domain/stored-record';
@@ -21,10 +21,13 @@ export async function readOlderMessages(
   beforeId: string,
   size: number,
 ) {
-  const messages = collection(firebase().db, collectionPath(studioId, 'messages', conversationId));
+  const messages = collection(
+    firebase().liteDb,
+    collectionPath(studioId, 'messages', conversationId),
+  );
   // A snapshot as the cursor also parts messages that share a timestamp.
   const cursor = await getDoc(doc(messages, beforeId));
-  const { docs } = await getDocsFromServer(
+  const docs = await readPage(
     query(messages, orderBy('createdAt', 'desc'), startAfter(cursor), limit(size)),
   );
   return {

@@ -19,8 +19,16 @@ export function watchAccount(onChange: (account: Account | null) => void) {
   return onIdTokenChanged(firebase().auth, (user) => onChange(user && toAccount(user)));
 }
 
-export function accountKnown() {
-  return firebase().auth.authStateReady();
+let held = Promise.resolve();
+
+/** Whatever waits for the account waits for `work` first, and so does not load Firebase before it. */
+export function holdAuthUntil(work: Promise<void>) {
+  return (held = work);
+}
+
+export async function accountKnown() {
+  await held;
+  await firebase().auth.authStateReady();
 }
 
 export function signOutOfAccount() {

@@ -28,7 +28,11 @@ test('another epoch, another format version or damage discards the copy', async 
 
   const [key] = await AsyncStorage.getAllKeys();
   const saved = await AsyncStorage.getItem(key);
-  for (const value of [saved.replace('"version":1', '"version":2'), saved.slice(0, 50)]) {
+  for (const value of [
+    saved.replace(/^1/, '2'),
+    saved.slice(0, 50),
+    saved.replace('notes', 'nodes'),
+  ]) {
     await AsyncStorage.setItem(key, value);
     expect(await loadCollection('leads', 'e1')).toBeNull();
   }

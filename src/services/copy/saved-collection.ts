@@ -1,4 +1,4 @@
-import { loadValue, saveValue } from '@/services/device/saved-values';
+import { loadCopy, saveCopy } from '@/services/copy/copied-values';
 
 /** Android's storage holds 2 MB a value, and a character can take three bytes. */
 const PART_MAX_CHARS = 330_000;
@@ -9,27 +9,26 @@ export type CollectionCopy<T> = { records: T[]; cursorMs: number };
 /** The records with `after < id <= upTo`, complete as of the cursor. The last part has no `upTo`. */
 type Part<T> = CollectionCopy<T> & { epoch: string; after: string; upTo: string | null };
 
-function splitIntoParts<T extends Identified>(
+/** One part at a time, so that saving a large collection does not hold up the screen. */
+function* splitIntoParts<T extends Identified>(
   { records, cursorMs }: CollectionCopy<T>,
   epoch: string,
 ) {
   let part: Part<T> = { records: [], cursorMs, epoch, after: '', upTo: null };
-  const parts = [part];
   let chars = 0;
 
   for (const record of [...records].sort((a, b) => (a.id < b.id ? -1 : 1))) {
     const size = JSON.stringify(record).length;
     const last = part.records.at(-1);
     if (last && chars + size > PART_MAX_CHARS) {
-      part.upTo = last.id;
+      yield { ...part, upTo: last.id };
       part = { records: [], cursorMs, epoch, after: last.id, upTo: null };
-      parts.push(part);
       chars = 0;
     }
     part.records.push(record);
     chars += size;
   }
-  return parts;
+  yield part;
 }
 
 /** Stops at a failed save, and as soon as `signal` aborts, so that a wipe stays a wipe. */
@@ -39,8 +38,10 @@ export async function saveCollection<T extends Identified>(
   copy: CollectionCopy<T>,
   signal: AbortSignal,
 ) {
-  for (const [index, part] of splitIntoParts(copy, epoch).entries()) {
-    if (signal.aborted || !(await saveValue(`${key}/${index}`, part))) return;
+  let index = 0;
+  for (const part of splitIntoParts(copy, epoch)) {
+    if (signal.aborted || !(await saveCopy(`${key}/${index}`, part))) return;
+    index += 1;
   }
 }
 
@@ -57,9 +58,8 @@ export async function loadCollection<T extends Identified>(
   let covered = '';
 
   for (let index = 0; ; index += 1) {
-    const part = await loadValue<Part<T>>(`${key}/${index}`);
-    if (part?.epoch !== epoch || part.after > covered || !Array.isArray(part.records)) return null;
-    if (!part.records.every((record) => record?.id)) return null;
+    const part = await loadCopy<Part<T>>(`${key}/${index}`);
+    if (part?.epoch !== epoch || part.after > covered) return null;
 
     groups.push(part.records.filter((record) => record.id > covered));
     cursorMs = Math.min(cursorMs, part.cursorMs);

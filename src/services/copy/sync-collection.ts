@@ -1,25 +1,11 @@
-import {
-  collection,
-  type CollectionReference,
-  documentId,
-  getDocsFromServer,
-  limit,
-  onSnapshot,
-  orderBy,
-  query,
-  type QueryDocumentSnapshot,
-  startAfter,
-  Timestamp,
-  where,
-} from 'firebase/firestore';
+import { collection, onSnapshot, query, Timestamp, where } from 'firebase/firestore';
 
+import { readInPages } from '@/services/copy/read-in-pages';
 import type { CollectionCopy } from '@/services/copy/saved-collection';
 import { takeCursor } from '@/services/copy/sync-cursor';
 import { firebase } from '@/services/firebase/client';
 import { collectionPath, specOf, type WholeCollection } from '@domain/collections';
-import { readStored } from '@domain/stored-record';
-
-const FIRST_SYNC_PAGE_SIZE = 200;
+import { readStored, type StoredDocument } from '@domain/stored-record';
 
 type Identified = { id: string };
 
@@ -34,22 +20,6 @@ type CollectionSync = {
   onCopy: (copy: CollectionCopy<Identified>) => void;
 };
 
-/** By id, since a batch shares one timestamp and paging by time would drop records. */
-async function readInPages(
-  source: CollectionReference,
-  signal: AbortSignal,
-  onPage: (page: QueryDocumentSnapshot[]) => void,
-) {
-  const firstPage = query(source, orderBy(documentId()), limit(FIRST_SYNC_PAGE_SIZE));
-  let page = firstPage;
-  while (!signal.aborted) {
-    const { docs } = await getDocsFromServer(page);
-    if (!signal.aborted) onPage(docs);
-    if (docs.length < FIRST_SYNC_PAGE_SIZE) return;
-    page = query(firstPage, startAfter(docs.at(-1)));
-  }
-}
-
 /** Keeps one collection whole until `signal` aborts. Rejects if the server refuses or a first sync is cut off. */
 export async function syncCollection({
   studioId,
@@ -59,7 +29,8 @@ export async function syncCollection({
   onProgress,
   onCopy,
 }: CollectionSync) {
-  const source = collection(firebase().db, collectionPath(studioId, name));
+  const path = collectionPath(studioId, name);
+  const source = collection(firebase().db, path);
   const cursorMs = await takeCursor();
 
   // Members are few and decide what the app shows, so they are always read whole.
@@ -67,7 +38,7 @@ export async function syncCollection({
   const byId = new Map(isReadWhole ? [] : saved?.records.map((record) => [record.id, record]));
   let records = isReadWhole ? undefined : saved?.records;
 
-  function absorb(documents: QueryDocumentSnapshot[]) {
+  function absorb(documents: StoredDocument[]) {
     for (const document of documents) {
       const record = readStored(specOf(name).schema, document);
       if (record) byId.set(document.id, record);
@@ -77,7 +48,7 @@ export async function syncCollection({
   }
 
   if (!saved && !isReadWhole) {
-    await readInPages(source, signal, (page) => {
+    await readInPages(path, signal, (page) => {
       absorb(page);
       onProgress(byId.size);
     });

@@ -3,14 +3,11 @@ import { FORMAT_VERSION } from '@domain/stored-record';
 
 const ROOT = 'lintel/';
 
-/** Null where nothing was saved, or what was saved is damaged or of another format version. */
-export async function loadValue<T>(key: string): Promise<T | null> {
+/** Null where nothing was saved, or it cannot be read or parsed. */
+export async function loadText<T>(key: string, parse: (text: string) => T) {
   try {
-    const saved = JSON.parse((await deviceStorage.read(ROOT + key)) ?? 'null') as {
-      version: number;
-      value: T;
-    } | null;
-    return saved?.version === FORMAT_VERSION ? saved.value : null;
+    const text = await deviceStorage.read(ROOT + key);
+    return text === null ? null : parse(text);
   } catch (error) {
     console.warn(`Could not read ${key} from the device`, error);
     return null;
@@ -18,14 +15,26 @@ export async function loadValue<T>(key: string): Promise<T | null> {
 }
 
 /** False where the device refused, in which case the earlier value stays. */
-export async function saveValue(key: string, value: unknown) {
+export async function saveText(key: string, text: string) {
   try {
-    await deviceStorage.write(ROOT + key, JSON.stringify({ version: FORMAT_VERSION, value }));
+    await deviceStorage.write(ROOT + key, text);
     return true;
   } catch (error) {
     console.warn(`Could not save ${key} on the device`, error);
     return false;
   }
+}
+
+/** For what only this device knows, such as a draft. Null for a value of another format version. */
+export function loadValue<T>(key: string) {
+  return loadText(key, (text) => {
+    const { version, value } = JSON.parse(text) as { version: number; value: T };
+    return version === FORMAT_VERSION ? value : null;
+  });
+}
+
+export function saveValue(key: string, value: unknown) {
+  return saveText(key, JSON.stringify({ version: FORMAT_VERSION, value }));
 }
 
 export async function removeValues(keyPrefix: string) {

@@ -1,6 +1,7 @@
 import { Refusal } from '@domain/contracts/errors';
 
 const UNREACHABLE = 'Lintel could not be reached. Check your connection and try again.';
+const NO_PROPER_ANSWER = 'The server did not answer properly. Check your connection and try again.';
 const WRONG_CREDENTIALS = 'Wrong email or password.';
 
 const MESSAGES: Record<string, string> = {
@@ -17,8 +18,9 @@ const MESSAGES: Record<string, string> = {
   'auth/network-request-failed': UNREACHABLE,
   'permission-denied': 'You do not have permission to do that. Nothing was changed.',
   unavailable: UNREACHABLE,
-  // The SDK reports a request that never arrived in the same way as a fault on the server.
-  'functions/internal': 'The server did not answer properly. Check your connection and try again.',
+  // The SDKs report a request that never arrived in the same way as a fault on the server.
+  unknown: NO_PROPER_ANSWER,
+  'functions/internal': NO_PROPER_ANSWER,
   'functions/unavailable': UNREACHABLE,
   'functions/deadline-exceeded': 'The server took too long to answer. Try again.',
 };

@@ -1,25 +1,14 @@
 import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
 import { firebase } from '@/services/firebase/client';
-import { Refusal } from '@domain/contracts/errors';
+import { withinTime } from '@/services/firebase/within-time';
 
 const CONFIRM_TIMEOUT_MS = 12_000;
 
 /** With no connection the SDK queues a write and never settles, which would leave a form spinning. */
 export function confirmedInTime(write: Promise<void>) {
-  return new Promise<void>((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        reject(
-          new Refusal(
-            'unavailable',
-            'The server has not confirmed this yet. Check your connection and try again.',
-          ),
-        ),
-      CONFIRM_TIMEOUT_MS,
-    );
-    write.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  const message = 'The server has not confirmed this yet. Check your connection and try again.';
+  return withinTime(write, CONFIRM_TIMEOUT_MS, message);
 }
 
 export function updateDocument(path: string, fields: object) {

@@ -39,7 +39,7 @@ describe.each([
   test('a render is refused before its charge, or else refunded', async () => {
     const job = renderOf(await uploadPhoto(studio, studio.owner));
     const context = await studio.contextOf(studio.owner, { media: faulty });
-    const unusable = /could not be (fetched|read)/;
+    const unusable = /^File storage|could not be read/;
 
     await expect(submitJob(context, { requestId: uniqueId(), job })).rejects.toThrow(unusable);
     await expectRefundedJob(faulty, unusable);

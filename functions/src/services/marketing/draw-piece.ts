@@ -4,7 +4,6 @@ import type { Scene } from '@domain/slides/scene';
 import type { MediaFiles } from '@server/ports/media-files';
 import { drawReel } from '@server/services/marketing/draw-reel';
 import { drawJpeg } from '@server/services/marketing/draw-scene';
-import { readMedia } from '@server/services/media/read-media';
 
 /** One MP4 for a reel, and otherwise a JPEG for each slide. */
 export async function drawPiece(
@@ -12,7 +11,7 @@ export async function drawPiece(
   { title, format }: PieceFields,
   scenes: Scene[],
 ) {
-  const read = (path: string) => readMedia(media, path, 'A picture');
+  const read = (path: string) => media.read(path);
 
   if (format === 'reel')
     return [

@@ -4,7 +4,6 @@ import { Refusal } from '@domain/contracts/errors';
 import { isOwnMediaPath, mediaPath } from '@domain/contracts/paths';
 import { NO_LOGO, type StyleProfile } from '@domain/schemas/style-profile';
 import { prepareLogo } from '@server/services/marketing/prepare-logo';
-import { readMedia } from '@server/services/media/read-media';
 import { requireMedia } from '@server/services/media/require-media';
 import { studioRef, touched } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
@@ -19,7 +18,7 @@ async function storeLogo({ studio, me, ports }: StudioContext, uploadPath: strin
     throw new Refusal('permission-denied', 'That file is not yours.');
 
   const media = requireMedia(ports);
-  const upload = await readMedia(media, uploadPath, 'The logo');
+  const upload = await media.read(uploadPath);
   await media.remove(uploadPath);
 
   const { png, ...look } = await prepareLogo(upload);

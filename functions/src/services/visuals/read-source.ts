@@ -3,7 +3,6 @@ import { isOwnMediaPath } from '@domain/contracts/paths';
 import { PHOTO_MIN_SIDE_PX } from '@domain/limits/visuals';
 import type { JobSource } from '@domain/schemas/visuals';
 import type { Ports } from '@server/ports/ports';
-import { readMedia } from '@server/services/media/read-media';
 import { requireMedia } from '@server/services/media/require-media';
 import { requireRecord, type Scope } from '@server/services/store/records';
 import type { StudioContext } from '@server/services/studio/context';
@@ -25,7 +24,7 @@ export async function locateSource(context: StudioContext & Scope, source: JobSo
 }
 
 export async function readPhoto(ports: Ports, path: string) {
-  const photo = await toUprightJpeg(await readMedia(requireMedia(ports), path, 'The photo'));
+  const photo = await toUprightJpeg(await requireMedia(ports).read(path));
   if (Math.min(photo.width, photo.height) >= PHOTO_MIN_SIDE_PX) return photo;
   throw new Refusal(
     'invalid-argument',

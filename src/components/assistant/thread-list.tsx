@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform, View } from 'react-native';
 
 import { TurnView } from '@/components/assistant/turn-view';
+import { ListCell } from '@/components/layout/list-cell';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useFollowEnd } from '@/hooks/assistant/use-follow-end';
@@ -36,6 +37,7 @@ export function ThreadList({ conversationId, thread }: ThreadListProps) {
       <FlashList
         ref={listRef}
         data={turns}
+        CellRendererComponent={ListCell}
         keyExtractor={(turn) => turn.id}
         renderItem={({ item, index }) => (
           <TurnView

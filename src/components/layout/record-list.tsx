@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from '@/components/layout/list-cell';
 import { ScreenBody } from '@/components/layout/screen';
 import { Loaded } from '@/components/ui/loaded';
 import { GUTTER_PX, MIC_CLEARANCE_PX } from '@/constants/layout';
@@ -42,11 +43,14 @@ export function RecordList<Item extends { id: string }>({
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
 
-  if (!load.isLoaded || records.length === 0) {
+  // Sorting thousands of records and laying out their rows would make one long task.
+  const isLoaded = useDeferredValue(load.isLoaded) && load.isLoaded;
+
+  if (!isLoaded || records.length === 0) {
     return (
       <ScreenBody>
         {header}
-        <Loaded load={load}>{empty}</Loaded>
+        <Loaded load={{ ...load, isLoaded }}>{empty}</Loaded>
       </ScreenBody>
     );
   }
@@ -55,6 +59,7 @@ export function RecordList<Item extends { id: string }>({
       ref={list}
       data={records}
       numColumns={columns}
+      CellRendererComponent={ListCell}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => <View className="p-1">{renderRow(item)}</View>}
       ListHeaderComponent={header && <View className="p-1 pb-3">{header}</View>}

@@ -50,7 +50,7 @@ export function Screen({
       {!isBesideDetail && <ScreenTitle title={title} />}
       <View
         className={classNames(
-          'min-h-[68px] flex-row flex-wrap items-center gap-1 py-2 pr-4',
+          'min-h-[68px] flex-row flex-wrap content-center items-center gap-1 py-2 pr-4',
           hasBack ? 'pl-2' : 'pl-5',
           scrolls && COLUMN,
         )}
@@ -65,7 +65,7 @@ export function Screen({
         )}
         <View className="grow basis-20">
           {eyebrow ? (
-            <Text variant="eyebrow" numberOfLines={1}>
+            <Text variant="eyebrow" numberOfLines={2}>
               {eyebrow}
             </Text>
           ) : null}

@@ -31,11 +31,8 @@ function Toast({ message }: MessageComponentProps) {
           tone={isError ? 'red' : 'teal'}
         />
         <Text className="flex-1 py-2">{message.message}</Text>
-        {button ? (
-          <Button look="text" label={button.label} onPress={press} />
-        ) : (
-          <IconButton icon="close" label="Dismiss" tone="soft" onPress={press} />
-        )}
+        {button && <Button look="text" label={button.label} onPress={press} className="-mx-3" />}
+        <IconButton icon="close" label="Dismiss" tone="soft" onPress={hideMessage} />
       </View>
     </View>
   );

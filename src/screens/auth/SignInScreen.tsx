@@ -25,7 +25,7 @@ export function SignInScreen() {
   const submit = handleSubmit((credentials) => signingIn.run(credentials));
 
   return (
-    <CentredPage title="Welcome back" message="Your studio and its assistant are ready.">
+    <CentredPage title="Welcome back" message="Sign in, or create an account if you are new.">
       {quickLogins && (
         <RowGroup>
           {quickLogins.map((login) => (

@@ -5,29 +5,30 @@ const aliases = Object.entries(compilerOptions.paths).map(([name, [folder]]) => 
   `<rootDir>/${folder.replace('*', '$1')}`,
 ]);
 
-/** Packages that are published as source or as ES modules. */
-const UNCOMPILED = [
-  '.*react-native',
-  '@?expo',
+// Packages that are published as source or as ES modules. Those that need neither Flow nor Expo's
+// plugins go through esbuild, since Babel takes a minute over them for each platform.
+const FOR_ESBUILD = [
   '@?firebase',
   '@gorhom',
-  '@shopify',
-  'nativewind',
+  'react-native-(reanimated|redash|gesture-handler|svg|screens)',
   'standard-navigation',
   'markdown-it',
   'entities',
 ];
+const FOR_BABEL = ['@?react-native', '@?expo', 'nativewind'];
 
 function project(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev/client', '<rootDir>/test/native'],
     testMatch: ['**/*.test.{ts,tsx}'],
     moduleNameMapper: Object.fromEntries(aliases),
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+    transform: {
+      [`/node_modules/(${FOR_ESBUILD.join('|')})/.*\\.m?[jt]sx?$`]:
+        '<rootDir>/test/native/esbuild-transform.js',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${[...FOR_ESBUILD, ...FOR_BABEL].join('|')})`],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/native/native-modules.ts',

@@ -8,22 +8,11 @@ import { FormText } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useFormTask } from '@/hooks/auth/use-form-task';
-import { proveIdentity } from '@/services/auth/prove-identity';
 import { socialProviders } from '@/services/auth/social-providers';
-import type { SocialSignIn } from '@/services/auth/social-sign-in';
 import type { Account } from '@/services/auth/watch-account';
-import { showToast } from '@/services/feedback/toast';
-import { call } from '@/stores/server-calls';
-import { signOut } from '@/stores/session-store';
+import { deleteAccount } from '@/stores/delete-account';
 import { sentenceCase } from '@domain/rules/words';
-import { type Credentials, signInFields } from '@domain/schemas/credentials';
-
-async function deleteAccount(proof: Credentials | SocialSignIn | undefined) {
-  if (proof && !(await proveIdentity(proof))) return;
-  await call('deleteAccount', {});
-  await signOut();
-  showToast('Your account was deleted');
-}
+import { signInFields } from '@domain/schemas/credentials';
 
 function goBack() {
   if (router.canGoBack()) router.back();
@@ -33,14 +22,15 @@ function goBack() {
 type DeleteAccountScreenProps = { account: Account };
 
 export function DeleteAccountScreen({ account: { email, providerIds } }: DeleteAccountScreenProps) {
-  const hasPassword = providerIds.includes('password');
   const social = socialProviders().find(({ provider }) => providerIds.includes(`${provider}.com`));
+  // Only a fresh sign-in with Apple gives the code that revokes it.
+  const asksPassword = providerIds.includes('password') && social?.provider !== 'apple';
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInFields),
     defaultValues: { email, password: '' },
   });
   const deleting = useFormTask(() =>
-    hasPassword ? handleSubmit(deleteAccount)() : deleteAccount(social),
+    asksPassword ? handleSubmit(deleteAccount)() : deleteAccount(social),
   );
 
   return (
@@ -52,7 +42,7 @@ export function DeleteAccountScreen({ account: { email, providerIds } }: DeleteA
         You leave each of your studios. A studio owner takes over your records, and your name stays
         on your hours and earlier work.
       </Text>
-      {hasPassword && (
+      {asksPassword && (
         <FormText
           control={control}
           name="password"
@@ -62,7 +52,7 @@ export function DeleteAccountScreen({ account: { email, providerIds } }: DeleteA
           autoComplete="current-password"
         />
       )}
-      {!hasPassword && social && (
+      {!asksPassword && social && (
         <Text tone="soft">
           {sentenceCase(social.provider)} will ask you to confirm that it is you.
         </Text>

@@ -18,10 +18,11 @@ export const appleSignIn: SocialSignIn = {
     });
     if (!answer?.identityToken) return null;
 
-    const { identityToken: idToken, fullName } = answer;
+    const { identityToken: idToken, authorizationCode: appleCode, fullName } = answer;
     return {
       credential: new OAuthProvider('apple.com').credential({ idToken, rawNonce }),
       name: [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' '),
+      appleCode,
     };
   },
 };

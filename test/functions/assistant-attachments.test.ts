@@ -6,7 +6,10 @@ import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
 import { buildInvoice } from '@dev/seed/build-invoice';
-import { ATTACHED_TEXT_MAX_CHARS } from '@domain/limits/assistant';
+import {
+  ATTACHED_DOCX_MAX_UNPACKED_BYTES,
+  ATTACHED_TEXT_MAX_CHARS,
+} from '@domain/limits/assistant';
 import { createAssistantStudio } from '@test/support/assistant';
 import { mailsTo } from '@test/support/backend';
 import { calls, refuses, repeatsResults, says, serveModel } from '@test/support/model-server';
@@ -64,6 +67,19 @@ test('a long document is cut, a broken one is named, and a colleague’s file is
   expect(sent[0].length).toBeLessThan(ATTACHED_TEXT_MAX_CHARS);
   expect(sent[0]).toMatch(/Only the start.*broken\.pdf.*could not be read/);
   expect(sent[0]).not.toContain('secret');
+});
+
+test('a DOCX that expands hugely is not read, whatever size it claims', async () => {
+  const honest = Buffer.from(docxOf('x'.repeat(ATTACHED_DOCX_MAX_UNPACKED_BYTES)));
+  const lying = Buffer.from(honest);
+  lying.writeUInt32LE(50, lying.lastIndexOf('PK\x01\x02') + 24);
+
+  const { sent } = await showToModel([
+    await studio.upload(studio.owner, 'honest.docx', 'application/zip', honest),
+    await studio.upload(studio.owner, 'lying.docx', 'application/zip', lying),
+  ]);
+
+  expect(sent[0].match(/could not be read/g)).toHaveLength(2);
 });
 
 test('a model that takes no photos answers without them, and the reply says so', async () => {

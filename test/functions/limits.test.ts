@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { beforeAll, expect, test } from 'vitest';
 
 import { addConversation } from '@dev/seed/conversation-writer';
@@ -8,7 +10,11 @@ import {
   RECORDINGS_PER_USER_PER_MINUTE,
   SPOKEN_REPLIES_PER_USER_PER_DAY,
 } from '@domain/limits/conversations';
-import { IMPORT_MAX_BYTES, IMPORTS_PER_STUDIO_PER_DAY } from '@domain/limits/import';
+import {
+  IMPORT_MAX_BYTES,
+  IMPORTS_PER_STUDIO_PER_DAY,
+  WORKBOOK_MAX_UNPACKED_BYTES,
+} from '@domain/limits/import';
 import { MEMBERS_PER_STUDIO_MAX, STUDIOS_PER_USER_MAX } from '@domain/limits/people';
 import { PHOTOS_PER_STUDIO_PER_DAY, PROMPT_MAX_CHARS } from '@domain/limits/visuals';
 import { handleCall } from '@server/handlers/handle-call';
@@ -19,11 +25,19 @@ import { createAssistantStudio } from '@test/support/assistant';
 import { says, serveModel } from '@test/support/model-server';
 import { uniqueEmail, uniqueId } from '@test/support/studio';
 import { checkedBalance, renderOf, uploadPhoto } from '@test/support/visuals';
+import { workbook } from '@test/support/workbook';
 
 // A clock that stands still keeps each count in one window.
 const now = () => 0;
 const choices = { list: 'contacts' };
 const zeros = (count) => Buffer.alloc(count).toString('base64');
+
+/** A workbook of about 100 kB whose index says how large its last part unpacks. */
+function workbookClaiming(unpackedBytes) {
+  const zip = workbook({ People: [[randomBytes(100_000).toString('hex')]] });
+  zip.writeUInt32LE(unpackedBytes, zip.lastIndexOf('PK\x01\x02') + 24);
+  return zip.toString('base64');
+}
 
 let studio;
 beforeAll(async () => void (studio = await createAssistantStudio()));
@@ -50,6 +64,11 @@ test('whatever is too large or too long is refused, and costs nothing', async ()
   for (const [name, input, reason] of [
     ['transcribe', { audioBase64: zeros(RECORDING_MAX_BYTES + 3) }, 'too large'],
     ['previewImport', { base64: zeros(IMPORT_MAX_BYTES + 1), choices }, '10 MB'],
+    [
+      'previewImport',
+      { base64: workbookClaiming(WORKBOOK_MAX_UNPACKED_BYTES), choices },
+      'too large once opened',
+    ],
     ['submitJob', { job: renderOf(null, { kind: 'image', prompt }) }, 'at most'],
     ['runAction', mailOf(2), '25 MB of documents'],
     ['runAction', mailOf(MAIL_DOCUMENTS_MAX + 1), `up to ${MAIL_DOCUMENTS_MAX} documents`],

@@ -22,19 +22,15 @@ const readPdf: Reader = async (bytes, maxChars) => {
 };
 
 const readDocx: Reader = async (bytes) => {
-  const { unzipSync } = await import('fflate');
-  let unpackedBytes = 0;
-  // A filter that takes nothing reads the archive's index without unpacking it.
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      unpackedBytes += originalSize;
-      return false;
-    },
-  });
-  if (unpackedBytes > ATTACHED_DOCX_MAX_UNPACKED_BYTES) throw new Error('It unpacks too large');
+  const { unpackXml } = await import('@server/services/media/unpack-xml');
+  const parts = unpackXml(bytes, ATTACHED_DOCX_MAX_UNPACKED_BYTES);
+  if (!parts) throw new Error('It unpacks too large');
 
+  // Packed again, so that the reader gets only what was measured.
+  const { zipSync } = await import('fflate');
+  const buffer = Buffer.from(zipSync(parts, { level: 0 }));
   const { default: mammoth } = await import('mammoth');
-  return (await mammoth.extractRawText({ buffer: Buffer.from(bytes) })).value;
+  return (await mammoth.extractRawText({ buffer })).value;
 };
 
 const readPlain: Reader = async (bytes, maxChars) => {

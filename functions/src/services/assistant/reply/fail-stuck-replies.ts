@@ -1,9 +1,25 @@
-import { getFirestore } from 'firebase-admin/firestore';
+import { type DocumentReference, getFirestore } from 'firebase-admin/firestore';
 
 import { REPLY_MAX_SEC } from '@domain/limits/assistant';
 import { endReply } from '@server/services/assistant/reply/reply-document';
+import { listRecords } from '@server/services/store/records';
 
 const SWEPT_MAX_REPLIES = 200;
+
+/** A worker lists its actions only as it ends, and what it did before dying still needs its cards. */
+async function failReply(ref: DocumentReference) {
+  const [, id = '', , conversationId] = ref.path.split('/');
+  const actions = await listRecords({ studio: { id } }, 'actions', (query) =>
+    query.where('messageId', '==', ref.id),
+  );
+  await endReply(ref, {
+    state: 'failed',
+    error: 'The server stopped before this reply was finished.',
+    actionIds: actions.flatMap((action) =>
+      action.conversationId === conversationId ? action.id : [],
+    ),
+  });
+}
 
 /** Fails the replies whose worker died, so that each offers Retry. */
 export async function failStuckReplies() {
@@ -14,6 +30,5 @@ export async function failStuckReplies() {
     .limit(SWEPT_MAX_REPLIES)
     .get();
 
-  const error = 'The server stopped before this reply was finished.';
-  await Promise.all(docs.map(({ ref }) => endReply(ref, { state: 'failed', error })));
+  await Promise.all(docs.map(({ ref }) => failReply(ref)));
 }

@@ -41,7 +41,7 @@ export function blankReply({ authorId, source, createdAt }: Message, nowMs: numb
 }
 
 /** Ends a reply from outside its worker, unless it has ended already. */
-export function endReply(ref: DocumentReference, ending: Pick<Message, 'state' | 'error'>) {
+export function endReply(ref: DocumentReference, ending: Partial<Message>) {
   return commitOptimistically(async (batch) => {
     const reply = await ref.get();
     if (reply.get('state') === 'streaming')

@@ -9,6 +9,10 @@ import { loadBilling, writeBilling } from '@server/services/finance/billing';
 import { lockChanges } from '@server/services/finance/kinds/lock-changes';
 import type { Planner } from '@server/services/finance/kinds/planner';
 import { invoiceRows } from '@server/services/finance/kinds/preview-rows';
+import {
+  requirePrintable,
+  requirePrintableText,
+} from '@server/services/finance/pdf/require-printable';
 import { collectionRef, created, requireRecord } from '@server/services/store/records';
 import { todayOf } from '@server/services/studio/today';
 
@@ -19,6 +23,7 @@ export const planIssueInvoice: Planner<'invoice.issue'> = async (context, { invo
   const draft = await requireRecord(context, 'invoices', invoiceId);
   const billing = await loadBilling(context);
   const issued = issuedFields(draft, billing, todayOf(context));
+  await requirePrintable(draft, billing.seller);
 
   return {
     title: `Issue an invoice for ${formatMoney(draft.amount, draft.currency)} to ${draft.buyer.name}`,
@@ -50,6 +55,7 @@ export const planIssueCreditNote: Planner<'invoice.credit'> = async (context, pa
     billing,
     todayOf(context),
   );
+  await requirePrintableText({ place: 'the reason', text: creditNote.note });
 
   return {
     title: `Credit ${formatMoney(-creditNote.amount, invoice.currency)} of invoice ${invoice.number}`,

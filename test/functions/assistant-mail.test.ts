@@ -81,3 +81,25 @@ test('an edit is refused from a bystander, with a second header line, and once t
 
   expect(await list('actions')).toMatchObject([{ state: 'executed' }]);
 });
+
+test('a first name reaches a lead, and its contact once it is converted', async () => {
+  const own = await createAssistantStudio();
+  const lead = await own.add('leads', { name: 'April Marsh', email: 'april@marsh.example' });
+  const { ask } = await own.chatAs(own.owner);
+  const propose = async () =>
+    own.get('actions', (await ask('Email April that the samples are here')).actionIds[0]);
+
+  expect((await propose()).targetType).toBe('leads');
+  await own.owner.act('lead.convert', { id: lead.id });
+  expect((await propose()).targetType).toBe('contacts');
+});
+
+test('deciding a mail marks its requests for approval as read', async () => {
+  const own = await createAssistantStudio();
+  const { actionIds } = await (await own.chatAs(own.member)).ask('Email June that we are late');
+  expect(await own.list('notifications')).toMatchObject([{ userId: own.owner.id, read: false }]);
+
+  await own.member.call('rejectAction', { actionId: actionIds[0] });
+
+  expect(await own.list('notifications')).toMatchObject([{ read: true }]);
+});

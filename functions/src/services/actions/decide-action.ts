@@ -10,7 +10,7 @@ import { executePlan, outcomeOf } from '@server/services/actions/execute-plan';
 import { planAction } from '@server/services/actions/plan-action';
 import { sendClaimedMail } from '@server/services/actions/send-mail';
 import { notify } from '@server/services/notifications/notify';
-import { collectionRef, findRecord, touched } from '@server/services/store/records';
+import { collectionRef, findRecord, listRecords, touched } from '@server/services/store/records';
 import { findActiveMember, type StudioContext } from '@server/services/studio/context';
 
 type ActionRef = { actionId: string };
@@ -24,9 +24,20 @@ export async function readAction(context: DecisionContext, actionId: string) {
   throw new Refusal('not-found', 'That action does not exist, or is not yours to see.');
 }
 
+/** An action, with the notifications that still ask for its approval. */
+async function readForDecision(context: DecisionContext, actionId: string) {
+  const targetPath = recordPath(context.studio.id, 'actions', actionId);
+  const [action, notifications] = await Promise.all([
+    readAction(context, actionId),
+    listRecords(context, 'notifications', (query) => query.where('targetPath', '==', targetPath)),
+  ]);
+  const requests = notifications.filter(({ type, read }) => type === 'approval_needed' && !read);
+  return { ...action, requests };
+}
+
 function settle(
   context: DecisionContext,
-  action: Action,
+  action: Awaited<ReturnType<typeof readForDecision>>,
   fields: Partial<ActionOutcome>,
   verb: string,
 ) {
@@ -36,6 +47,12 @@ function settle(
     decidedBy: me.id,
     ...touched(),
   });
+
+  for (const { id } of action.requests)
+    transaction.update(collectionRef(studio.id, 'notifications').doc(id), {
+      read: true,
+      ...touched(),
+    });
 
   if (action.requesterId !== me.id && action.readerIds.includes(action.requesterId)) {
     notify(transaction, context, [action.requesterId], {
@@ -87,7 +104,7 @@ function requireApprover(approverIds: string[], userId: string) {
 }
 
 async function storeApproval(context: DecisionContext, actionId: string) {
-  const action = await readAction(context, actionId);
+  const action = await readForDecision(context, actionId);
   if (action.state !== 'proposed') return { outcome: outcomeOf(action) };
 
   const planned = await planAgain(context, action).catch((error: unknown) => {
@@ -145,7 +162,7 @@ export async function approveAction(context: StudioContext, { actionId }: Action
 
 export function rejectAction(context: StudioContext, { actionId }: ActionRef) {
   return getFirestore().runTransaction(async (transaction) => {
-    const action = await readAction({ ...context, transaction }, actionId);
+    const action = await readForDecision({ ...context, transaction }, actionId);
     if (action.state !== 'proposed') return outcomeOf(action);
 
     requireApprover([...action.approverIds, action.requesterId], context.me.id);

@@ -4,6 +4,7 @@ import type { ActionOutcome } from '@domain/contracts/core';
 import { Refusal } from '@domain/contracts/errors';
 import { recordPath } from '@domain/contracts/paths';
 import { studioOwnerIds } from '@domain/rules/approval';
+import { joinFacts } from '@domain/rules/words';
 import { executePlan, outcomeOf } from '@server/services/actions/execute-plan';
 import { planAction } from '@server/services/actions/plan-action';
 import { notify } from '@server/services/notifications/notify';
@@ -78,6 +79,7 @@ export function requestAction(
     if (asks) {
       // Someone who asks for many changes at once sees them together, with "Approve all".
       const tellsRequester = assistant && !assistant.inBulk;
+      const isOwnToDecide = card.approverIds.every((id) => id === me.id);
       notify(
         transaction,
         context,
@@ -85,7 +87,7 @@ export function requestAction(
         {
           type: 'approval_needed',
           title: 'Approval needed',
-          body: `${card.title} · asked by ${me.name}`,
+          body: joinFacts(card.title, !isOwnToDecide && `asked by ${me.name}`),
           targetPath: recordPath(studio.id, 'actions', requestId),
           ownersOnly: card.ownersOnly,
         },

@@ -70,6 +70,7 @@ test.each([
   'Delete Gate Lodge and Salt Store. Keep Gate Lodge.',
   'Add a note to Glebe House: the scaffold is down. Never mind.',
   'Gate Lodge’s name is misspelt',
+  'Glebe House, 3 hours to go',
   'Schedule 3 hours on Glebe House',
   'Book 2 hours on Glebe House for Friday',
   'We might get an enquiry from Oak Barn, log it',
@@ -111,6 +112,7 @@ test('a correction keeps its mention, and leaves the text of a mail alone', () =
 
 test.each([
   ['Which deadlines are not overdue?', { state: undefined, from: '2026-10-13' }],
+  ['What did I log yesterday?', { owner: 'freya', from: '2026-10-12' }],
   ['Anything due this weekend?', { from: '2026-10-17', to: '2026-10-18' }],
   ['Which projects are more than half done?', { statuses: undefined, above: 50 }],
 ])('"%s" narrows its list', (text, input) => {

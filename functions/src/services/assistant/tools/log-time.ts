@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { phaseUnderWay } from '@domain/queries/hours';
 import { formatDuration } from '@domain/rules/duration';
 import { lookUp, lookUpPhase } from '@server/services/assistant/records/look-up';
 import { requestActions } from '@server/services/assistant/tools/request-actions';
@@ -21,7 +22,7 @@ export const logTime = defineTool({
   }),
   async run(turn, { project: name, phase, day = turn.today, ...entry }) {
     const project = await lookUp(turn, 'projects', name);
-    const phaseId = phase ? lookUpPhase(project, phase).id : null;
+    const phaseId = phase ? lookUpPhase(project, phase).id : phaseUnderWay(project);
     const time = formatDuration(entry.minutes);
 
     return requestActions(turn, 'time.log', 'timeEntries', [

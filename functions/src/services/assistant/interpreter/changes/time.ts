@@ -37,6 +37,7 @@ export const logTime: Pattern = (clause, scene) => {
   const [first] = run;
   const isSetOff =
     first &&
+    !says(clause.before(first), 'to') &&
     (is(clause.before(first, 'article'), 'preposition', 'comma', 'colon') ||
       first.words.endsWith('ing'));
   const isNote =

@@ -10,6 +10,7 @@ import {
 } from '@server/services/assistant/interpreter/slots/filters';
 import { takeInvoiceFilter } from '@server/services/assistant/interpreter/slots/invoice-filter';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
+import { RECORD_TYPES } from '@server/services/assistant/memory';
 
 /** The shortest of month, quarter and year that holds the period. */
 export function kpiPeriod({ from, to }: DayRange) {
@@ -127,7 +128,12 @@ export const fees: Pattern = (clause) => {
 export const hours: Pattern = (clause, { me, today }) => {
   const isOfTime =
     clause.has('worked', 'report') || !clause.terms.some((term) => says(term, 'time'));
-  if (!isOfTime || !clause.takeAll('hours')) return undefined;
+  // "What did I log yesterday?"
+  const logging = clause.terms.find((term) => says(term, 'log', 'logged'));
+  const isOfLog =
+    logging && clause.has('wh') && clause.has('when') && !clause.has(...RECORD_TYPES, 'notes');
+  if (!isOfTime || !(clause.takeAll('hours') || isOfLog)) return undefined;
+  clause.use(logging);
   clause.takeAll('worked', 'report', 'total', 'projects');
 
   const isOwn =

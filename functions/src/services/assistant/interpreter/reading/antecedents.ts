@@ -45,7 +45,7 @@ function startOfEnquiry(story: Term[]) {
   const isArrival = opening.every(
     (term) => is(term, 'arrived', 'new', 'channel', ...GLUE) || says(term, 'had'),
   );
-  return isArrival ? opening.findLast((term) => says(term, 'a', 'an', 'another')) : undefined;
+  return isArrival ? opening.find((term) => says(term, 'a', 'an', 'another')) : undefined;
 }
 
 /** "We've had an enquiry from Oak Lodge, log it", "the survey is on Friday, add that as a task". */

@@ -54,6 +54,8 @@ function isNameHere(term: Term, { before, after, isOfProgress }: Neighbours) {
     if (term.when) return !says(before, ...BEFORE_MONTH) && (term.isProper || !is(term, 'hedge'));
     if (is(before, 'mail', 'tell', 'contacts') && !is(term, ...GLUE)) return true;
   }
+  if (term.isProper && is(term, 'month') && is(before, 'mail', 'tell')) return true;
+
   const isPhase = names.some(({ type, fit }) => type === 'phases' && fit === 'whole');
   if (isPhase && (isOfProgress || (is(after, 'be') && !is(before, 'name')))) return true;
   if (term.when || is(term, 'channel', ...GLUE)) return false;

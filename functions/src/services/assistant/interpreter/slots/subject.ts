@@ -57,13 +57,25 @@ function preferOpen(scene: Scene, matches: NameMatch[]) {
   return matches.length > 1 && open.length > 0 ? open : matches;
 }
 
+/** A converted lead lives on as its contact. To delete one, the user must still say which. */
+function preferContact(clause: Clause, { leads }: Scene, matches: NameMatch[]) {
+  if (matches.length === 1 || is(clause.verb, 'remove')) return matches;
+  const ids = new Set(matches.map(({ id }) => id));
+  const converted = leads.filter(({ contactId }) => contactId && ids.has(contactId));
+  return matches.filter(
+    ({ type, id }) => type !== 'leads' || !converted.some((lead) => lead.id === id),
+  );
+}
+
 function takeNamed<T extends Ref['type']>(clause: Clause, scene: Scene, found: Candidates[]) {
   const chosen: NameMatch[] = [];
   for (const [at, { term, support, ...one }] of found.entries()) {
     const previous = found[at - 1];
     const matches = preferOpen(
       scene,
-      one.matches.filter(({ type }) => type === (chosen[0]?.type ?? type)),
+      preferContact(clause, scene, one.matches).filter(
+        ({ type }) => type === (chosen[0]?.type ?? type),
+      ),
     );
     if (previous && (matches.length === 0 || !isListedAfter(clause, previous.term, term))) break;
 

@@ -16,8 +16,10 @@ export async function signIn(page: Page, person: { email: string; password: stri
   await expect(page).not.toHaveURL(/sign-in/);
 }
 
+// A busy button ignores a press.
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: true }).and(page.locator('button:not([aria-busy=true])'));
 // Screens that lie under the current one stay in the page, hidden.
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const text = (page, words) =>

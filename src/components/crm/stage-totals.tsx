@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { FigureTile } from '@/components/ui/figure-tile';
+import { FigureTile, HALF_ROW_CLASSES } from '@/components/ui/figure-tile';
 import { DEAL_ACCENTS } from '@/constants/crm';
 import { useStudio } from '@/hooks/use-studio';
 import { findDeals } from '@domain/queries/deals';
@@ -31,7 +31,7 @@ export function StageTotals({ deals, chosen, onChoose }: StageTotalsProps) {
             accent={DEAL_ACCENTS[stage]}
             isOn={stage === chosen}
             onPress={() => onChoose(stage === chosen ? undefined : stage)}
-            className="min-w-[45%] max-w-full grow min-[360px]:min-w-[48%]"
+            className={HALF_ROW_CLASSES}
           />
         );
       })}

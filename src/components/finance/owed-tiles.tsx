@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { FigureTile } from '@/components/ui/figure-tile';
+import { FigureTile, HALF_ROW_CLASSES } from '@/components/ui/figure-tile';
 import { Text } from '@/components/ui/text';
 import { useStudio } from '@/hooks/use-studio';
 import type { KpiReport } from '@domain/rules/kpis';
@@ -32,7 +32,7 @@ export function OwedTiles({ unpaid, chosen, onChoose }: OwedTilesProps) {
             {...tile}
             kind="button"
             isOn={filter === chosen}
-            className="min-w-[48%] max-w-full grow"
+            className={HALF_ROW_CLASSES}
             figure={bands ? formatTotals(addTotals(bands.map(({ owed }) => owed)), currency) : '—'}
             onPress={() => onChoose(filter)}
           >

@@ -18,13 +18,17 @@ export function KpiChart({ figure, report: { current, months } }: KpiChartProps)
     studio.currency,
     ...months.flatMap((month) => Object.keys(figure.totals?.(month) ?? {})),
   ]);
+  const charted = [...currencies].filter((currency) =>
+    months.some((month) => figure.measure(month, currency)),
+  );
 
   return (
     <Card>
       <Text variant="label">
         {figure.label}, {months[0]?.period} to {months.at(-1)?.period}
       </Text>
-      {[...currencies].map((currency) => (
+      {charted.length === 0 && <Text tone="soft">There is nothing to chart in these months.</Text>}
+      {charted.map((currency) => (
         <BarChart
           key={currency}
           label={`${figure.label} by month`}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { FigureTile } from '@/components/ui/figure-tile';
+import { FigureTile, HALF_ROW_CLASSES } from '@/components/ui/figure-tile';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { type FigureName, FIGURES } from '@/constants/kpi-figures';
@@ -27,7 +27,7 @@ export function KpiTile({ name, report: { current, previous } }: KpiTileProps) {
       label={figure.label}
       accent={figure.accent}
       kind="button"
-      className="min-w-[48%] max-w-full grow"
+      className={HALF_ROW_CLASSES}
       figure={formatFigure(figure, current, currency)}
       isOn={isSelected}
       onPress={() => go.to(route)}
@@ -41,7 +41,9 @@ export function KpiTile({ name, report: { current, previous } }: KpiTileProps) {
           />
         )}
         <Text variant="caption" className="shrink">
-          was {formatFigure(figure, previous, currency)}
+          {before === null
+            ? 'nothing to compare'
+            : `was ${formatFigure(figure, previous, currency)}`}
         </Text>
       </View>
     </FigureTile>

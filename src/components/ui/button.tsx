@@ -38,8 +38,9 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      // Not while busy, since a browser takes the focus from a disabled button.
+      disabled={isDisabled}
+      onPress={() => isBusy || onPress()}
       className={classNames(
         'min-h-12 flex-row items-center justify-center gap-2 rounded-2xl px-4 py-2 active:opacity-70',
         frame,

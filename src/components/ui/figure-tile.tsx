@@ -6,6 +6,9 @@ import { type Accent, ACCENT_FILLS, ACCENT_OUTLINES } from '@/constants/theme';
 import { classNames } from '@/utils/class-names';
 import { pressOnSpace } from '@/utils/press-on-space';
 
+/** Two equal tiles to a wrapping row, or one where a long figure needs the room. */
+export const HALF_ROW_CLASSES = 'min-w-[45%] max-w-full grow min-[360px]:min-w-[48.7%]';
+
 type FigureTileProps = {
   kind: 'button' | 'radio' | 'checkbox';
   label: string;

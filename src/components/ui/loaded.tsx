@@ -26,7 +26,7 @@ export function Loaded({ load, skeletonRows, children }: LoadedProps) {
 
   if (load.error) {
     return (
-      <Notice message={load.error}>
+      <Notice title="This could not be loaded" message={load.error}>
         <Button look="outline" label="Try again" onPress={load.retry} />
       </Notice>
     );

@@ -6,10 +6,16 @@ import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { type Accent, ACCENT_FILLS, ACCENT_OUTLINES } from '@/constants/theme';
 
-type NoticeProps = { message: string; accent?: Accent; icon?: IconName; children?: ReactNode };
+type NoticeProps = {
+  title?: string;
+  message: string;
+  accent?: Accent;
+  icon?: IconName;
+  children?: ReactNode;
+};
 
 /** A tinted message. A red one is announced as an error. */
-export function Notice({ message, accent = 'red', icon, children }: NoticeProps) {
+export function Notice({ title, message, accent = 'red', icon, children }: NoticeProps) {
   const isError = accent === 'red';
   return (
     <View
@@ -21,7 +27,10 @@ export function Notice({ message, accent = 'red', icon, children }: NoticeProps)
           name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')}
           tone={accent}
         />
-        <Text className="flex-1">{message}</Text>
+        <View className="flex-1">
+          {title ? <Text variant="title">{title}</Text> : null}
+          <Text>{message}</Text>
+        </View>
       </View>
       {children}
     </View>

@@ -35,7 +35,8 @@ export function TextField({
         selectionColor={COLORS.lavender}
         className={classNames(
           fieldBoxClasses(error),
-          'text-[16px] text-ink outline-none focus:border-lavender',
+          'text-[16px] text-ink outline-none',
+          error ? 'focus:bg-red/10' : 'focus:border-lavender',
           kind === 'long' && 'h-28 leading-[22px]',
         )}
         {...KINDS[kind]}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/layout/offline-banner';
 import { SideRail } from '@/components/layout/side-rail';
 import { TabBar } from '@/components/layout/tab-bar';
+import { SeenNotifications } from '@/components/notifications/seen-notifications';
 import { FloatingMic } from '@/components/voice/floating-mic';
 import { VoiceHost } from '@/components/voice/voice-host';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -27,6 +28,7 @@ export function StudioFrame() {
         {isWide && <SideRail />}
         <View role="main" className="flex-1">
           <OfflineBanner />
+          <SeenNotifications />
           <Stack screenOptions={{ headerShown: false, animation: 'none' }} />
           <FloatingMic />
         </View>

@@ -1,8 +1,5 @@
-import { useNotifications } from '@/hooks/notifications/use-notifications';
-
-/** A badge stops at "9+", so ten are enough to read. */
-const COUNT_LIMIT = 10;
+import { useNewestUnread } from '@/hooks/notifications/use-notifications';
 
 export function useUnreadCount() {
-  return useNotifications('unread', COUNT_LIMIT).records.length;
+  return useNewestUnread().length;
 }

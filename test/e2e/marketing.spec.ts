@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 
-import { button, expect, field, openTab, signIn, test, text } from '@test/support/browser';
+import { button, expect, field, heading, openTab, signIn, test, text } from '@test/support/browser';
 import { chooseFiles } from '@test/support/choose-files';
 import { addPicture, logoPng } from '@test/support/marketing';
 
@@ -53,11 +53,14 @@ test('a carousel goes from the gallery through approval to published, and back t
   });
 
   const owner = await otherDevice();
-  await signIn(owner, studio.owner, studio.path('notifications'));
-  await button(owner, /asks you to approve a carousel/).click();
+  await signIn(owner, studio.owner);
+  await button(owner, /^Approvals 1 /i).click();
+  await expect(heading(owner, 'Approvals')).toBeVisible();
+  await button(owner, /Carousel: Canal Loft/).click();
   await button(owner, 'Send back').click();
   await field(owner, 'What should change?').fill('Lead with the red one');
   await button(owner.getByRole('dialog'), 'Send back').click();
+  await expect(text(page, 'Lead with the red one')).toBeVisible();
   await button(page, 'Ask for approval').click();
   await expect(text(owner, 'Waiting')).toBeVisible();
   await button(owner, 'Approve').click();

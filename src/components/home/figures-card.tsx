@@ -7,7 +7,7 @@ import type { Accent } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { classNames } from '@/utils/class-names';
 
-export type Figure = {
+type Figure = {
   label: string;
   /** Undefined until it is known. */
   value: number | undefined;

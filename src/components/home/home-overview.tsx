@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ActionRow } from '@/components/actions/action-row';
+import { ApprovalRow } from '@/components/actions/approval-row';
 import { LeadRow } from '@/components/crm/lead-row';
 import { HomeFigures } from '@/components/home/home-figures';
 import { HomeList } from '@/components/home/home-list';
@@ -68,8 +68,9 @@ export function HomeOverview() {
             {...overview.approvals}
             title="Pending approvals"
             shownMax={3}
-            renderRow={(action) => <ActionRow action={action} nowMs={nowMs} />}
+            renderRow={(request) => <ApprovalRow request={request} nowMs={nowMs} />}
           />
+          {isStudioOwner && <LateInvoices />}
           <HomeList
             {...overview.newLeads}
             title="New leads this week"
@@ -82,7 +83,6 @@ export function HomeOverview() {
               onPress: () => go.to('crm/leads/new'),
             }}
           />
-          {isStudioOwner && <LateInvoices />}
         </View>
       </View>
     </>

@@ -1,4 +1,4 @@
-import { usePendingActions } from '@/hooks/actions/use-pending-actions';
+import { useApprovals } from '@/hooks/actions/use-approvals';
 import { usePlanningView } from '@/hooks/planning/use-planning-view';
 import { useGo } from '@/hooks/use-go';
 import { useLoadState, useRecords } from '@/hooks/use-records';
@@ -14,7 +14,7 @@ export function useOverview() {
   const deadlinesLoad = useLoadState('deadlines');
   const leads = useRecords('leads');
   const leadsLoad = useLoadState('leads');
-  const pending = usePendingActions();
+  const pending = useApprovals();
   const planning = usePlanningView();
   const go = useGo();
 

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { ActionRow } from '@/components/actions/action-row';
+import { ApprovalRow } from '@/components/actions/approval-row';
 import { RecordList } from '@/components/layout/record-list';
 import { Screen } from '@/components/layout/screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Segmented } from '@/components/ui/segmented';
-import { usePendingActions } from '@/hooks/actions/use-pending-actions';
+import { type ApprovalRequest, useApprovals } from '@/hooks/actions/use-approvals';
 import { useNow } from '@/hooks/use-now';
 import { usePagedRecords } from '@/hooks/use-paged-records';
 import { useStudio } from '@/hooks/use-studio';
@@ -22,7 +22,7 @@ const EMPTY_MESSAGES = {
 export function ApprovalsScreen() {
   const { me } = useStudio();
   const [view, setView] = useViewState<keyof typeof EMPTY_MESSAGES>('approvals', 'waiting');
-  const waiting = usePendingActions();
+  const waiting = useApprovals();
   const history = usePagedRecords('actions', { where: [['readerIds', 'array-contains', me.id]] });
   const { records, load, loadMore } = view === 'waiting' ? waiting : history;
   const selectedId = useStudioRoute()[1];
@@ -38,12 +38,12 @@ export function ApprovalsScreen() {
           onChange={setView}
         />
       </View>
-      <RecordList
+      <RecordList<ApprovalRequest>
         records={records}
         load={load}
         onEndReached={loadMore}
-        renderRow={(action) => (
-          <ActionRow action={action} nowMs={nowMs} isSelected={action.id === selectedId} />
+        renderRow={(request) => (
+          <ApprovalRow request={request} nowMs={nowMs} isSelected={request.id === selectedId} />
         )}
         empty={<EmptyState icon="checkmark-done-outline" message={EMPTY_MESSAGES[view]} />}
       />

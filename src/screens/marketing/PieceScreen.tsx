@@ -1,6 +1,7 @@
 import { PieceFiles } from '@/components/marketing/piece-files';
 import { PieceNextStep } from '@/components/marketing/piece-next-step';
 import { PieceViewer } from '@/components/marketing/piece-viewer';
+import { SendBackNote } from '@/components/marketing/send-back-note';
 import { ProjectLinkRow } from '@/components/projects/project-link-row';
 import { Ownership } from '@/components/records/ownership';
 import { LiveRecordGate } from '@/components/records/record-gate';
@@ -43,6 +44,7 @@ function PieceDetail({ piece }: PieceDetailProps) {
       backTo="marketing"
       footer={step && <PieceNextStep piece={piece} step={step} />}
     >
+      {status === 'draft' && <SendBackNote pieceId={piece.id} />}
       <PieceViewer piece={piece} />
       <RowGroup>
         <GroupRow icon="flag-outline" tone={accent} title={label} caption={outlook} />

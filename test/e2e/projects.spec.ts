@@ -51,7 +51,13 @@ test('acceptance 9: projects show list and detail side by side, and survive a ro
 
   await button(list, 'New project').click();
   await field(page, 'Name').fill('Haus am See');
+  await button(page, 'Add a new client').click();
+  await field(page.getByRole('dialog'), 'Name').fill('Lena Weiß');
+  await button(page, 'Add client').click();
+  await button(page, 'Share equally').click();
+  await expect(text(page, 'The phases share out 100% of the fee.')).toBeVisible();
   await radio(page, 'HOAI interiors').click();
+  await button(page, 'Replace').click();
   await field(page, 'Fee % of phase 1').fill('3,5');
   await page.setViewportSize({ width: height, height: width });
   await button(page, 'Save').click();
@@ -61,6 +67,7 @@ test('acceptance 9: projects show list and detail side by side, and survive a ro
   await button(page, 'Save').click();
 
   await expect(heading(page, 'Haus am See')).toBeVisible();
+  await expect(button(page, 'Client Lena Weiß')).toBeVisible();
   const made = (await studio.list('projects')).find(({ name }) => name === 'Haus am See');
   expect(made.phases.map(({ share }) => share)).toEqual([7, 3.5, 15, 2, 30, 7, 3, 32]);
   expect(made.phases[0].id).toBe('phase-1');

@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { newId } from '@/services/firebase/new-id';
 import { PHASES_MAX } from '@domain/limits';
+import { equalShare } from '@domain/rules/equal-shares';
 import { totalShare } from '@domain/rules/progress';
 import { parsePercent, type ProjectFormValues } from '@domain/schemas/project-form';
 import type { ProjectFields } from '@domain/schemas/projects';
@@ -20,6 +21,27 @@ const NUMBERS = [
 
 type PhaseFieldsProps = { control: Control<ProjectFormValues, unknown, ProjectFields> };
 
+type ShareOfferProps = PhaseFieldsProps & {
+  onChange: (phases: ProjectFormValues['phases']) => void;
+};
+
+function ShareOffer({ control, onChange }: ShareOfferProps) {
+  const phases = useWatch({ control, name: 'phases' });
+  const shareEqually = () =>
+    onChange(
+      phases.map((phase, index) => ({ ...phase, share: String(equalShare(index, phases.length)) })),
+    );
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <Text variant="caption" className="shrink grow basis-40">
+        To bill by stage, give each phase a share of the fee.
+      </Text>
+      <Button look="outline" label="Share equally" onPress={shareEqually} />
+    </View>
+  );
+}
+
 function ShareTotal({ control }: PhaseFieldsProps) {
   const phases = useWatch({ control, name: 'phases' });
   const total = totalShare(
@@ -28,18 +50,19 @@ function ShareTotal({ control }: PhaseFieldsProps) {
 
   return (
     <Text variant="caption" tone={total > 100 ? 'red' : 'soft'}>
-      {total === 0
-        ? 'Fee shares are optional. They let the studio bill by phase.'
-        : `The phases share out ${total}% of the fee.`}
+      The phases share out {total}% of the fee.
     </Text>
   );
 }
 
 export function PhaseFields({ control }: PhaseFieldsProps) {
-  const { fields, append, remove, move } = useFieldArray({ control, name: 'phases' });
+  const { fields, append, remove, move, replace } = useFieldArray({ control, name: 'phases' });
+  // `fields` does not follow typing, so the form does not jump at the first digit.
+  const lacksShares = fields.length > 0 && fields.every(({ share }) => share === '0');
 
   return (
     <Section title="Phases">
+      {lacksShares && <ShareOffer control={control} onChange={replace} />}
       {fields.length > 0 && (
         <RowGroup>
           {fields.map(({ id }, index) => (

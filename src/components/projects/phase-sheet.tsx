@@ -18,7 +18,7 @@ type PhaseSheetProps = { project: Project; phase: Phase; onClose: () => void };
 
 /** Sets how far one phase has come. */
 export function PhaseSheet({ project, phase, onClose }: PhaseSheetProps) {
-  const { save, takeOver, needsApproval, mayTakeOver } = useSaveRecord('projects', project);
+  const { save, takeOver, owner, needsApproval, mayTakeOver } = useSaveRecord('projects', project);
   const { control, handleSubmit, setValue, setError } = useForm({
     resolver: zodResolver(phaseProgressForm),
     defaultValues: { percent: String(phase.percent) },
@@ -50,6 +50,11 @@ export function PhaseSheet({ project, phase, onClose }: PhaseSheetProps) {
         control={control}
         name="percent"
         label="Per cent done"
+        hint={
+          needsApproval && owner
+            ? `${owner.name} owns this project, and approves your change.`
+            : undefined
+        }
         kind="number"
         selectTextOnFocus
         onSubmitEditing={() => saving.run()}

@@ -20,7 +20,10 @@ export function ProjectPhases({ project }: ProjectPhasesProps) {
   return (
     <Section
       title="Phases"
-      action={{ label: 'Edit phases', onPress: () => go.to(`projects/${project.id}/edit`) }}
+      action={{
+        label: 'Edit phases',
+        onPress: () => go.to(`projects/${project.id}/edit?part=phases`),
+      }}
     >
       {project.phases.length === 0 ? (
         <EmptyLine icon="layers-outline" message="Add phases to follow this project’s progress." />

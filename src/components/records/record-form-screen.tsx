@@ -5,14 +5,14 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import type { RecordEditor } from '@/hooks/records/use-record-form';
 
-type RecordFormScreenProps = { editor: RecordEditor; children: ReactNode };
+type RecordFormScreenProps = { editor: RecordEditor; title?: string; children: ReactNode };
 
-export function RecordFormScreen({ editor, children }: RecordFormScreenProps) {
+export function RecordFormScreen({ editor, title, children }: RecordFormScreenProps) {
   const { noun, isNew, owner, needsApproval, mayTakeOver, saving, takingOver } = editor;
 
   return (
     <FormScreen
-      title={`${isNew ? 'New' : 'Edit'} ${noun}`}
+      title={title ?? `${isNew ? 'New' : 'Edit'} ${noun}`}
       submitLabel={needsApproval ? 'Suggest change' : 'Save'}
       editor={editor}
       isDisabled={takingOver.isBusy}

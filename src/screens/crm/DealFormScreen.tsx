@@ -1,9 +1,8 @@
+import { ContactSelect } from '@/components/crm/contact-select';
 import { RecordFormScreen } from '@/components/records/record-form-screen';
 import { RecordGate } from '@/components/records/record-gate';
 import { FormChips, FormDate, FormText } from '@/components/ui/form-fields';
-import { FormSelect } from '@/components/ui/form-select';
 import { useRecordForm } from '@/hooks/records/use-record-form';
-import { useRecordOptions } from '@/hooks/use-record-options';
 import { useStudio } from '@/hooks/use-studio';
 import { optionsOf } from '@/utils/options';
 import { COLLECTIONS } from '@domain/collections';
@@ -15,7 +14,6 @@ type DealFormProps = { deal?: Deal; contactId?: string };
 
 function DealForm({ deal, contactId }: DealFormProps) {
   const { studio } = useStudio();
-  const contacts = useRecordOptions('contacts');
   const initialValues = deal
     ? { ...dealFields.parse(deal), value: toMajorText(deal.value, deal.currency) }
     : { ...COLLECTIONS.deals.editable.blank(studio), value: '', contactId: contactId ?? null };
@@ -26,12 +24,7 @@ function DealForm({ deal, contactId }: DealFormProps) {
   return (
     <RecordFormScreen editor={editor}>
       <FormText control={control} name="title" label="Title" />
-      <FormSelect
-        control={control}
-        name="contactId"
-        label="Contact"
-        options={[{ value: null, label: 'No contact' }, ...contacts]}
-      />
+      <ContactSelect control={control} name="contactId" noun="contact" />
       <FormText
         control={control}
         name="value"

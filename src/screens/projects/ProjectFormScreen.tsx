@@ -1,3 +1,4 @@
+import { ContactSelect } from '@/components/crm/contact-select';
 import { PhaseFields } from '@/components/projects/phase-fields';
 import { TemplateField } from '@/components/projects/template-field';
 import { RecordFormScreen } from '@/components/records/record-form-screen';
@@ -18,9 +19,13 @@ import {
 } from '@domain/schemas/project-form';
 import { type Project, PROJECT_STATUSES } from '@domain/schemas/projects';
 
-type ProjectFormProps = { project?: Project; prefill?: Partial<ProjectFormValues> };
+type ProjectFormProps = {
+  project?: Project;
+  prefill?: Partial<ProjectFormValues>;
+  isPhasesOnly?: boolean;
+};
 
-function ProjectForm({ project, prefill }: ProjectFormProps) {
+function ProjectForm({ project, prefill, isPhasesOnly }: ProjectFormProps) {
   const { studio } = useStudio();
   const initialValues: ProjectFormValues = project
     ? projectValues(project)
@@ -31,13 +36,20 @@ function ProjectForm({ project, prefill }: ProjectFormProps) {
       };
   const { form, editor } = useRecordForm('projects', project, projectForm, initialValues);
   const { control } = form;
-  const clients = [{ value: null, label: 'No client' }, ...useRecordOptions('contacts')];
   const deals = [{ value: null, label: 'No deal' }, ...useRecordOptions('deals')];
+
+  if (isPhasesOnly) {
+    return (
+      <RecordFormScreen editor={editor} title="Edit phases">
+        <PhaseFields control={control} />
+      </RecordFormScreen>
+    );
+  }
 
   return (
     <RecordFormScreen editor={editor}>
       <FormText control={control} name="name" label="Name" kind="name" />
-      <FormSelect control={control} name="clientId" label="Client" options={clients} />
+      <ContactSelect control={control} name="clientId" noun="client" />
       <FormText control={control} name="siteAddress" label="Site address" kind="name" />
       {project ? (
         <>
@@ -57,14 +69,19 @@ function ProjectForm({ project, prefill }: ProjectFormProps) {
   );
 }
 
-type ProjectFormScreenProps = { id?: string; dealId?: string; clientId?: string };
+type ProjectFormScreenProps = {
+  id?: string;
+  dealId?: string;
+  clientId?: string;
+  isPhasesOnly?: boolean;
+};
 
 /** Edits the project `id`, or starts one: blank, for a client, or from a won deal. */
-export function ProjectFormScreen({ id, dealId, clientId }: ProjectFormScreenProps) {
+export function ProjectFormScreen({ id, dealId, clientId, isPhasesOnly }: ProjectFormScreenProps) {
   if (id) {
     return (
       <RecordGate collection="projects" id={id}>
-        {(project) => <ProjectForm project={project} />}
+        {(project) => <ProjectForm project={project} isPhasesOnly={isPhasesOnly} />}
       </RecordGate>
     );
   }

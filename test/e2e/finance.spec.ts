@@ -111,12 +111,16 @@ test('an owner sets up billing, writes and edits an invoice, credits it and expo
   await field(page, 'Price').fill('56');
   await field(page, 'Tax %').fill('9.975');
   await expect(group(page, 'Tax at 9.975%')).toContainText('£13.97');
+  await field(page, 'Tax %').fill('0');
   await button(page, 'Save draft').click();
 
   await button(page, 'Add billing details').click();
   await field(page, 'Bank details').fill('IBAN GB00 TEST 0000');
   await field(page, 'First invoice number').fill('23');
+  await field(page, 'Tax rate (%)').fill('9.975');
   await button(page, 'Save').click();
+  await button(page, 'Add 9.975% tax').click();
+  await expect(group(page, 'Summary')).toContainText('£153.97');
   await button(page, 'Edit').click();
   await field(page, 'Client').fill('Zoë Brontë');
   await button(page, 'Save draft').click();

@@ -1,3 +1,4 @@
+import { FeeGaps } from '@/components/finance/fee-gaps';
 import { EmptyLine } from '@/components/ui/empty-line';
 import { Loaded } from '@/components/ui/loaded';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
@@ -32,7 +33,7 @@ function Choices<Id>({ title, allLabel, emptyMessage, parts, format, onChoose }:
   return (
     <Section title={title} accent="gold">
       {open.length === 0 ? (
-        <EmptyLine icon="checkmark-done-outline" message={emptyMessage} />
+        <EmptyLine icon="receipt-outline" message={emptyMessage} />
       ) : (
         <RowGroup>
           {(open.length > 1 ? [...open, all] : open).map(({ id, name, size, caption }) => (
@@ -68,11 +69,12 @@ export function BillableWork({ projectId }: BillableWorkProps) {
       <Choices
         title="Bill a stage"
         allLabel="All these stages"
-        emptyMessage="No phase has earned fee that is still to be billed."
+        emptyMessage="Nothing to bill. A phase earns its share of the fee as it progresses."
         parts={report.phases.map(({ id, name, toBill }) => ({ id, name, size: toBill }))}
         format={money}
         onChoose={(choice) => drafting.run({ from: 'phase', projectId, ...choice })}
       />
+      <FeeGaps report={report} />
       <Choices
         title="Bill hours"
         allLabel="All these hours"

@@ -23,12 +23,12 @@ export function FeeGaps({ report: { projectId, fee, phases, unratedMinutes } }: 
       route: feeRoute,
     },
     shared !== fee.amount && {
-      message: `The phases' shares add up to ${formatMoney(shared, fee.currency)}, not to the fee.`,
-      label: 'Open the project',
-      route: `projects/${projectId}`,
+      message: `${formatMoney(fee.amount - shared, fee.currency)} of the fee belongs to no phase, so it cannot be billed by stage.`,
+      label: 'Share out the fee',
+      route: `projects/${projectId}/edit?part=phases`,
     },
     unratedMinutes > 0 && {
-      message: `${formatDuration(unratedMinutes)} of logged time has no hourly rate in ${fee.currency}, so it is not valued.`,
+      message: `${formatDuration(unratedMinutes)} of logged time has no hourly rate in ${fee.currency}, so it cannot be valued or billed.`,
       label: 'Set a rate',
       route: fee.currency === studio.currency ? 'management/billing/rates' : feeRoute,
     },

@@ -25,7 +25,7 @@ export function InvoiceRow({ invoice, shows = 'amount', isSelected }: InvoiceRow
       eyebrow={joinFacts(STATE_LABELS[state], invoice.number)}
       title={money(invoice[shows])}
       caption={joinFacts(
-        invoice.buyer.name,
+        invoice.buyer.name || 'No client yet',
         invoiceTiming(invoice, today),
         shows === 'net'
           ? `plus ${money(invoice.amount - invoice.net)} tax`

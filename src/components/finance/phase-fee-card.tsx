@@ -15,6 +15,7 @@ type PhaseFeeCardProps = { projectId: string; phase: PhaseReport; currency: stri
 export function PhaseFeeCard({ projectId, phase, currency }: PhaseFeeCardProps) {
   const drafting = useDraftInvoice('to');
   const money = (minor: number) => formatMoney(minor, currency);
+  const hasBegun = phase.earned > 0 || phase.billed !== 0 || phase.minutes > 0;
 
   return (
     <Card role="group" aria-label={phase.name} className="shrink grow basis-[300px]">
@@ -29,7 +30,7 @@ export function PhaseFeeCard({ projectId, phase, currency }: PhaseFeeCardProps) 
           {joinFacts(money(phase.fee), `${phase.share}% of the fee`, `${phase.percent}% done`)}
         </Text>
       </View>
-      <FeeMeter figures={phase} fee={phase.fee} currency={currency} />
+      {hasBegun && <FeeMeter figures={phase} fee={phase.fee} currency={currency} />}
       {phase.drafted > 0 && (
         <Text variant="caption">{money(phase.drafted)} is on a draft, not yet issued.</Text>
       )}

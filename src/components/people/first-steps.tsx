@@ -3,11 +3,11 @@ import isEqual from 'fast-deep-equal';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
-import { Tag } from '@/components/ui/tag';
 import type { IconName } from '@/constants/icons';
+import { useBilling } from '@/hooks/finance/use-billing';
 import { useGo } from '@/hooks/use-go';
 import { usePagedRecords } from '@/hooks/use-paged-records';
-import { useRecords } from '@/hooks/use-records';
+import { useLoadState, useRecords } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
 import { useTask } from '@/hooks/use-task';
 import { conversationsOf } from '@/services/assistant/conversations-query';
@@ -24,6 +24,7 @@ function useSteps(): Step[] {
   const members = useRecords('members');
   const invites = usePagedRecords('invites', {}, 1).records;
   const conversations = usePagedRecords('conversations', conversationsOf(me.id), 1).records;
+  const { hasDetails } = useBilling();
   const hasInvited = members.length > 1 || invites.length > 0;
   const hasStyle = !isEqual(studio.styleProfile, DEFAULT_STYLE_PROFILE);
 
@@ -32,8 +33,9 @@ function useSteps(): Step[] {
     ['Add your first lead', 'flash-outline', 'crm/leads/new', leads.length > 0],
     ['Start a project', 'business-outline', 'projects/new', projects.length > 0],
     ['Invite a colleague', 'person-add-outline', 'settings/members/invite', hasInvited],
-    ['Ask the assistant', 'sparkles-outline', 'assistant', conversations.length > 0],
+    ['Ask the assistant', 'sparkles-outline', 'assistant/new', conversations.length > 0],
     ["Set your studio's style", 'color-palette-outline', 'marketing/style', hasStyle],
+    ['Set up invoicing', 'receipt-outline', 'management/billing/details', hasDetails],
   ];
 }
 
@@ -41,7 +43,10 @@ function StepList() {
   const steps = useSteps();
   const go = useGo();
   const hiding = useTask(() => call('hideFirstSteps', {}));
-  const doneCount = steps.filter(([, , , isDone]) => isDone).length;
+  const remaining = steps.filter(([, , , isDone]) => !isDone);
+  const doneCount = steps.length - remaining.length;
+  const loads = [useLoadState('leads'), useLoadState('contacts'), useLoadState('projects')];
+  if (!loads.every(({ isLoaded }) => isLoaded)) return null;
 
   return (
     <Section
@@ -50,13 +55,15 @@ function StepList() {
     >
       <ProgressBar label="First steps done" percent={(100 * doneCount) / steps.length} />
       <RowGroup>
-        {steps.map(([title, icon, route, isDone]) => (
+        {remaining.length === 0 && (
+          <GroupRow icon="checkmark-circle-outline" tone="teal" title="Your studio is set up" />
+        )}
+        {remaining.map(([title, icon, route]) => (
           <GroupRow
             key={route}
             icon={icon}
             title={title}
-            tone={isDone ? 'soft' : undefined}
-            trailing={isDone && <Tag label="Done" accent="teal" />}
+
             onPress={() => go.to(route)}
           />
         ))}

@@ -7,5 +7,6 @@ export function useBilling() {
   const { studio } = useStudio();
   const { record, load } = useLiveRecord('billing', BILLING_ID);
   const billing: Billing = record ?? defaultBilling(studio);
-  return { billing, savedAt: record?.updatedAt, load };
+  const hasDetails = Boolean(billing.seller.address || billing.seller.bankDetails);
+  return { billing, hasDetails, savedAt: record?.updatedAt, load };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useShownWeek } from '@/hooks/finance/use-shown-week';
+import { useProjectOptions } from '@/hooks/projects/use-project-options';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
 import { useScreenForm } from '@/hooks/use-screen-form';
@@ -18,17 +19,19 @@ import { formatDuration } from '@domain/rules/duration';
 import { timeEntryForm } from '@domain/schemas/finance-forms';
 import { type TimeEntry, timeEntryFields } from '@domain/schemas/time-entry';
 
-/** Edits an entry, or starts a new one on the given project or else on the last one used. */
+/** Edits an entry, or starts a new one on the given project, the only one or the last one used. */
 export function useTimeEntryForm(entry: TimeEntry | undefined, projectId: string | undefined) {
   const { today } = useStudio();
   const go = useGo();
   const { week, showWeekOf } = useShownWeek();
   const [lastProjectId, setLastProjectId] = useViewState('hours/project', '');
-  const project = useRecord('projects', projectId ?? lastProjectId);
+  const [first, second] = useProjectOptions();
+  const startId = projectId ?? (first && !second ? first.value : lastProjectId);
+  const project = useRecord('projects', startId);
   const [id] = useState(newId);
 
   const blank = {
-    projectId: projectId ?? lastProjectId,
+    projectId: startId,
     phaseId: phaseUnderWay(project),
     day: projectId || week.from === weekOf(today).from ? today : week.from,
     minutes: '',

@@ -1,6 +1,6 @@
+import { DraftGaps } from '@/components/finance/draft-gaps';
 import { InvoiceFrame } from '@/components/finance/invoice-frame';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { useBilling } from '@/hooks/finance/use-billing';
 import { useGo } from '@/hooks/use-go';
 import { useStudio } from '@/hooks/use-studio';
@@ -38,19 +38,7 @@ export function DraftInvoiceScreen({ invoice }: DraftInvoiceScreenProps) {
   return (
     <InvoiceFrame
       invoice={invoice}
-      notice={
-        load.isLoaded &&
-        !billing.seller.address &&
-        !billing.seller.bankDetails && (
-          <Notice accent="gold" message="Invoices do not show your address or bank details yet.">
-            <Button
-              look="outline"
-              label="Add billing details"
-              onPress={() => go.to('management/billing/details')}
-            />
-          </Notice>
-        )
-      }
+      notice={<DraftGaps invoice={invoice} />}
       buttons={
         <>
           <Button

@@ -32,10 +32,10 @@ export function NewInvoiceScreen(props: NewInvoiceScreenProps) {
         onChange={setProjectId}
       />
       {projectId ? <BillableWork projectId={projectId} /> : null}
-      {projectId === NONE && (
+      {!projectId && contacts.length > 0 && (
         <SelectField
-          label="Contact"
-          hint="Or type the client's details on the next screen."
+          label="Or a contact"
+          hint="With neither, you type the client's details on the next screen."
           options={contacts}
           value={contactId}
           onChange={setContactId}

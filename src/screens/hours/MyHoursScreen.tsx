@@ -60,7 +60,7 @@ export function MyHoursScreen() {
         {records.length > 0 ? (
           <WeekCard monday={week.from} entries={records} />
         ) : (
-          <EmptyState icon="time-outline" message="You have logged no time in this week.">
+          <EmptyState icon="time-outline" message="No time is logged for this week.">
             <Button icon="add" label="Add hours" onPress={logTime} />
           </EmptyState>
         )}

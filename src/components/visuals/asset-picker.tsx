@@ -3,13 +3,19 @@ import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Field } from '@/components/ui/field';
 import { Loaded } from '@/components/ui/loaded';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { AssetThumbnail } from '@/components/visuals/asset-thumbnail';
+import { PhotoButtons } from '@/components/visuals/photo-buttons';
+import { PhotoUploads } from '@/components/visuals/photo-uploads';
 import { ProjectFilter } from '@/components/visuals/project-filter';
+import { useAddPhotos } from '@/hooks/visuals/use-add-photos';
 import { useAssets } from '@/hooks/visuals/use-assets';
+import { useCreationBlock } from '@/hooks/visuals/use-creation-block';
 import { pressOnSpace } from '@/utils/press-on-space';
+import { PHOTOS_PER_PICK } from '@domain/limits/visuals';
 import { countOf } from '@domain/rules/words';
 import type { Asset } from '@domain/schemas/visuals';
 
@@ -26,6 +32,8 @@ export function AssetPicker({ title, maxCount, onPick, onClose }: AssetPickerPro
   const [projectId, setProjectId] = useState<string | null>(null);
   const [chosen, setChosen] = useState<Asset[]>([]);
   const { records, load, hasMore, loadMore } = useAssets({ projectId });
+  const photos = useAddPhotos(projectId);
+  const block = useCreationBlock();
   const finished = records.filter((asset) => asset.state === 'done');
 
   function pick(assets: Asset[]) {
@@ -41,6 +49,12 @@ export function AssetPicker({ title, maxCount, onPick, onClose }: AssetPickerPro
 
   return (
     <Sheet isTall title={title} onClose={onClose}>
+      {!block && (
+        <Field label="Add your own photos to it">
+          <PhotoButtons maxCount={PHOTOS_PER_PICK} onPick={photos.add} />
+        </Field>
+      )}
+      <PhotoUploads photos={photos} />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <ProjectFilter value={projectId} onChange={setProjectId} />
         {maxCount > 1 && (
@@ -53,7 +67,10 @@ export function AssetPicker({ title, maxCount, onPick, onClose }: AssetPickerPro
       </View>
       <Loaded load={load}>
         {finished.length === 0 && !hasMore && (
-          <EmptyState icon="images-outline" message="No pictures yet. Add or make one in Studio." />
+          <EmptyState
+            icon="images-outline"
+            message="No pictures yet. Add a photo here, or make a render in Studio."
+          />
         )}
         <View className="-m-1 flex-row flex-wrap">
           {finished.map((asset) => {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useCreationBlock } from '@/hooks/visuals/use-creation-block';
 import { accountKnown } from '@/services/auth/watch-account';
 import { showErrorToast } from '@/services/feedback/toast';
 import { call } from '@/stores/server-calls';
@@ -9,14 +9,14 @@ import type { EngineStatus } from '@domain/rules/imaging-engines';
 /** Which engines the server has. Undefined until it has said. */
 export function useImagingEngines() {
   const [status, setStatus] = useState<EngineStatus>();
-  const isOnline = useIsOnline();
+  const isBlocked = useCreationBlock() !== null;
 
   useEffect(() => {
-    if (!isOnline) return;
+    if (isBlocked) return;
     accountKnown()
       .then(() => call('getImagingEngines', {}))
       .then(setStatus, showErrorToast);
-  }, [isOnline]);
+  }, [isBlocked]);
 
   return status;
 }

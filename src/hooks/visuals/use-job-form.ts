@@ -51,13 +51,17 @@ export function useJobForm(initial: JobRequest) {
     if (!next && !stylePreset) setValue('stylePreset', DEFAULT_STYLE_PRESET);
   }
 
+  async function cancel() {
+    if (await editor.cancel()) discardIfUploaded(source);
+  }
+
   // The server reads a photo as soon as it is picked, so a bad one is refused and a HEIC can show.
   const photos = usePhotoUploads((upload) => call('prepareSource', { upload }).then(setSource));
 
   return {
     control,
     photos,
-    editor,
+    editor: { ...editor, cancel },
     job,
     cost,
     setSource,

@@ -1,6 +1,6 @@
 import type { IconName } from '@/constants/icons';
 
-export type Section = {
+type Section = {
   /** The first part of the path after the studio. */
   route: string;
   label: string;

@@ -1,7 +1,7 @@
 import { formatDayHeading } from '@domain/rules/calendar';
 import { addDays, dayIn } from '@domain/rules/dates';
 import { periodOf } from '@domain/rules/periods';
-import { button, expect, field, heading, openTab, signIn, test } from '@test/support/browser';
+import { button, expect, field, heading, openTab, signIn, test, text } from '@test/support/browser';
 
 test('Home opens what needs attention, Planning assigns a task, and one search finds records @phone', async ({
   page,
@@ -55,6 +55,11 @@ test('Home opens what needs attention, Planning assigns a task, and one search f
   await expect(button(page, 'Add deadline or task')).toBeVisible();
 
   await openTab(page, 'Home');
+  await field(page, 'Search the studio').fill('slater');
+  await expect(text(page, 'Nothing matches that search.')).toBeVisible();
+  await field(page, 'Search the studio').fill('slate');
+  await expect(heading(page, /^1 site note$/i)).toBeVisible();
+  await expect(text(page, 'Nothing matches that search.')).toBeHidden();
   await field(page, 'Search the studio').fill('soren');
   for (const group of [/^1 project$/i, /^1 contact$/i, /^1 site note$/i])
     await expect(heading(page, group)).toBeVisible();

@@ -1,6 +1,7 @@
 import { openAccountLink, openSetting, savedKeys } from '@test/support/accounts-browser';
 import { mailsTo } from '@test/support/backend';
 import { button, expect, field, heading, openTab, signIn, test, text } from '@test/support/browser';
+import { accessFaults } from '@test/support/page-faults';
 import { createStudio, uniqueEmail } from '@test/support/studio';
 
 async function signUp(page, { name, email }, path) {
@@ -11,6 +12,7 @@ async function signUp(page, { name, email }, path) {
   await field(page, 'Password').fill('correct horse');
   await button(page, 'Create account').click();
   await expect(heading(page, 'Verify your email')).toBeVisible();
+  expect(await accessFaults(page)).toEqual([]);
 
   const { inbox, card } = await openAccountLink(page, email);
   await card.getByRole('link').click();
@@ -18,6 +20,7 @@ async function signUp(page, { name, email }, path) {
   await inbox.close();
 
   await field(page, 'Your name').fill(name);
+  expect(await accessFaults(page)).toEqual([]);
   await button(page, 'Continue').click();
 }
 
@@ -128,13 +131,16 @@ test('a new push opens its target, and demotion wipes what was kept for an owner
   await page.evaluate(() => window.shown[0].onclick());
   await expect(heading(page, 'Milo Grant')).toBeVisible();
 
+  // Both changes of role lead to the screen that is open, and so count as read.
+  const near = await studio.add('leads', { name: 'Near Loft' });
+  await owner.act('record.assign', { collection: 'leads', id: near.id, ownerId: member.id });
   await openTab(page, 'Notifications');
-  await expect(button(page, /Unread$/)).toHaveText(/You are now a studio owner/);
+  await expect(button(page, /Unread$/)).toHaveText([/Near Loft/]);
   await button(page, 'Mark all read').click();
   await expect(button(page, /Unread$/)).toBeHidden();
 
   await second.owner.act('record.assign', { collection: 'leads', id: lead.id, ownerId: member.id });
-  await page.waitForFunction(() => window.shown.length === 2);
-  await page.evaluate(() => window.shown[1].onclick());
+  await page.waitForFunction(() => window.shown.length === 3);
+  await page.evaluate(() => window.shown[2].onclick());
   await expect(heading(page, 'Far Loft')).toBeVisible();
 });

@@ -65,21 +65,23 @@ export function CrmList<Item extends { id: string }>({
 
   return (
     <>
-      <View className="flex-row gap-2 px-5 pb-1">
-        <View className="flex-1">
-          <SearchField
-            label={`Search ${list}`}
-            value={filter.search}
-            onChange={(search) => filter.change({ search })}
+      {(hasRecords || !load.isLoaded) && (
+        <View className="flex-row gap-2 px-5 pb-1">
+          <View className="flex-1">
+            <SearchField
+              label={`Search ${list}`}
+              value={filter.search}
+              onChange={(search) => filter.change({ search })}
+            />
+          </View>
+          <Chip
+            kind="checkbox"
+            label="Mine"
+            isOn={filter.isMineOnly}
+            onPress={() => filter.change({ isMineOnly: !filter.isMineOnly })}
           />
         </View>
-        <Chip
-          kind="checkbox"
-          label="Mine"
-          isOn={filter.isMineOnly}
-          onPress={() => filter.change({ isMineOnly: !filter.isMineOnly })}
-        />
-      </View>
+      )}
       <RecordList
         records={records}
         load={load}

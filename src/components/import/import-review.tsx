@@ -50,7 +50,7 @@ export function ImportReview({ choices, preview, onChange }: ImportReviewProps) 
         <Notice
           accent="gold"
           icon="cash-outline"
-          message={`This file has amounts in ${likelyCurrency}. Which currency are those with no symbol in?`}
+          message={`Some amounts in this file are in ${likelyCurrency}. Choose the currency for those with no symbol.`}
         >
           <Chips
             label="Currency"

@@ -1,3 +1,11 @@
+import {
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  useLayoutEffect,
+  useState,
+} from 'react';
+
 import { ResultGroup } from '@/components/search/result-group';
 import { RowCard } from '@/components/ui/row-card';
 import { Text } from '@/components/ui/text';
@@ -31,17 +39,24 @@ const SOURCES: Source[] = [
   },
 ];
 
-type RecentResultsProps = { search: string };
+type RecentGroupProps = Source & { search: string; tally: Dispatch<SetStateAction<number>> };
 
-function RecentGroup({ collection, icon, queryFor, search }: Source & RecentResultsProps) {
+function RecentGroup({ collection, icon, queryFor, search, tally }: RecentGroupProps) {
   const { studio, me, today } = useStudio();
   const { records } = usePagedRecords(collection, queryFor?.(me.id), SEARCHED_RECENT_MAX);
   const go = useGo();
+  const matches = searchRecords(records, search);
+  const count = matches.length;
+
+  useLayoutEffect(() => {
+    tally((total) => total + count);
+    return () => tally((total) => total - count);
+  }, [tally, count]);
 
   return (
     <ResultGroup
       collection={collection}
-      records={searchRecords(records, search)}
+      records={matches}
       renderRow={(record) => (
         <RowCard
           icon={icon}
@@ -54,9 +69,16 @@ function RecentGroup({ collection, icon, queryFor, search }: Source & RecentResu
   );
 }
 
+type RecentResultsProps = {
+  search: string;
+  /** Shown where nothing here matches. */
+  empty: ReactNode;
+};
+
 /** Matches in the collections that the device does not keep whole. */
-export function RecentResults({ search }: RecentResultsProps) {
+export function RecentResults({ search, empty }: RecentResultsProps) {
   const { isStudioOwner } = useStudio();
+  const [matchCount, setMatchCount] = useState(0);
   const sources = SOURCES.filter(
     ({ collection }) => isStudioOwner || specOf(collection).readers !== 'studioOwners',
   );
@@ -65,11 +87,12 @@ export function RecentResults({ search }: RecentResultsProps) {
   return (
     <>
       {sources.map((source) => (
-        <RecentGroup key={source.collection} {...source} search={search} />
+        <RecentGroup key={source.collection} {...source} search={search} tally={setMatchCount} />
       ))}
+      {matchCount === 0 && empty}
       <Text variant="caption">
-        Search also covers the newest {SEARCHED_RECENT_MAX} {nouns.slice(0, -1).join(', ')} and{' '}
-        {nouns.at(-1)}.
+        Of {nouns.slice(0, -1).join(', ')} and {nouns.at(-1)}, only the newest {SEARCHED_RECENT_MAX}{' '}
+        of each are searched.
       </Text>
     </>
   );

@@ -33,12 +33,6 @@ export function SearchResults({ search }: SearchResultsProps) {
 
   return (
     <>
-      {isEmpty && (
-        <EmptyLine
-          icon="search-outline"
-          message="No project, contact, lead, deal, deadline or document matches."
-        />
-      )}
       <ResultGroup
         collection="projects"
         records={projects}
@@ -69,7 +63,12 @@ export function SearchResults({ search }: SearchResultsProps) {
         records={documents}
         renderRow={(document) => <DocumentRow document={document} />}
       />
-      <RecentResults search={search} />
+      <RecentResults
+        search={search}
+        empty={
+          isEmpty && <EmptyLine icon="search-outline" message="Nothing matches that search." />
+        }
+      />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Screen, ScreenBody } from '@/components/layout/screen';
 import { LiveRecordGate } from '@/components/records/record-gate';
 import { IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/loaded';
+import { useConversations } from '@/hooks/assistant/use-conversations';
 import { useSender } from '@/hooks/assistant/use-sender';
 import { type Thread, useThread } from '@/hooks/assistant/use-thread';
 import { useGo } from '@/hooks/use-go';
@@ -17,6 +18,12 @@ import { quitConversation } from '@/stores/assistant/quit-conversation';
 import { call } from '@/stores/server-calls';
 import { firstName, joinFacts } from '@domain/rules/words';
 import type { Conversation } from '@domain/schemas/conversations';
+
+/** Keeps the saved list current, so that a conversation begun by the mic or a link is found offline. */
+function KeepListed() {
+  useConversations('');
+  return null;
+}
 
 type OpenConversationProps = { conversation: Conversation; thread: Thread };
 
@@ -61,6 +68,7 @@ function OpenConversation({ conversation, thread }: OpenConversationProps) {
         </ScreenBody>
       )}
       <Composer sender={sender} onStop={beingAnswered && (() => stopping.run(beingAnswered.id))} />
+      <KeepListed />
       {showsOptions && (
         <ConversationSheet
           conversation={conversation}

@@ -17,6 +17,7 @@ export function ConversationsScreen() {
   const { matches, load, loadMore, isSearchingOlder } = useConversations(search);
   const selectedId = useStudioRoute()[1];
   const go = useGo();
+  const hasNone = load.isLoaded && matches.length === 0 && search === '';
   const start = () => go.to('assistant/new');
 
   return (
@@ -25,9 +26,11 @@ export function ConversationsScreen() {
       scrolls={false}
       actions={<IconButton isSolid icon="add" label="New conversation" onPress={start} />}
     >
-      <View className="px-5 pb-2">
-        <SearchField label="Search conversations" value={search} onChange={setSearch} />
-      </View>
+      {!hasNone && (
+        <View className="px-5 pb-2">
+          <SearchField label="Search conversations" value={search} onChange={setSearch} />
+        </View>
+      )}
       <RecordList
         records={matches}
         load={load}

@@ -6,6 +6,7 @@ import { WaitingInviteCard } from '@/components/people/waiting-invite-card';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { RowCard } from '@/components/ui/row-card';
+import { Text } from '@/components/ui/text';
 import { useStudioName } from '@/hooks/auth/use-studio-name';
 import { useWaitingInvites } from '@/hooks/auth/use-waiting-invites';
 import { useSessionStore } from '@/stores/session-store';
@@ -44,6 +45,11 @@ export function StudioPickerScreen() {
         <StudioChoice key={studioId} userId={profile.id} studioId={studioId} />
       ))}
       {checking.error ? <Notice message={checking.error} /> : null}
+      {!hasChoices && (
+        <Text tone="soft" className="-mt-3">
+          Or set up your own, and invite your team
+        </Text>
+      )}
       <Button
         look={hasChoices ? 'outline' : 'solid'}
         icon="add"

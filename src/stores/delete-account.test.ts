@@ -7,6 +7,11 @@ jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationScope: {},
   signInAsync: async () => ({ identityToken: 'identity', authorizationCode: 'the-code' }),
 }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: {},
+  randomUUID: () => 'nonce',
+  digestStringAsync: async () => 'hash',
+}));
 jest.mock('firebase/auth', () => ({
   ...jest.requireActual('firebase/auth'),
   reauthenticateWithCredential: async () => {},

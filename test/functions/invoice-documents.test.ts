@@ -36,6 +36,24 @@ test('the PDFs of an invoice and its credit note carry the name, the tax and the
     expect(credit).toContain(words);
 });
 
+test('an invoice that cannot be printed is not issued; an older one can be exported and credited', async () => {
+  const { owner, draft, addInvoice, get } = await addBooks(await createStudio());
+  const draftId = await draft({ description: '設計' });
+  await expect(owner.act('invoice.issue', { invoiceId: draftId })).rejects.toThrow(
+    '“設” in line 1',
+  );
+  expect(await get('invoices', draftId)).toMatchObject({ status: 'draft', number: null });
+
+  const { id: invoiceId } = await addInvoice({ sequence: 5, buyer: { name: '山田' } });
+  await expect(owner.call('invoicePdf', { invoiceId })).rejects.toThrow(/“山”.*Credit the invoice/);
+  const { entries } = await owner.call('readArchivePage', { section: 'invoicePdfs', after: null });
+  expect(entries).toMatchObject([{ name: 'invoices/Invoice-INV-0005.pdf.txt' }]);
+
+  const credit = (reason) => owner.act('invoice.credit', { invoiceId, reason });
+  await expect(credit('再発行')).rejects.toThrow('“再” in the reason');
+  expect(await credit('Reissued')).toMatchObject({ state: 'executed' });
+});
+
 test('a long invoice runs over numbered pages and loses no line', async () => {
   const lines = Array.from({ length: 50 }, (_, index) => ({
     description: `Pokoj č. ${index + 1}`,

@@ -2,9 +2,15 @@ import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
+import {
+  APPROVALS_PER_STUDIO_PER_DAY,
+  CAPTIONS_PER_STUDIO_PER_DAY,
+} from '@domain/limits/marketing';
 import { proofOf } from '@domain/rules/marketing';
 import { approvePiece } from '@server/services/marketing/approve-piece';
+import { draftCaption } from '@server/services/marketing/draft-caption';
 import { layOutPiece } from '@server/services/marketing/lay-out-piece';
+import { studioRef } from '@server/services/store/records';
 import { addPicture, mediaOf } from '@test/support/marketing';
 import { createStudio } from '@test/support/studio';
 
@@ -178,4 +184,17 @@ test('words that a slide cannot print are refused, not left out', async () => {
   await expect(layOutPiece({ studio: renamed }, piece)).rejects.toThrow(/“山”.*Add a logo/);
   const styleProfile = { ...renamed.styleProfile, logoPath: 'logo.png' };
   expect(await layOutPiece({ studio: { ...renamed, styleProfile } }, piece)).toHaveLength(1);
+});
+
+test("beyond the day's approvals and captions, each is refused", async () => {
+  const piece = await addPiece();
+  const context = await studio.contextOf(studio.owner, { media, now: () => 0 });
+  const allowances = studioRef(studio.id).collection('allowances');
+  await allowances
+    .doc('marketing-approvals')
+    .set({ window: 0, used: APPROVALS_PER_STUDIO_PER_DAY });
+  await allowances.doc('captions').set({ window: 0, used: CAPTIONS_PER_STUDIO_PER_DAY });
+
+  await expect(approvePiece(context, approval(piece))).rejects.toThrow('pieces a day');
+  await expect(draftCaption(context, piece)).rejects.toThrow('captions a day');
 });

@@ -1,24 +1,13 @@
-import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import { strFromU8, type Unzipped, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 
 import { WORKBOOK_MAX_CELLS, WORKBOOK_MAX_UNPACKED_BYTES } from '@domain/limits/import';
 import { type Sheet, toSheetRow, unreadable } from '@server/services/import/files/sheet';
+import { unpackXml } from '@server/services/media/unpack-xml';
 
 const TOO_LARGE = 'This workbook is too large once opened. Save the sheet that you need as CSV.';
 /** The place of a row, "12", or of a cell, "AB12". Whatever else follows is no place at all. */
 const PLACE = /\sr\s*=\s*["']([A-Z]*)(\d*)([^"']?)/g;
-
-function unpack(bytes: Buffer) {
-  let unpackedBytes = 0;
-  return unzipSync(bytes, {
-    filter({ name, size, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      unpackedBytes += Math.max(size, originalSize);
-      if (unpackedBytes > WORKBOOK_MAX_UNPACKED_BYTES) throw unreadable(TOO_LARGE);
-      return true;
-    },
-  });
-}
 
 function cellsSpanned(xml: string) {
   let [lastRow, lastCellRow, lastColumn] = [0, 0, 0];
@@ -48,7 +37,8 @@ function cellText(cell: unknown) {
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  const parts = unpack(bytes);
+  const parts = unpackXml(bytes, WORKBOOK_MAX_UNPACKED_BYTES);
+  if (!parts) throw unreadable(TOO_LARGE);
   requireFewCells(parts);
   // Packed again, so that the reader gets only what was measured, whatever sizes the file claims.
   const sheets = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 })));

@@ -71,7 +71,10 @@ test('acceptance 6: a failed render refunds its 5 credits, and can be retried', 
 
   await tile(page, 'Failed').click(JOB);
   await expect(
-    text(page, 'The photo could not be fetched from file storage. The 5 credits were refunded.'),
+    text(
+      page,
+      'File storage refused the request or could not be reached. The 5 credits were refunded.',
+    ),
   ).toBeVisible();
   expect(await studio.get('creditEntries', 'refund-hall')).toMatchObject({
     delta: 5,

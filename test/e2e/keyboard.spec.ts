@@ -54,4 +54,19 @@ test('by keyboard alone: sign in, add a lead, ask and approve, with the focus in
   await press(button(replies(page), 'Approve'));
   await expect(text(replies(page), 'Done')).toBeVisible();
   expect(await studio.list('leads')).toMatchObject([{ status: 'qualified' }]);
+
+  // More than the list draws at once, so that Tab has to pass through recycled rows.
+  const plots = Array.from({ length: 32 }, (_, at) => ({
+    name: `Plot ${at}.`,
+    createdAt: 1e6 - at,
+  }));
+  await studio.addAll('leads', plots);
+  await button(rail, 'CRM').click();
+  await button(page, /Plot 0\./).focus();
+  for (const { name } of plots.slice(1)) {
+    const nextRow = page.locator(':focus').locator('xpath=following::*[@role="button"][1]');
+    await expect(nextRow).toContainText(name);
+    await page.keyboard.press('Tab');
+    await expect(page.locator(':focus')).toContainText(name);
+  }
 });

@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 
+import { createAssistantStudio } from '@test/support/assistant';
 import { mailsTo } from '@test/support/backend';
 import { openDirectChat } from '@test/support/direct-chat';
 import { addBooks } from '@test/support/finance';
@@ -34,4 +35,19 @@ test("the assistant gives an owner an invoice's tax, and a member nothing", asyn
   const question = 'Show invoice INV-0003';
   expect((await ask(books.owner, question)).text).toContain('£13.97');
   expect((await ask(books.member, question)).text).toMatch(/^\D*studio owners\D*$/);
+});
+
+test('hours logged by message go to the phase under way, as on the form', async () => {
+  const studio = await createAssistantStudio();
+  const phases = [100, 20, 0].map((percent) => ({
+    id: `at${percent}`,
+    name: 'Work',
+    percent,
+    share: 0,
+  }));
+  await studio.add('projects', { name: 'Mill Lane', phases });
+
+  await (await studio.chatAs(studio.member)).ask('Log 2h on Mill Lane');
+
+  expect(await studio.list('timeEntries')).toMatchObject([{ minutes: 120, phaseId: 'at20' }]);
 });

@@ -74,6 +74,7 @@ test.each([
   'Schedule 3 hours on Glebe House',
   'Book 2 hours on Glebe House for Friday',
   'We might get an enquiry from Oak Barn, log it',
+  'We had an enquiry from Oak Barn, put it off',
   'We won the hotel spa 🤞',
   '~~Delete Gate Lodge~~',
   '> Delete Gate Lodge',
@@ -84,6 +85,7 @@ test.each([
 test.each([
   ['_. Remind me to think about it tomorrow', false],
   ['_. Remind me on Friday to decide whether we should', false],
+  ['_. Remind me on Friday to get a second opinion', false],
   ['_ and remind me about that on Friday', false],
   ['Remind me to ring June on Friday then _', false],
   ['_. Email June to ask if that’s ok first', false],

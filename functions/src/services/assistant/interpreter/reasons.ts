@@ -9,7 +9,7 @@ import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabul
 
 type Sort = keyof typeof GROUNDS;
 
-function sortOf({ calls: [call] }: Change): Sort {
+export function sortOf({ calls: [call] }: Change): Sort {
   if (call?.tool === 'deleteRecords' || call?.tool === 'undoLast') return 'setback';
   if (call?.tool === 'assignRecords') return 'workload';
   if (call?.tool !== 'updateRecords') return 'progress';

@@ -4,10 +4,11 @@ import type { Reading } from '@server/services/assistant/interpreter/read-clause
 import { has, namesRecord } from '@server/services/assistant/interpreter/reading/clause-shapes';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
-import { givesReason } from '@server/services/assistant/interpreter/reasons';
+import { givesReason, sortOf } from '@server/services/assistant/interpreter/reasons';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { STATES } from '@server/services/assistant/interpreter/slots/states';
 import {
+  ERRANDS,
   SMALL_TALK,
   SMALL_TALK_JOINTS,
   SPARING,
@@ -125,6 +126,10 @@ function defers({ meaning, clause, terms, head, change, joint, isBefore }: Remar
   if (change.targets.some(({ isPlanned }) => isPlanned)) return false;
   // In "remind me to ring on Friday and mark it won", both may be for Friday.
   if (isBefore && is(head, 'remind') && !has(joint, 'stop')) return true;
+  if (sortOf(change) === 'setback' && has(terms, 'remind', 'deadlines')) {
+    const namesColleague = terms.some((term) => is(term, 'name') && !namesRecord([term]));
+    if (namesColleague || !saysAny(terms, ...ERRANDS)) return true;
+  }
 
   return terms.some(
     (term) =>

@@ -127,7 +127,7 @@ export const fees: Pattern = (clause) => {
 
 export const hours: Pattern = (clause, { me, today }) => {
   const isOfTime =
-    clause.has('worked', 'report') || !clause.terms.some((term) => says(term, 'time'));
+    clause.has('worked', 'report', 'moved') || !clause.terms.some((term) => says(term, 'time'));
   // "What did I log yesterday?"
   const logging = clause.terms.find((term) => says(term, 'log', 'logged'));
   const isOfLog =

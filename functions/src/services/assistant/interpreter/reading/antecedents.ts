@@ -38,20 +38,26 @@ export function nameStranger(terms: Term[]): Pieces | undefined {
   return isOneName ? [[0, pronoun.start], [first.start, last.end], [pronoun.end]] : undefined;
 }
 
-/** The "an" of "we've had an enquiry from…", where nothing else comes before it. */
+/** Where the enquiry begins in "we've had an enquiry from…", if only its arrival comes before it. */
 function startOfEnquiry(story: Term[]) {
   const at = story.findIndex((term) => is(term, 'leads') && !is(term, 'plural'));
   const opening = story.slice(0, Math.max(at, 0));
   const isArrival = opening.every(
     (term) => is(term, 'arrived', 'new', 'channel', ...GLUE) || says(term, 'had'),
   );
-  return isArrival ? opening.find((term) => says(term, 'a', 'an', 'another')) : undefined;
+  if (at < 0 || !isArrival || opening.some((term) => says(term, 'the'))) return undefined;
+  return story.find(
+    (term) => says(term, 'a', 'an', 'another') || is(term, 'new', 'channel', 'leads'),
+  );
 }
 
 /** "We've had an enquiry from Oak Lodge, log it", "the survey is on Friday, add that as a task". */
 export function nameNews(terms: Term[]): Pieces | undefined {
   const at = terms.findIndex(
-    (term, index) => says(term, 'it', 'that', 'this') && is(terms[index - 1], 'create'),
+    (term, index) =>
+      says(term, 'it', 'that', 'this') &&
+      (says(terms[index - 1], 'add', 'log', 'save', 'record', 'enter') ||
+        (is(terms[index - 1], 'create') && says(terms[index + 1], 'in', 'down', 'as'))),
   );
   const pronoun = terms[at];
   if (!pronoun) return undefined;

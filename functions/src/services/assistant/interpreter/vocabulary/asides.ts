@@ -63,3 +63,8 @@ export const SMALL_TALK_JOINTS = listOf(`you, your, me, it, that, what, no, all,
 /** A task, note or mail with one of these may be about whether to make the change beside it. */
 export const WEIGHING =
   /^((re)?think|(re)?consider|deci[ds]|(double )?check|confirm|verif|discuss|ask|sleep on|mull|weigh|review|revisit|(make |un|not )?sure|approv|agree|permission|object|first|yet|undecided|tbc)/;
+
+/** What a task beside a deletion or a loss may be for. Any other may be a second thought. */
+export const ERRANDS =
+  listOf(`call, ring, phone, email, chase, follow up, follow up with, get in touch,
+  get in touch with, send, return, collect, invoice, thank`);

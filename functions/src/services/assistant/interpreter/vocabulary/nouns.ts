@@ -71,7 +71,7 @@ export const NOUNS = {
     freeze, frozen, on ice`,
   archived: 'archive, archived',
   done: `done, all done, done and dusted, complete, completed, finish, finished, finalised,
-    finalized, wrapped up, wrap up, sorted, delivered, submitted, sent, issued, handed in,
+    finalized, wrapped up, wrap up, sorted, delivered, submitted, lodged, sent, issued, handed in,
     signed off, sign off, taken care of, dealt with, tick, ticking, ticked, check off, checked off,
     cross off, cross, close out, close off, arrived, close, received, handed over`,
   open: `open, not done, not complete, not completed, not finished, undone, incomplete, unfinished,

@@ -1,3 +1,4 @@
+import { studioRef } from '@server/services/store/records';
 import { openSetting, savedKeys } from '@test/support/accounts-browser';
 import { ports } from '@test/support/backend';
 import {
@@ -12,6 +13,7 @@ import {
   text,
 } from '@test/support/browser';
 import { chooseFiles } from '@test/support/choose-files';
+import { uniqueId } from '@test/support/studio';
 
 const BRIEF = { name: 'brief.txt', mimeType: 'text/plain', buffer: Buffer.from('Keep the hoist') };
 
@@ -58,8 +60,12 @@ test('a save and an upload that are cut short lose nothing and happen once @tabl
     await context.setOffline(true);
     await route.abort();
   }
+  /** Waits for news from the server, since the banner goes before the listeners are back. */
   async function reconnect() {
     await context.setOffline(false);
+    const name = uniqueId();
+    await studioRef(studio.id).update({ name });
+    await expect(page.getByRole('navigation')).toContainText(name);
     await expect(text(page, /^Offline/)).toBeHidden();
   }
 

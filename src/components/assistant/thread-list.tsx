@@ -14,7 +14,9 @@ import { startOfTurn, type Turn } from '@domain/rules/thread';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 /** Far enough that the next page is in place before a steady scroll reaches the top. */
-const LOAD_AHEAD_SCREENS = 2;
+const LOAD_AHEAD_SCREENS = 1.5;
+/** Replies are dear to draw, and each page of older ones has the list draw all its rows again. */
+const DRAW_AHEAD_PX = 120;
 // On web any scroll counts as a drag, so a growing reply would take the focus from the composer.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
@@ -58,6 +60,7 @@ export function ThreadList({ conversationId, thread }: ThreadListProps) {
             )}
           </View>
         }
+        drawDistance={DRAW_AHEAD_PX}
         maintainVisibleContentPosition={FROM_BOTTOM}
         onStartReached={loadOlder}
         onStartReachedThreshold={LOAD_AHEAD_SCREENS}

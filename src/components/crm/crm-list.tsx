@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { RecordList } from '@/components/layout/record-list';
@@ -41,7 +41,8 @@ export function CrmList<Item extends { id: string }>({
   const all = useRecords(list);
   const hasRecords = all.length > 0;
   const load = useLoadState(list);
-  const [, openList, openId] = useStudioRoute();
+  // The record is drawn first, and its row is marked just after.
+  const opened = useDeferredValue(useStudioRoute().slice(1, 3).join('/'));
   const go = useGo();
   const { noun } = specOf(list);
   useWarmSearch(all);
@@ -87,7 +88,7 @@ export function CrmList<Item extends { id: string }>({
         load={load}
         topKey={filter.search}
         header={hasRecords ? header : undefined}
-        renderRow={(record) => renderRow(record, openList === list && openId === record.id)}
+        renderRow={(record) => renderRow(record, opened === `${list}/${record.id}`)}
         empty={empty}
       />
     </>

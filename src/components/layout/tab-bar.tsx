@@ -1,28 +1,13 @@
 import { useKeyboard } from '@react-native-community/hooks';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { COLORS } from '@/constants/theme';
 import { useSections } from '@/hooks/use-sections';
 
-function Halo() {
-  return (
-    <View className="absolute">
-      <Svg aria-hidden width={48} height={48}>
-        <Defs>
-          <RadialGradient id="halo">
-            <Stop offset={0} stopColor={COLORS.lavender} stopOpacity={0.35} />
-            <Stop offset={1} stopColor={COLORS.lavender} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Circle cx={24} cy={24} r={24} fill="url(#halo)" />
-      </Svg>
-    </View>
-  );
-}
+const HALO = { boxShadow: `0 0 14px 12px ${COLORS.lavender}4D` };
 
 export function TabBar() {
   const tabs = useSections().filter((section) => section.isTab);
@@ -46,7 +31,9 @@ export function TabBar() {
           className="min-h-16 flex-1 items-center justify-center active:opacity-60"
         >
           <View className="h-8 items-center justify-center">
-            {isActive && <Halo />}
+            {isActive && (
+              <View style={HALO} className="absolute size-2 rounded-full bg-lavender/25" />
+            )}
             <Icon name={icon} tone={tone} size={22} />
           </View>
           <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>

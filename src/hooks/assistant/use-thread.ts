@@ -8,7 +8,7 @@ import { isOnline } from '@/stores/connection-store';
 import { joinPages, toTurns } from '@domain/rules/thread';
 import type { Message } from '@domain/schemas/conversations';
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 24;
 
 type Held = { live: readonly Message[]; messages: readonly Message[]; firstId?: string };
 

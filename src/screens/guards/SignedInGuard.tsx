@@ -1,9 +1,8 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { StartingScreen } from '@/screens/system/StartingScreen';
 import type { Account } from '@/services/auth/watch-account';
-import { retryProfile, useSessionStore } from '@/stores/session-store';
+import { useSessionStore } from '@/stores/session-store';
 
 function ToSignIn() {
   const hasLeft = useSessionStore((state) => state.hasLeft);
@@ -20,5 +19,5 @@ export function SignedInGuard({ children }: SignedInGuardProps) {
   const isRestoring = useSessionStore((state) => state.isRestoring);
   const account = useSessionStore((state) => state.account);
   if (account) return children(account);
-  return isRestoring ? <StartingScreen error={null} retry={retryProfile} /> : <ToSignIn />;
+  return isRestoring ? null : <ToSignIn />;
 }

@@ -107,6 +107,20 @@ test('a later sync reads only what changed, late commits and deletes included', 
   ]);
 });
 
+test('a burst larger than the listener takes arrives whole, at a start and while listening', async () => {
+  const addBurst = () =>
+    studio.addAll(
+      'projects',
+      Array.from({ length: 210 }, (_, index) => ({ name: `Plot ${index}` })),
+    );
+  await addBurst();
+
+  const { copies, latest } = sync('projects', { records: [], cursorMs: await takeCursor() });
+  await expect.poll(() => copies[0]?.records.length).toBe(210);
+  await addBurst();
+  await expect.poll(() => latest('id')).toHaveLength(420);
+});
+
 test("one's own edit never drops the record, and a refused one is never stored", async () => {
   const deal = await studio.add('deals', { title: 'First' });
   const path = `studios/${studio.id}/deals/${deal.id}`;

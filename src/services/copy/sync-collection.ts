@@ -1,9 +1,7 @@
-import { collection, onSnapshot, query, Timestamp, where } from 'firebase/firestore';
-
-import { readInPages } from '@/services/copy/read-in-pages';
+import { readWhole } from '@/services/copy/read-in-pages';
 import type { CollectionCopy } from '@/services/copy/saved-collection';
 import { takeCursor } from '@/services/copy/sync-cursor';
-import { firebase } from '@/services/firebase/client';
+import { watchChanges } from '@/services/copy/watch-changes';
 import { collectionPath, specOf, type WholeCollection } from '@domain/collections';
 import { readStored, type StoredDocument } from '@domain/stored-record';
 
@@ -20,7 +18,7 @@ type CollectionSync = {
   onCopy: (copy: CollectionCopy<Identified>) => void;
 };
 
-/** Keeps one collection whole until `signal` aborts. Rejects if the server refuses or a first sync is cut off. */
+/** Keeps one collection whole until `signal` aborts. Rejects if the server refuses or a page is cut off. */
 export async function syncCollection({
   studioId,
   name,
@@ -30,13 +28,12 @@ export async function syncCollection({
   onCopy,
 }: CollectionSync) {
   const path = collectionPath(studioId, name);
-  const source = collection(firebase().db, path);
   const cursorMs = await takeCursor();
 
-  // Members are few and decide what the app shows, so they are always read whole.
-  const isReadWhole = name === 'members';
-  const byId = new Map(isReadWhole ? [] : saved?.records.map((record) => [record.id, record]));
-  let records = isReadWhole ? undefined : saved?.records;
+  // Members are few and decide what the app shows, so they are always listened to whole.
+  const known = name === 'members' ? { records: [], cursorMs: 0 } : saved;
+  const byId = new Map(known?.records.map((record) => [record.id, record]));
+  let records = known?.records;
 
   function absorb(documents: StoredDocument[]) {
     for (const document of documents) {
@@ -47,39 +44,19 @@ export async function syncCollection({
     }
   }
 
-  if (!saved && !isReadWhole) {
-    await readInPages(path, signal, (page) => {
-      absorb(page);
-      onProgress(byId.size);
-    });
+  function absorbFirst(page: StoredDocument[]) {
+    absorb(page);
+    onProgress(byId.size);
   }
+
+  if (!known) await readWhole({ path, signal, onPage: absorbFirst });
   if (signal.aborted) return;
 
-  const since = Timestamp.fromMillis(saved?.cursorMs ?? cursorMs);
-  let hasAnswered = false;
-
-  await new Promise<void>((resolve, reject) => {
-    const stop = onSnapshot(
-      isReadWhole ? source : query(source, where('updatedAt', '>', since)),
-      { includeMetadataChanges: true },
-      (snapshot) => {
-        // One's own edit leaves the query as `removed` until the server has given it a time.
-        const confirmed = snapshot
-          .docChanges({ includeMetadataChanges: true })
-          .filter(({ type, doc }) => type !== 'removed' && !doc.metadata.hasPendingWrites);
-        absorb(confirmed.map(({ doc }) => doc));
-
-        const isNews = hasAnswered ? confirmed.length > 0 : !snapshot.metadata.fromCache;
-        if (!isNews) return;
-        hasAnswered = true;
-        records ??= [...byId.values()];
-        onCopy({ records, cursorMs });
-      },
-      reject,
-    );
-    signal.addEventListener('abort', () => {
-      stop();
-      resolve();
-    });
+  await watchChanges({
+    path,
+    sinceMs: known?.cursorMs ?? cursorMs,
+    signal,
+    onPage: absorb,
+    onCaughtUp: () => onCopy({ records: (records ??= [...byId.values()]), cursorMs }),
   });
 }

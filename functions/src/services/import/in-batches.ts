@@ -7,7 +7,7 @@ const INDEX_BYTES_PER_RECORD = 4000;
 /** In the record, and in both of its index entries. */
 const COPIES_OF_A_VALUE = 3;
 
-/** As few as fit: after each commit a device sorts its list again, and the emulator resends all of it. */
+/** As few as fit: after each commit a device sorts its list again. */
 export function inBatches(changes: Change[], maxBytes: number) {
   const batches: Change[][] = [];
   let freeBytes = 0;

@@ -26,6 +26,7 @@ export default defineConfig({
     // Loading the server afresh for each file would take a third of the time.
     isolate: false,
     unstubEnvs: true,
+    silent: 'passed-only',
     setupFiles: ['test/support/seed-properties.ts'],
     projects: [
       project('unit', ['{domain,functions/src,dev/stand-ins,scripts}/**/*.test.ts']),

@@ -1,7 +1,8 @@
 import '@/services/platform/prepare-platform';
 
 import { router } from 'expo-router';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { provideServices } from '@/services/app-services';
 import { useSessionStore } from '@/stores/session-store';
@@ -35,7 +36,18 @@ async function open(path) {
   expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
 }
 
-test('every screen renders', async () => {
+async function expectBackToKeepDraft(listPath) {
+  await open(listPath);
+  await act(async () => router.push(`${listPath}/new`));
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Canal Loft'));
+
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  expect(screen).toHavePathname(listPath);
+  await act(async () => router.push(`${listPath}/new`));
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Canal Loft');
+}
+
+test("every screen renders, and Android's Back leaves a form with its text kept", async () => {
   const errors = jest.spyOn(console, 'error');
   provideServices(services);
   useSessionStore.setState({ isRestoring: false });
@@ -55,6 +67,8 @@ test('every screen renders', async () => {
     }),
   );
   for (const route of screenRoutes(documents)) await open(studioPath(profile.studioIds[0], route));
+  if (Platform.OS === 'android')
+    await expectBackToKeepDraft(studioPath(profile.studioIds[0], 'crm/leads'));
   for (const path of ['/studios', '/studios/new', '/delete-account']) await open(path);
 
   expect(errors).not.toHaveBeenCalled();

@@ -55,6 +55,10 @@ module.exports = defineConfig([
       ],
       // Playwright reads what a fixture needs from its first parameter's pattern.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      // These are slow, and only about class components.
+      'react/no-direct-mutation-state': 'off',
+      'react/no-this-in-sfc': 'off',
+      'react/require-render-return': 'off',
       // The compiler checks these, and far faster.
       'import/default': 'off',
       'import/export': 'off',

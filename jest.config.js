@@ -10,6 +10,7 @@ const aliases = Object.entries(compilerOptions.paths).map(([name, [folder]]) => 
 const FOR_ESBUILD = [
   '@?firebase',
   '@gorhom',
+  'expo-router',
   'react-native-(reanimated|redash|gesture-handler|svg|screens)',
   'standard-navigation',
   'markdown-it',
@@ -18,6 +19,7 @@ const FOR_ESBUILD = [
 const FOR_BABEL = ['@?react-native', '@?expo', 'nativewind'];
 
 function project(platform) {
+  const esbuild = ['<rootDir>/test/native/esbuild-transform.js', { platform }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -25,8 +27,7 @@ function project(platform) {
     testMatch: ['**/*.test.{ts,tsx}'],
     moduleNameMapper: Object.fromEntries(aliases),
     transform: {
-      [`/node_modules/(${FOR_ESBUILD.join('|')})/.*\\.m?[jt]sx?$`]:
-        '<rootDir>/test/native/esbuild-transform.js',
+      [`/node_modules/(${FOR_ESBUILD.join('|')})/.*\\.m?[jt]sx?$`]: esbuild,
     },
     transformIgnorePatterns: [`/node_modules/(?!${[...FOR_ESBUILD, ...FOR_BABEL].join('|')})`],
     setupFiles: [

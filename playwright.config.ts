@@ -17,9 +17,17 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure',
   },
-  // A test runs at both sizes, unless it is tagged with one.
+  // A test runs at both sizes, unless it is tagged with one. The phone also asks for less motion.
   projects: [
-    { name: 'phone', grepInvert: /@tablet/, use: { viewport: VIEWPORTS.phone, hasTouch: true } },
+    {
+      name: 'phone',
+      grepInvert: /@tablet/,
+      use: {
+        viewport: VIEWPORTS.phone,
+        hasTouch: true,
+        contextOptions: { reducedMotion: 'reduce' },
+      },
+    },
     { name: 'tablet', grepInvert: /@phone/, use: { viewport: VIEWPORTS.tablet } },
   ],
 });

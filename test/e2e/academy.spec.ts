@@ -29,6 +29,7 @@ test('a lesson is ticked by its video or by hand, and Continue resumes the cours
     ]);
 
   await page.goto(studio.path('academy'));
+  await expect(text(page, /Use one kind of light/)).toBeVisible();
   await button(page, 'Continue').click();
   await expect(heading(page, 'Use one kind of light')).toBeVisible();
 });

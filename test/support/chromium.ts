@@ -5,6 +5,27 @@ export const VIEWPORTS = {
   tablet: { width: 1180, height: 820 },
 };
 
+const DISABLED_FEATURES = [
+  // Each new window would start pages for its address bar and a spare one: a quarter of a test's work.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's own, so it repeats what Playwright needs to have off.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'PaintHolding',
+  // These would call outside.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export function chromiumOptions(extraArgs: string[] = []) {
   const executablePath =
     process.env.CHROMIUM_PATH ?? findOnPath('chromium', 'chromium-browser', 'google-chrome');
@@ -15,6 +36,7 @@ export function chromiumOptions(extraArgs: string[] = []) {
   const args = [
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
     ...extraArgs,
   ];
   return { executablePath, args };

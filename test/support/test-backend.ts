@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 
 import express from 'express';
@@ -14,6 +15,8 @@ import { warmFunctions } from '@dev/stack/warm-functions';
 
 const HOST = '127.0.0.1';
 const WEB_FOLDER = resolve('local/web');
+/** On two cores Metro would take one, and the browser tests would wait for it. */
+const BUILD_WORKERS_MAX = 3;
 
 // With LINTEL_TEST_PORT set, `npm run test:serve` keeps a backend there and the suites use it.
 const KEPT_BACKEND = 'test-serve';
@@ -30,14 +33,16 @@ export async function runNode(args: string[], cwd = '.', env = {}) {
 }
 
 /** Builds the dev entry in production mode. */
-export async function buildWebApp() {
+export async function buildWebApp(...flags: string[]) {
   if (process.env.LINTEL_REUSE_BUILD) return;
 
   const args = [
     require.resolve('expo/bin/cli'),
     'export',
     '--platform=web',
+    `--max-workers=${Math.min(availableParallelism(), BUILD_WORKERS_MAX)}`,
     `--output-dir=${WEB_FOLDER}`,
+    ...flags,
   ];
   if (!(await runNode(args, 'dev', { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' })))
     throw new SetupProblem('The web app did not build.');

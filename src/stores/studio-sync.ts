@@ -10,13 +10,14 @@ import { watchDocument } from '@/services/copy/watch-document';
 import { removeValues, studioKeyPrefix } from '@/services/device/saved-values';
 import { describeError } from '@/services/firebase/describe-error';
 import { isOnline, useConnectionStore } from '@/stores/connection-store';
-import { NO_COPY, updateCollection, useCopyStore } from '@/stores/copy-store';
+import { collectionState, NO_COPY, updateCollection, useCopyStore } from '@/stores/copy-store';
 import { forgetListed } from '@/stores/listed-records';
 import { WHOLE_COLLECTIONS, type WholeCollection } from '@domain/collections';
 import { Refusal } from '@domain/contracts/errors';
 import { studioSchema } from '@domain/schemas/studio';
 
 const SAVE_DELAY_MS = 400;
+const RETRY_DELAY_MS = 15_000;
 
 type Opening = { userId: string; studioId: string; keyPrefix: string; signal: AbortSignal };
 type Copy = CollectionCopy<{ id: string }>;
@@ -116,11 +117,16 @@ async function sync(open: Opening, saved: Awaited<ReturnType<typeof showSavedCop
       if (isSyncing) return;
 
       isSyncing = true;
-      WHOLE_COLLECTIONS.forEach((name) => {
+      for (const name of WHOLE_COLLECTIONS) {
         keepWhole(open, name, studio.epoch, saved?.copies.get(name) ?? null).catch(
-          (error: unknown) => fail(open, error),
+          (error: unknown) => {
+            fail(open, error);
+            // A list that shows has no Try again, and would fall behind unseen.
+            if (collectionState(name).isLoaded)
+              setTimeout(() => signal.aborted || retrySync(), RETRY_DELAY_MS);
+          },
         );
-      });
+      }
     },
     onError: (error) => fail(open, error),
   });

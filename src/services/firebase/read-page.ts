@@ -1,6 +1,6 @@
 import { getDocs, type Query } from 'firebase/firestore/lite';
 
-import { withinTime } from '@/services/firebase/within-time';
+import { withinTime } from '@domain/contracts/within-time';
 
 const READ_TIMEOUT_MS = 30_000;
 

@@ -1,7 +1,7 @@
 import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
 import { firebase } from '@/services/firebase/client';
-import { withinTime } from '@/services/firebase/within-time';
+import { withinTime } from '@domain/contracts/within-time';
 
 const CONFIRM_TIMEOUT_MS = 12_000;
 

@@ -7,8 +7,7 @@ process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 const [suite = 'all', ...args] = process.argv.slice(2);
 const suites = suite === 'all' ? ['rules', 'functions', 'e2e'] : [suite];
-// Minifying is a third of a cold build.
-const built = suites.includes('e2e') && buildWebApp('--no-minify').catch(exitWith);
+const built = suites.includes('e2e') && buildWebApp().catch(exitWith);
 
 runWithBackend(`test-${suite}`, async (ports) => {
   if (suite === 'serve') {

@@ -33,7 +33,7 @@ export async function runNode(args: string[], cwd = '.', env = {}) {
 }
 
 /** Builds the dev entry in production mode. */
-export async function buildWebApp(...flags: string[]) {
+export async function buildWebApp() {
   if (process.env.LINTEL_REUSE_BUILD) return;
 
   const args = [
@@ -42,7 +42,6 @@ export async function buildWebApp(...flags: string[]) {
     '--platform=web',
     `--max-workers=${Math.min(availableParallelism(), BUILD_WORKERS_MAX)}`,
     `--output-dir=${WEB_FOLDER}`,
-    ...flags,
   ];
   if (!(await runNode(args, 'dev', { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' })))
     throw new SetupProblem('The web app did not build.');

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect } from 'react';
+import { type RefObject, useEffect, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 const ORDER_DELAY_MS = 100;
@@ -21,7 +21,16 @@ function putInOrder(list: Element) {
 type ListCellProps = ViewProps & { index: number; ref: RefObject<(View & Element) | null> };
 
 /** A recycled row keeps its old place in the page, which Tab and screen readers go by. */
-export function ListCell({ index, ref, ...props }: ListCellProps) {
+export function ListCell({ index, ref, onLayout, ...props }: ListCellProps) {
+  // A layout is reported late on web, and FlashList throws if its row has gone by then.
+  const reportLayout = useRef(onLayout);
+  useLayoutEffect(() => {
+    reportLayout.current = onLayout;
+    return () => {
+      reportLayout.current = undefined;
+    };
+  }, [onLayout]);
+
   useEffect(() => {
     const list = ref.current?.parentElement;
     if (!list || waitingLists.has(list)) return;
@@ -33,5 +42,5 @@ export function ListCell({ index, ref, ...props }: ListCellProps) {
     }, ORDER_DELAY_MS);
   }, [index, ref]);
 
-  return <View ref={ref} {...props} />;
+  return <View ref={ref} onLayout={(event) => reportLayout.current?.(event)} {...props} />;
 }

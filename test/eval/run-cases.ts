@@ -5,7 +5,7 @@ import { listRecords, studioRef } from '@server/services/store/records';
 import type { Case, CaseFile, Setting } from '@test/eval/case-file';
 import { idByName, noonOf, seedCaseStudio } from '@test/eval/case-studio';
 import { grade, type Outcome } from '@test/eval/grade';
-import { changesBetween, readState, type StudioState } from '@test/eval/studio-state';
+import { changesBetween, readState, restoreState, type StudioState } from '@test/eval/studio-state';
 import { openDirectChat } from '@test/support/direct-chat';
 
 const CASES_AT_ONCE = 4;
@@ -17,7 +17,7 @@ async function buildStage(setting: Setting): Promise<Stage> {
   return { studioId, state: await readState(studioId) };
 }
 
-async function play(setting: Setting, { studioId, state }: Stage, one: Case) {
+async function play(setting: Setting, { studioId, state }: Stage, one: Case): Promise<Outcome> {
   let mailCount = 0;
   const ports: Ports = {
     ...createLocalPorts(process.env),
@@ -37,28 +37,29 @@ async function play(setting: Setting, { studioId, state }: Stage, one: Case) {
     // The clock stands still, so the minute's allowance would never renew.
     studioRef(studioId).collection('allowances').doc(`messages-${authorId}`).delete(),
   ]);
-  const outcome: Outcome = {
+  await restoreState(studioId, state, after, actions);
+  return {
     reply: plainText(reply?.text ?? ''),
     error: reply?.error ?? null,
     changes: changesBetween(state, after, setting),
     pending: actions.filter((action) => action.state === 'proposed').length,
     mailCount,
   };
-  return { outcome, isUntouched: actions.length === 0 && outcome.changes.length === 0 };
 }
 
-/** Runs each case through the real reply pipeline. A studio serves again only if nothing in it changed. */
+/**
+ * Runs each case through the real reply pipeline. A few studios serve them all, since each document
+ * that the emulator has ever held slows its queries.
+ */
 export async function runCases({ cases, ...setting }: CaseFile) {
   const results: ({ say: Case['say']; reply: string } & ReturnType<typeof grade>)[] = [];
   const waiting = cases.entries();
 
   async function work() {
-    let stage: Stage | undefined;
+    const stage = await buildStage(setting);
     for (const [index, one] of waiting) {
-      stage ??= await buildStage(setting);
-      const { outcome, isUntouched } = await play(setting, stage, one);
+      const outcome = await play(setting, stage, one);
       results[index] = { say: one.say, reply: outcome.reply, ...grade(one, outcome) };
-      if (!isUntouched) stage = undefined;
     }
   }
 

@@ -1,10 +1,11 @@
 import isEqual from 'fast-deep-equal';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { type CollectionName, titleOf } from '@domain/collections';
 import { dayIn } from '@domain/rules/dates';
 import { toMajorText } from '@domain/rules/money';
 import type { FieldValues } from '@domain/schemas/action';
-import { listRecords } from '@server/services/store/records';
+import { created, listRecords, studioRef, tombstone } from '@server/services/store/records';
 import type { Case, Setting } from '@test/eval/case-file';
 
 /** Every collection that an action can write. */
@@ -66,4 +67,24 @@ export function changesBetween(before: StudioState, after: StudioState, setting:
     const op = before.has(key) ? (after.has(key) ? 'update' : 'delete') : 'create';
     return [{ in: collection, op, record: asInFile(record, titles, setting) }];
   });
+}
+
+/** Puts back each record that differs, and removes the actions that were made meanwhile. */
+export async function restoreState(
+  studioId: string,
+  before: StudioState,
+  after: StudioState,
+  actions: { id: string }[],
+) {
+  const refOf = (key: string) => getFirestore().doc(`${studioRef(studioId).path}/${key}`);
+  const batch = getFirestore().batch();
+
+  for (const key of after.keys()) if (!before.has(key)) batch.set(refOf(key), tombstone());
+  for (const [key, entry] of before) {
+    const { id: _id, createdAt, ...fields } = entry.record;
+    if (!isEqual(entry, after.get(key)))
+      batch.set(refOf(key), { ...fields, ...created(Number(createdAt)) });
+  }
+  for (const { id } of actions) batch.delete(refOf(`actions/${id}`));
+  await batch.commit();
 }

@@ -59,6 +59,9 @@ module.exports = defineConfig([
       'react/no-direct-mutation-state': 'off',
       'react/no-this-in-sfc': 'off',
       'react/require-render-return': 'off',
+      // The same check, without resolving each path.
+      'import/no-duplicates': 'off',
+      'no-duplicate-imports': 'error',
       // The compiler checks these, and far faster.
       'import/default': 'off',
       'import/export': 'off',

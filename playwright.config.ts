@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions, VIEWPORTS } from '@test/support/chromium';
+import { chromiumOptions, FAKE_MICROPHONE, VIEWPORTS } from '@test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -14,7 +14,8 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${process.env.LINTEL_PORT}`,
     actionTimeout: 20_000,
-    launchOptions: chromiumOptions(),
+    // A test with options of its own would need a new worker and browser.
+    launchOptions: chromiumOptions(FAKE_MICROPHONE),
     screenshot: 'only-on-failure',
   },
   // A test runs at both sizes, unless it is tagged with one. The phone also asks for less motion.

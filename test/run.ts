@@ -6,8 +6,8 @@ import { buildWebApp, runNode, runWithBackend, serveWebApp } from '@test/support
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 const [suite = 'all', ...args] = process.argv.slice(2);
-const suites = suite === 'all' ? ['rules', 'functions', 'e2e'] : [suite];
-const built = suites.includes('e2e') && buildWebApp().catch(exitWith);
+const runs = (name: string) => suite === 'all' || suite === name;
+const built = runs('e2e') && buildWebApp().catch(exitWith);
 
 runWithBackend(`test-${suite}`, async (ports) => {
   if (suite === 'serve') {
@@ -18,13 +18,13 @@ runWithBackend(`test-${suite}`, async (ports) => {
   }
 
   let hasPassed = true;
-  for (const name of suites) {
-    if (name === 'e2e') await Promise.all([built, serveWebApp(ports)]);
-    const runner =
-      name === 'e2e'
-        ? [require.resolve('@playwright/test/cli'), 'test']
-        : ['node_modules/.bin/vitest', 'run', `--project=${name}`];
-    hasPassed = (await runNode([...runner, ...args])) && hasPassed;
+  const projects = ['rules', 'functions'].filter(runs).map((name) => `--project=${name}`);
+  if (projects.length > 0)
+    hasPassed = await runNode(['node_modules/.bin/vitest', 'run', ...projects, ...args]);
+  if (built) {
+    await Promise.all([built, serveWebApp(ports)]);
+    hasPassed =
+      (await runNode([require.resolve('@playwright/test/cli'), 'test', ...args])) && hasPassed;
   }
 
   const missing = await missingIndexes(ports);

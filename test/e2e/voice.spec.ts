@@ -1,13 +1,9 @@
 import { rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 
 import { speakWithFlite } from '@dev/stand-ins/speech/flite';
 import { button, expect, field, signIn, test, text } from '@test/support/browser';
 import { holdMic, replies, send } from '@test/support/chat';
-import { chromiumOptions } from '@test/support/chromium';
-
-const QUESTION_FILE = join(tmpdir(), `lintel-question-${process.pid}.wav`);
+import { MICROPHONE_FILE } from '@test/support/chromium';
 
 /** The fake microphone plays from the moment that it opens, which is before the recorder starts. */
 function afterPause(wav) {
@@ -23,17 +19,10 @@ function afterPause(wav) {
   return padded;
 }
 
-test.use({
-  launchOptions: chromiumOptions([
-    '--use-fake-device-for-media-stream',
-    `--use-file-for-fake-audio-capture=${QUESTION_FILE}%noloop`,
-    '--deny-permission-prompts',
-  ]),
-});
 test.beforeAll(async () =>
-  writeFile(QUESTION_FILE, afterPause(await speakWithFlite('How many leads do I have?', 'rms'))),
+  writeFile(MICROPHONE_FILE, afterPause(await speakWithFlite('How many leads do I have?', 'rms'))),
 );
-test.afterAll(() => rm(QUESTION_FILE));
+test.afterAll(() => rm(MICROPHONE_FILE));
 
 test('acceptance 8: a denied microphone explains itself, and typing still works', async ({
   page,

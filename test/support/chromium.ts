@@ -1,9 +1,20 @@
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { findOnPath } from '@dev/stack/prerequisites';
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   tablet: { width: 1180, height: 820 },
 };
+
+/** What this worker's microphone plays. */
+export const MICROPHONE_FILE = join(tmpdir(), `lintel-microphone-${process.pid}.wav`);
+export const FAKE_MICROPHONE = [
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-audio-capture=${MICROPHONE_FILE}%noloop`,
+  '--deny-permission-prompts',
+];
 
 const DISABLED_FEATURES = [
   // Each new window would start pages for its address bar and a spare one: a quarter of a test's work.

@@ -15,15 +15,18 @@ export function createLocalPushGateway(tray: NotificationTray): PushGateway {
   const handlers = new Set<Parameters<PushGateway['onReceive']>[0]>();
   const announce = (event: 'arrived' | 'tapped') => (notification: PushNotification) =>
     handlers.forEach((handler) => handler(notification, event));
-  let isWatching = false;
+  let stopWatching: (() => void) | undefined;
   let hearsTaps = false;
 
   return {
     async register() {
       if (!(await tray.requestPermission())) return null;
-      if (!isWatching) watchNewNotifications(announce('arrived'));
-      isWatching = true;
+      stopWatching ??= watchNewNotifications(announce('arrived'));
       return `local-${Platform.OS}`;
+    },
+    async unregister() {
+      stopWatching?.();
+      stopWatching = undefined;
     },
     onReceive(handler) {
       handlers.add(handler);

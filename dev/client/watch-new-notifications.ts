@@ -24,7 +24,7 @@ function watchStudio(userId: string, studioId: string, onNew: OnNew) {
   });
 }
 
-/** Follows whoever is signed in, through all their studios, for as long as the app runs. */
+/** Follows whoever is signed in, through all their studios. Returns the function that stops it. */
 export function watchNewNotifications(onNew: OnNew) {
   let watched = '';
   let stops: (() => void)[] = [];
@@ -39,5 +39,6 @@ export function watchNewNotifications(onNew: OnNew) {
     stops = studioIds.map((studioId) => watchStudio(id, studioId, onNew));
   }
   follow();
-  useSessionStore.subscribe(follow);
+  const unsubscribe = useSessionStore.subscribe(follow);
+  return () => [unsubscribe, ...stops].forEach((stop) => stop());
 }

@@ -18,6 +18,12 @@ export function isOnline(state = useConnectionStore.getState()) {
   return state.hasNetwork && state.isServerReachable;
 }
 
+export function onReconnect(listener: () => void) {
+  useConnectionStore.subscribe((state, earlier) => {
+    if (isOnline(state) && !isOnline(earlier)) listener();
+  });
+}
+
 export function requireOnline() {
   if (!isOnline())
     throw new Refusal(

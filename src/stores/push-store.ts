@@ -14,9 +14,14 @@ export const usePushStore = create<{ status: PushStatus }>(() => ({ status: 'unk
 
 /** Asks for permission, and tells the server of this device. Returns whether it was allowed. */
 export async function turnPushOn(userId: string) {
-  const token = await appServices().pushGateway?.register();
+  const { pushGateway } = appServices();
+  const device = await loadValue<PushDevice>(DEVICE_KEY);
+  // The server may still hold the token for whoever was signed in here before.
+  if (!device) await pushGateway?.unregister();
+
+  const token = await pushGateway?.register();
   if (token) {
-    const id = (await loadValue<PushDevice>(DEVICE_KEY))?.id ?? newId();
+    const id = device?.id ?? newId();
     await saveValue(DEVICE_KEY, { id, isOff: false } satisfies PushDevice);
     await savePushToken(userId, id, token);
   }
@@ -44,4 +49,12 @@ export async function resumePush(userId: string) {
     console.warn('Could not register for push', error);
     usePushStore.setState({ status: 'unknown' });
   }
+}
+
+/** For a device that is signed out, and so cannot remove its token from the server. */
+export function endPush() {
+  usePushStore.setState({ status: 'unknown' });
+  appServices()
+    .pushGateway?.unregister()
+    .catch((error: unknown) => console.warn('Could not end push for this device', error));
 }

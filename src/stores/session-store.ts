@@ -12,9 +12,9 @@ import { watchDocument } from '@/services/copy/watch-document';
 import { afterPaint } from '@/services/device/after-paint';
 import { removeValues } from '@/services/device/saved-values';
 import { describeError } from '@/services/firebase/describe-error';
-import { isOnline, reportServerReachable } from '@/stores/connection-store';
+import { isOnline, onReconnect, reportServerReachable } from '@/stores/connection-store';
 import { formDrafts } from '@/stores/form-drafts';
-import { turnPushOff, usePushStore } from '@/stores/push-store';
+import { endPush, turnPushOff } from '@/stores/push-store';
 import { closeStudio, forgetStudio, openStudio } from '@/stores/studio-sync';
 import { type UserProfile, userSchema } from '@domain/schemas/studio';
 
@@ -76,7 +76,7 @@ async function endSession() {
   useSessionStore.setState({ ...NO_SESSION, isRestoring: false });
   closeStudio();
   formDrafts.clear();
-  usePushStore.setState({ status: 'unknown' });
+  endPush();
   reportServerReachable(true);
   await removeValues('');
 }
@@ -103,6 +103,10 @@ async function showLastSession() {
 export async function startSession() {
   await holdAuthUntil(showLastSession());
   watchAccount((account) => void followAccount(account));
+  onReconnect(() => {
+    const { account, isRestoring } = useSessionStore.getState();
+    if (!account && !isRestoring) endPush();
+  });
 }
 
 export function retryProfile() {

@@ -9,7 +9,7 @@ import { syncCollection } from '@/services/copy/sync-collection';
 import { watchDocument } from '@/services/copy/watch-document';
 import { removeValues, studioKeyPrefix } from '@/services/device/saved-values';
 import { describeError } from '@/services/firebase/describe-error';
-import { isOnline, useConnectionStore } from '@/stores/connection-store';
+import { onReconnect } from '@/stores/connection-store';
 import { collectionState, NO_COPY, updateCollection, useCopyStore } from '@/stores/copy-store';
 import { forgetListed } from '@/stores/listed-records';
 import { WHOLE_COLLECTIONS, type WholeCollection } from '@domain/collections';
@@ -173,6 +173,6 @@ export function retrySync() {
   if (userId && studioId) void startSync(userId, studioId);
 }
 
-useConnectionStore.subscribe((state, earlier) => {
-  if (isOnline(state) && !isOnline(earlier) && useCopyStore.getState().error) retrySync();
+onReconnect(() => {
+  if (useCopyStore.getState().error) retrySync();
 });

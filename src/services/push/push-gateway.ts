@@ -5,6 +5,8 @@ export type PushNotification = Pick<StudioNotification, 'id' | 'title' | 'body' 
 export type PushGateway = {
   /** Asks for permission. Null where it is refused. */
   register(): Promise<string | null>;
+  /** Makes this device's token useless, if it has one. It may fail offline, and is then called again. */
+  unregister(): Promise<void>;
   /** Tells of a notification that arrives or is tapped. Returns the function that stops it. */
   onReceive(
     handler: (notification: PushNotification, event: 'arrived' | 'tapped') => void,

@@ -19,6 +19,8 @@ export const HISTORY_MAX_CHARS = 6000;
 /** The text of all the documents on one message, as the model gets it. */
 export const ATTACHED_TEXT_MAX_CHARS = 12_000;
 export const ATTACHED_PDF_MAX_PAGES = 40;
+export const ATTACHED_PDF_MAX_READ_MS = 10_000;
+export const ATTACHED_PDF_MAX_MEMORY_BYTES = 300 * 1024 * 1024;
 /** Of its XML, which the reader holds as a tree many times that size. Pictures do not count. */
 export const ATTACHED_DOCX_MAX_UNPACKED_BYTES = 8 * 1024 * 1024;
 export const ATTACHED_PHOTO_SIDE_PX = 1024;

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { constants, deflateSync } from 'node:zlib';
 
 import { strToU8, zipSync } from 'fflate';
 import PdfDocument from 'pdfkit';
@@ -24,6 +25,17 @@ beforeAll(async () => {
 
 function pdfOf(words) {
   const pdf = new PdfDocument().text(words);
+  pdf.end();
+  return buffer(pdf);
+}
+
+/** A megabyte, whose one page unpacks to a gigabyte of spaces. */
+function swollenPdf() {
+  const packed = deflateSync(Buffer.alloc(2 ** 20, ' '), { finishFlush: constants.Z_FULL_FLUSH });
+  const pdf = new PdfDocument({ compress: false });
+  const content = pdf.ref({ Filter: 'FlateDecode' });
+  content.end(Buffer.concat([packed, ...Array(1023).fill(packed.subarray(2))]));
+  pdf.page.dictionary.data.Contents = content;
   pdf.end();
   return buffer(pdf);
 }
@@ -69,7 +81,7 @@ test('a long document is cut, a broken one is named, and a colleague’s file is
   expect(sent[0]).not.toContain('secret');
 });
 
-test('a DOCX that expands hugely is not read, whatever size it claims', async () => {
+test('a DOCX or PDF that expands hugely is not read, whatever size it claims', async () => {
   const honest = Buffer.from(docxOf('x'.repeat(ATTACHED_DOCX_MAX_UNPACKED_BYTES)));
   const lying = Buffer.from(honest);
   lying.writeUInt32LE(50, lying.lastIndexOf('PK\x01\x02') + 24);
@@ -77,9 +89,10 @@ test('a DOCX that expands hugely is not read, whatever size it claims', async ()
   const { sent } = await showToModel([
     await studio.upload(studio.owner, 'honest.docx', 'application/zip', honest),
     await studio.upload(studio.owner, 'lying.docx', 'application/zip', lying),
+    await studio.upload(studio.owner, 'swollen.pdf', 'application/pdf', await swollenPdf()),
   ]);
 
-  expect(sent[0].match(/could not be read/g)).toHaveLength(2);
+  expect(sent[0].match(/could not be read/g)).toHaveLength(3);
 });
 
 test('a model that takes no photos answers without them, and the reply says so', async () => {

@@ -1,25 +1,10 @@
-import { ATTACHED_DOCX_MAX_UNPACKED_BYTES, ATTACHED_PDF_MAX_PAGES } from '@domain/limits/assistant';
+import { ATTACHED_DOCX_MAX_UNPACKED_BYTES } from '@domain/limits/assistant';
 import type { StoredFile } from '@domain/schemas/fields';
+import { readPdf } from '@server/services/assistant/loop/pdf-text';
 
 type Reader = (bytes: Uint8Array, maxChars: number) => Promise<string>;
 
 const MOST_BYTES_PER_CHAR = 4;
-
-const readPdf: Reader = async (bytes, maxChars) => {
-  const { getDocumentProxy } = await import('unpdf');
-  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
-  try {
-    let text = '';
-    const lastPage = Math.min(pdf.numPages, ATTACHED_PDF_MAX_PAGES);
-    for (let page = 1; page <= lastPage && text.length <= maxChars; page += 1) {
-      const { items } = await (await pdf.getPage(page)).getTextContent();
-      text += `${items.map((item) => ('str' in item ? item.str : '')).join(' ')}\n`;
-    }
-    return text;
-  } finally {
-    await pdf.loadingTask.destroy();
-  }
-};
 
 const readDocx: Reader = async (bytes) => {
   const { unpackXml } = await import('@server/services/media/unpack-xml');

@@ -199,8 +199,9 @@ test('text shows while it streams, and Stop keeps it and its cards and ends the 
 test('Retry finishes a failed reply without doing its work twice', async () => {
   const studio = await createAssistantStudio();
   const adds = calls(['createRecords', NEW_LEAD]);
-  const { compose, answer, replyTo, context, conversationId } = await talkTo(
-    [adds, refuses(500, 'crashed'), adds, says('Added.')],
+  const rewords = calls(['createRecords', { ...NEW_LEAD, records: [{ name: 'The Boat House' }] }]);
+  const { compose, answer, replyTo, context, conversationId, requests } = await talkTo(
+    [adds, refuses(500, 'crashed'), rewords, adds, says('Added.')],
     { studio },
   );
   const message = compose(FOR_THE_MODEL);
@@ -214,9 +215,14 @@ test('Retry finishes a failed reply without doing its work twice', async () => {
     state: 'done',
     error: null,
     text: 'Added.',
-    actionIds,
+    actionIds: [...actionIds, expect.any(String)],
   });
-  expect(await studio.list('actions')).toHaveLength(1);
+  expect(requests.at(-1).messages[0].content).toMatch(/Already executed.*Boathouse/);
+  expect(await studio.list('leads')).toHaveLength(2);
+  expect((await studio.list('actions')).map((action) => action.state).sort()).toEqual([
+    'executed',
+    'proposed',
+  ]);
 });
 
 test('a draft comes from the model with no tools, or is null without one', async () => {

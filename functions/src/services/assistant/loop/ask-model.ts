@@ -1,5 +1,6 @@
 import type { ModelMessage } from 'ai';
 
+import { replyIdFor } from '@domain/schemas/conversations';
 import type { ChatModel } from '@server/ports/model';
 import { attachmentParts } from '@server/services/assistant/loop/attachment-parts';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@server/services/assistant/loop/model-prompt';
 import { ModelFailure, streamModel } from '@server/services/assistant/loop/stream-model';
 import { createToolSet } from '@server/services/assistant/loop/tool-set';
+import { findReplyActions } from '@server/services/assistant/reply/reply-document';
 import type { Turn } from '@server/services/assistant/turn';
 import { paragraphs } from '@server/services/assistant/wording/markdown';
 
@@ -17,12 +19,20 @@ const NO_PHOTOS_NOTE = 'The language model did not accept the photos, so it has 
 
 /** Where the server refuses the request, asks again without the photos, then without the history. */
 export async function askModel(turn: Turn, chatModel: ChatModel, onText: (text: string) => void) {
-  const [model, attached] = await Promise.all([chatModel.load(), attachmentParts(turn)]);
-  const words = { type: 'text' as const, text: userText(turn, turn.message) };
+  const { studio, conversation, message } = turn;
+  const place = { studioId: studio.id, conversationId: conversation.id };
+  const [model, attached, earlier] = await Promise.all([
+    chatModel.load(),
+    attachmentParts(turn),
+    findReplyActions(place, replyIdFor(message.id)),
+  ]);
+  // On a retry, a model may ask again in other words for what it has already done.
+  const autonomy = earlier.length > 0 ? 'ask_all' : studio.autonomy;
+  const words = { type: 'text' as const, text: userText(turn, message) };
   const run = {
     model,
-    system: systemPrompt(turn),
-    tools: createToolSet(turn),
+    system: systemPrompt(turn, earlier),
+    tools: createToolSet({ ...turn, studio: { ...studio, autonomy } }),
     timeoutMs: chatModel.timeoutMs,
     signal: turn.signal,
     onText,

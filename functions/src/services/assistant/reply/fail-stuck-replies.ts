@@ -1,23 +1,18 @@
 import { type DocumentReference, getFirestore } from 'firebase-admin/firestore';
 
 import { REPLY_MAX_SEC } from '@domain/limits/assistant';
-import { endReply } from '@server/services/assistant/reply/reply-document';
-import { listRecords } from '@server/services/store/records';
+import { endReply, findReplyActions } from '@server/services/assistant/reply/reply-document';
 
 const SWEPT_MAX_REPLIES = 200;
 
 /** A worker lists its actions only as it ends, and what it did before dying still needs its cards. */
 async function failReply(ref: DocumentReference) {
-  const [, id = '', , conversationId] = ref.path.split('/');
-  const actions = await listRecords({ studio: { id } }, 'actions', (query) =>
-    query.where('messageId', '==', ref.id),
-  );
+  const [, studioId = '', , conversationId = ''] = ref.path.split('/');
+  const actions = await findReplyActions({ studioId, conversationId }, ref.id);
   await endReply(ref, {
     state: 'failed',
     error: 'The server stopped before this reply was finished.',
-    actionIds: actions.flatMap((action) =>
-      action.conversationId === conversationId ? action.id : [],
-    ),
+    actionIds: actions.map(({ id }) => id),
   });
 }
 

@@ -4,7 +4,7 @@ import { type DocumentReference, GrpcStatus } from 'firebase-admin/firestore';
 
 import { type Message, replyIdFor } from '@domain/schemas/conversations';
 import { commitOptimistically } from '@server/services/store/commit-optimistically';
-import { collectionRef, created, touched } from '@server/services/store/records';
+import { collectionRef, created, listRecords, touched } from '@server/services/store/records';
 
 export type Place = { studioId: string; conversationId: string };
 
@@ -22,6 +22,14 @@ export function nullIfOvertaken(error: unknown) {
 
 export function replyRef({ studioId, conversationId }: Place, messageId: string) {
   return collectionRef(studioId, 'messages', conversationId).doc(replyIdFor(messageId));
+}
+
+/** What every attempt at a reply has asked for so far. */
+export async function findReplyActions({ studioId, conversationId }: Place, replyId: string) {
+  const actions = await listRecords({ studio: { id: studioId } }, 'actions', (query) =>
+    query.where('messageId', '==', replyId),
+  );
+  return actions.filter((action) => action.conversationId === conversationId);
 }
 
 /** An empty reply, dated just after its message. `attempt` tells its worker from a later one. */

@@ -179,6 +179,18 @@ test('a workbook opens at its likeliest sheet, or the chosen one', async () => {
   expect(await contactsOf(file, { sheet: 'Suppliers' })).toMatchObject([{ name: 'Brick Ltd' }]);
 });
 
+test("a cell's text is not taken for its place", async () => {
+  const notes = 'Bay window, r = "2 m" or r="ZZZ9999999"';
+  const file = workbook({
+    A: [
+      ['Name', 'Notes'],
+      ['Zoë Vidal', notes],
+    ],
+  });
+
+  expect(await contactsOf(file)).toMatchObject([{ notes }]);
+});
+
 test.each([
   ['is empty', () => 'Name,Email\n', /no rows/],
   ['is too large', () => Buffer.alloc(IMPORT_MAX_BYTES + 1), /larger than 10 MB/],
@@ -197,6 +209,12 @@ test.each([
     () => workbook({ A: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
     /too large once opened/,
   ],
+  [
+    'hides that behind a prefix',
+    () => workbook({ A: '<row x:r="1048576"><c x:r="XFD1048576"><v>1</v></c></row>' }),
+    /too large once opened/,
+  ],
+  ['numbers a row 1e9', () => workbook({ A: '<row r="1e9"/>' }), /damaged/],
 ])('a file that %s is refused whole', async (_kind, file, reason) => {
   await expect(read(file())).rejects.toThrow(reason);
 });

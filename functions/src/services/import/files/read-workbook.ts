@@ -1,23 +1,37 @@
 import { strFromU8, type Unzipped, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
+import { Parser } from 'saxen';
 
 import { WORKBOOK_MAX_CELLS, WORKBOOK_MAX_UNPACKED_BYTES } from '@domain/limits/import';
 import { type Sheet, toSheetRow, unreadable } from '@server/services/import/files/sheet';
 import { unpackXml } from '@server/services/media/unpack-xml';
 
 const TOO_LARGE = 'This workbook is too large once opened. Save the sheet that you need as CSV.';
-/** The place of a row, "12", or of a cell, "AB12". Whatever else follows is no place at all. */
-const PLACE = /\sr\s*=\s*["']([A-Z]*)(\d*)([^"']?)/g;
+/** The place of a row, "12", or of a cell, "AB12". */
+const PLACE = /^([A-Z]*)(\d*)$/;
 
+const withoutPrefix = (name: string) => name.slice(name.indexOf(':') + 1);
+
+/** Parses as the workbook's reader does, so that both see the same rows and cells. */
 function cellsSpanned(xml: string) {
   let [lastRow, lastCellRow, lastColumn] = [0, 0, 0];
-  for (const [, letters = '', digits, stray] of xml.matchAll(PLACE)) {
-    if (stray) return Infinity;
+
+  function reach(place: string) {
+    const [, letters, digits] = PLACE.exec(place) ?? [];
+    if (letters === undefined) throw new Error('A cell or row has no proper place');
     const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
     lastColumn = Math.max(lastColumn, column);
     lastRow = Math.max(lastRow, Number(digits));
-    if (letters) lastCellRow = lastRow;
+    if (letters) lastCellRow = Math.max(lastRow, 1);
   }
+
+  new Parser()
+    .on('openTag', (tag, attributes) => {
+      if (!['row', 'c'].includes(withoutPrefix(tag))) return;
+      for (const [name, value] of Object.entries(attributes()))
+        if (withoutPrefix(name) === 'r') reach(value);
+    })
+    .parse(xml);
   return lastRow + lastCellRow * lastColumn;
 }
 

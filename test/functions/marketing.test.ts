@@ -11,6 +11,7 @@ import { approvePiece } from '@server/services/marketing/approve-piece';
 import { draftCaption } from '@server/services/marketing/draft-caption';
 import { layOutPiece } from '@server/services/marketing/lay-out-piece';
 import { studioRef } from '@server/services/store/records';
+import { openDirectChat } from '@test/support/direct-chat';
 import { addPicture, mediaOf } from '@test/support/marketing';
 import { createStudio } from '@test/support/studio';
 
@@ -96,6 +97,21 @@ test('a member asks, an owner approves, and each slide becomes a JPEG in order',
   await studio.member.call('markPiecePublished', { pieceId });
   expect(await reload(piece)).toMatchObject({ state: 'published', files });
   expect(await noticesOf(piece)).toHaveLength(2);
+});
+
+test('the assistant tells only a studio owner of a piece that waits, and not once it is edited', async () => {
+  const piece = await addPiece({ title: 'Spring launch' });
+  await studio.member.call('requestPieceApproval', { pieceId: piece.id });
+  const { ports } = await studio.contextOf(studio.owner);
+  async function waitingFor({ id }) {
+    const chat = await openDirectChat(ports, studio.id, id);
+    return (await chat.ask('Is there anything for me to approve?')).text;
+  }
+
+  expect(await waitingFor(studio.owner)).toMatch(/Spring launch.*asked by Milo Grant/);
+  expect(await waitingFor(studio.member)).toMatch(/^Nothing/);
+  await edit(piece, { caption: 'Second thoughts' });
+  expect(await waitingFor(studio.owner)).not.toContain('Spring launch');
 });
 
 test('an owner sends a waiting piece back once, with a note, but not an approved one', async () => {

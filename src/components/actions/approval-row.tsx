@@ -1,9 +1,9 @@
 import { ActionRow } from '@/components/actions/action-row';
 import { RowCard } from '@/components/ui/row-card';
-import type { ApprovalRequest } from '@/hooks/actions/use-approvals';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
+import type { ApprovalRequest } from '@domain/queries/approvals';
 import { formatMoment } from '@domain/rules/dates';
 import { joinFacts, sentenceCase } from '@domain/rules/words';
 import type { Piece } from '@domain/schemas/marketing';

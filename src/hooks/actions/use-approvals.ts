@@ -1,10 +1,7 @@
 import { usePendingActions } from '@/hooks/actions/use-pending-actions';
 import { usePagedRecords } from '@/hooks/use-paged-records';
 import { useStudio } from '@/hooks/use-studio';
-import type { Action } from '@domain/schemas/action';
-import type { Piece } from '@domain/schemas/marketing';
-
-export type ApprovalRequest = Action | Piece;
+import { type ApprovalRequest, requestsToApprove } from '@domain/queries/approvals';
 
 const newestFirst = (requests: ApprovalRequest[]) =>
   requests.sort((a, b) => b.updatedAt - a.updatedAt);
@@ -18,10 +15,11 @@ export function useApprovals() {
   const pieces = asked.records.filter(
     (piece) => piece.awaitsApproval && (isStudioOwner || piece.ownerId === me.id),
   );
+  const records = newestFirst([...actions.records, ...pieces]);
 
   return {
-    records: newestFirst([...actions.records, ...pieces]),
-    mine: newestFirst([...actions.mine, ...(isStudioOwner ? pieces : [])]),
+    records,
+    mine: requestsToApprove(records, me),
     load: actions.load,
     loadMore() {
       actions.loadMore();

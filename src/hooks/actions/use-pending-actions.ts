@@ -3,10 +3,10 @@ import { useStudio } from '@/hooks/use-studio';
 
 const PENDING_PAGE_SIZE = 100;
 
-/** The proposals that the user can see. `mine` are those that they can approve. */
+/** The proposals that the user can see. */
 export function usePendingActions() {
   const { me } = useStudio();
-  const page = usePagedRecords(
+  return usePagedRecords(
     'actions',
     {
       where: [
@@ -16,5 +16,4 @@ export function usePendingActions() {
     },
     PENDING_PAGE_SIZE,
   );
-  return { ...page, mine: page.records.filter((action) => action.approverIds.includes(me.id)) };
 }

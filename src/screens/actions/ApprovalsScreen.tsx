@@ -5,13 +5,14 @@ import { RecordList } from '@/components/layout/record-list';
 import { Screen } from '@/components/layout/screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Segmented } from '@/components/ui/segmented';
-import { type ApprovalRequest, useApprovals } from '@/hooks/actions/use-approvals';
+import { useApprovals } from '@/hooks/actions/use-approvals';
 import { useNow } from '@/hooks/use-now';
 import { usePagedRecords } from '@/hooks/use-paged-records';
 import { useStudio } from '@/hooks/use-studio';
 import { useStudioRoute } from '@/hooks/use-studio-route';
 import { useViewState } from '@/hooks/use-view-state';
 import { optionsOf } from '@/utils/options';
+import type { ApprovalRequest } from '@domain/queries/approvals';
 
 const EMPTY_MESSAGES = {
   waiting: 'Nothing is waiting for approval.',

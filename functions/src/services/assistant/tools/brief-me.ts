@@ -6,7 +6,7 @@ import { weekOf } from '@domain/rules/dates';
 import { countOf, firstName } from '@domain/rules/words';
 import type { Deadline } from '@domain/schemas/projects';
 import { selectLeads } from '@server/services/assistant/records/selections';
-import { findWaitingActions } from '@server/services/assistant/records/waiting-actions';
+import { findWaitingRequests } from '@server/services/assistant/records/waiting-requests';
 import { defineTool } from '@server/services/assistant/tools/tool';
 import { bullets, escapeMarkdown, paragraphs } from '@server/services/assistant/wording/markdown';
 import { deadlineLine, leadLine } from '@server/services/assistant/wording/record-lines';
@@ -28,7 +28,7 @@ export const briefMe = defineTool({
       records.of('deadlines'),
       records.of('projects'),
       records.of('leads'),
-      findWaitingActions(turn),
+      findWaitingRequests(turn),
     ]);
     const dueLine = (deadline: Deadline) => deadlineLine(turn, deadline, projects);
 

@@ -1,22 +1,28 @@
 import { z } from 'zod';
 
+import type { ApprovalRequest } from '@domain/queries/approvals';
 import { CREDIT_COSTS } from '@domain/rules/credits';
 import { countOf, joinFacts } from '@domain/rules/words';
 import type { Action } from '@domain/schemas/action';
-import { findWaitingActions } from '@server/services/assistant/records/waiting-actions';
+import { findWaitingRequests } from '@server/services/assistant/records/waiting-requests';
 import { defineTool } from '@server/services/assistant/tools/tool';
 import type { Turn } from '@server/services/assistant/turn';
 import { bullets, linkTo, paragraphs } from '@server/services/assistant/wording/markdown';
 import { memberName, sayDay } from '@server/services/assistant/wording/record-lines';
 
 /** A title is said aloud only where everybody in the conversation may read its action. */
-function actionLine(turn: Turn, action: Action) {
+function actionLink(turn: Turn, action: Action) {
   const isShared = turn.conversation.participantIds.every((id) => action.readerIds.includes(id));
   const label = isShared && !action.ownersOnly ? action.title : 'A private request';
-  return joinFacts(
-    linkTo(turn, 'actions', action, label),
-    `asked by ${memberName(turn, action.requesterId)}`,
-  );
+  return linkTo(turn, 'actions', action, label);
+}
+
+function requestLine(turn: Turn, request: ApprovalRequest) {
+  const [link, askerId] =
+    'requesterId' in request
+      ? [actionLink(turn, request), request.requesterId]
+      : [linkTo(turn, 'marketingPieces', request), request.ownerId];
+  return joinFacts(link, `asked by ${memberName(turn, askerId)}`);
 }
 
 const TOPICS = {
@@ -34,11 +40,11 @@ const TOPICS = {
     );
   },
   async approvals(turn: Turn) {
-    const waiting = await findWaitingActions(turn);
+    const waiting = await findWaitingRequests(turn);
     if (waiting.length === 0) return 'Nothing is waiting for your approval.';
     return paragraphs(
       `You have ${countOf(waiting.length, 'request')} waiting for your approval.`,
-      bullets(waiting, (action) => actionLine(turn, action)),
+      bullets(waiting, (request) => requestLine(turn, request)),
     );
   },
 };

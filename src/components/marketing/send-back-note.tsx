@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/notice';
-import { useNotifications } from '@/hooks/notifications/use-notifications';
+import { useLatestNotification } from '@/hooks/notifications/use-notifications';
 import { useStudio } from '@/hooks/use-studio';
 import { recordPath } from '@domain/contracts/paths';
 
@@ -8,7 +8,7 @@ type SendBackNoteProps = { pieceId: string };
 /** What the approver asked for, which only its notification holds. */
 export function SendBackNote({ pieceId }: SendBackNoteProps) {
   const path = recordPath(useStudio().studio.id, 'marketingPieces', pieceId);
-  const latest = useNotifications('all').records.find(({ targetPath }) => targetPath === path);
+  const latest = useLatestNotification(path);
   if (latest?.type !== 'changed') return null;
 
   return (

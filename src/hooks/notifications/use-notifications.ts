@@ -10,15 +10,19 @@ const FILTERS = { all: [], unread: [['read', '==', false]] } satisfies Record<
   PageQuery['where']
 >;
 
-export function useNotifications(view: keyof typeof FILTERS, pageSize?: number) {
+function useOwnNotifications(where: PageQuery['where'] = [], pageSize?: number) {
   const { me } = useStudio();
-  return usePagedRecords(
-    'notifications',
-    { where: [['userId', '==', me.id], ...FILTERS[view]] },
-    pageSize,
-  );
+  return usePagedRecords('notifications', { where: [['userId', '==', me.id], ...where] }, pageSize);
+}
+
+export function useNotifications(view: keyof typeof FILTERS) {
+  return useOwnNotifications(FILTERS[view]);
+}
+
+export function useLatestNotification(targetPath: string) {
+  return useOwnNotifications([['targetPath', '==', targetPath]], 1).records[0];
 }
 
 export function useNewestUnread() {
-  return useNotifications('unread', NEWEST_UNREAD_COUNT).records;
+  return useOwnNotifications(FILTERS.unread, NEWEST_UNREAD_COUNT).records;
 }

@@ -8,6 +8,8 @@ export type LoadState = {
   error: string | null;
   retry: () => void;
   progress?: number;
+  /** When the server worked out figures that cannot be refreshed now. */
+  asOf?: string;
 };
 
 /** A whole collection, from the device's copy, in no order. */

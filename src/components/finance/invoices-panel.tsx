@@ -6,6 +6,7 @@ import { PagedList } from '@/components/finance/paged-list';
 import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { EmptyState } from '@/components/ui/empty-state';
+import { AsOf } from '@/components/ui/loaded';
 import { useKpis } from '@/hooks/finance/use-kpis';
 import { useGo } from '@/hooks/use-go';
 import { useStudio } from '@/hooks/use-studio';
@@ -43,7 +44,7 @@ export function InvoicesPanel() {
   const { today } = useStudio();
   const go = useGo();
   const [filter, setFilter] = useViewState<FilterName>('management/invoices', 'all');
-  const { report } = useKpis();
+  const { report, load } = useKpis();
   const selectedId = useStudioRoute()[2];
 
   return (
@@ -60,7 +61,12 @@ export function InvoicesPanel() {
       <PagedList
         collection="invoices"
         query={FILTERS[filter].query(today)}
-        header={<OwedTiles unpaid={report?.unpaid} chosen={filter} onChoose={setFilter} />}
+        header={
+          <View className="gap-2">
+            <AsOf load={load} />
+            <OwedTiles unpaid={report?.unpaid} chosen={filter} onChoose={setFilter} />
+          </View>
+        }
         renderRow={(invoice) => (
           <InvoiceRow invoice={invoice} isSelected={invoice.id === selectedId} />
         )}

@@ -10,12 +10,24 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import type { LoadState } from '@/hooks/use-records';
 import { countOf } from '@domain/rules/words';
 
+type AsOfProps = { load: LoadState };
+
+export function AsOf({ load }: AsOfProps) {
+  return load.asOf ? <Text variant="caption">Last updated: {load.asOf}</Text> : null;
+}
+
 type LoadedProps = { load: LoadState; skeletonRows?: number; children?: ReactNode };
 
 /** Its children once the data is there, and until then why it is not. */
 export function Loaded({ load, skeletonRows, children }: LoadedProps) {
   const isOnline = useIsOnline();
-  if (load.isLoaded) return children;
+  if (load.isLoaded)
+    return (
+      <>
+        <AsOf load={load} />
+        {children}
+      </>
+    );
   if (!isOnline)
     return (
       <EmptyState

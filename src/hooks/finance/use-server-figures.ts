@@ -7,6 +7,7 @@ import { watchWrites } from '@/services/finance/watch-writes';
 import { call } from '@/stores/server-calls';
 import type { CollectionName } from '@domain/collections';
 import type { CallInput, CallOutput } from '@domain/contracts/calls';
+import { formatMoment } from '@domain/rules/dates';
 
 /** Panes that open together, or hear of the same write, ask within this time and share one call. */
 const SHARE_WINDOW_MS = 5;
@@ -25,19 +26,21 @@ function callShared<T>(key: string, send: () => Promise<T>) {
 
 /**
  * Figures that the server works out. They are asked for whenever the screen comes into view and
- * after each write to `sources`. The last answer shows meanwhile, and offline.
+ * after each write to `sources`. The last answer shows meanwhile, and offline with its age.
  */
 export function useServerFigures<N extends 'kpis' | 'feeReports'>(
   name: N,
   input: CallInput<N>,
   sources: CollectionName[],
 ) {
-  const { studio } = useStudio();
+  const { studio, today } = useStudio();
   const isFocused = useIsFocused();
-  const isActive = useIsOnline() && isFocused;
-  const key = `${name}/${JSON.stringify(input)}`;
+  const isOnline = useIsOnline();
+  const isActive = isOnline && isFocused;
+  const key = `figures/${name}/${JSON.stringify(input)}`;
 
-  return useLiveValue<CallOutput<N>>(key, Number(isActive), ({ show, keep, onError }) => {
+  type Answer = { figures: CallOutput<N>; atMs: number };
+  const { value, load } = useLiveValue<Answer>(key, Number(isActive), ({ show, keep, onError }) => {
     if (!isActive) return () => {};
 
     let latest: Promise<unknown> | null = null;
@@ -47,8 +50,9 @@ export function useServerFigures<N extends 'kpis' | 'feeReports'>(
       asked.then(
         (figures) => {
           if (asked !== latest) return;
-          show(figures);
-          keep(figures);
+          const answer = { figures, atMs: Date.now() };
+          show(answer);
+          keep(answer);
         },
         (error: Error) => asked === latest && onError(error),
       );
@@ -63,4 +67,7 @@ export function useServerFigures<N extends 'kpis' | 'feeReports'>(
       for (const stop of stops) stop();
     };
   });
+
+  const asOf = value && !isOnline ? formatMoment(studio.timeZone, value.atMs, today) : undefined;
+  return { value: value?.figures, load: { ...load, asOf } };
 }

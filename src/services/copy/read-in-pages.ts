@@ -16,7 +16,10 @@ import type { StoredDocument } from '@domain/stored-record';
 
 const PAGE_SIZE = 200;
 
-type Reading = { path: string; signal: AbortSignal; onPage: (page: StoredDocument[]) => void };
+/** From the listener or from a page. `get` spares converting the whole document. */
+export type ReadDocument = StoredDocument & { get(field: string): unknown };
+
+type Reading = { path: string; signal: AbortSignal; onPage: (page: ReadDocument[]) => void };
 
 async function readInPages({ path, signal, onPage }: Reading, ...constraints: QueryConstraint[]) {
   const first = query(collection(firebase().liteDb, path), ...constraints, limit(PAGE_SIZE));

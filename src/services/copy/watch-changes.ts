@@ -8,9 +8,8 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { readChanged } from '@/services/copy/read-in-pages';
+import { readChanged, type ReadDocument } from '@/services/copy/read-in-pages';
 import { firebase } from '@/services/firebase/client';
-import type { StoredDocument } from '@domain/stored-record';
 
 /** A listener that took in a whole import would hold up the screen for seconds. */
 const HEARD_MAX = 200;
@@ -22,13 +21,13 @@ type ChangeWatch = {
   sinceMs: number;
   signal: AbortSignal;
   /** Only what the server has confirmed. */
-  onPage: (documents: StoredDocument[]) => void;
+  onPage: (documents: ReadDocument[]) => void;
   /** Once every change since `sinceMs` has been handed over, and after each later one. */
   onCaughtUp: () => void;
 };
 
-function writtenAt(document: StoredDocument) {
-  return (document.data()?.updatedAt as Timestamp | null)?.toMillis() ?? 0;
+function writtenAt(document: ReadDocument) {
+  return (document.get('updatedAt') as Timestamp | null)?.toMillis() ?? 0;
 }
 
 /** Listens to a collection's latest changes until `signal` aborts, and reads a burst of them in pages. */
@@ -45,13 +44,13 @@ export function watchChanges({ path, sinceMs, signal, onPage, onCaughtUp }: Chan
   const writeTimes = new Map<string, number>();
 
   /** Pages and the listener overtake each other, so either may bring a version that is out of date. */
-  function isLatest(document: StoredDocument) {
+  function isLatest(document: ReadDocument) {
     const writtenMs = writtenAt(document);
     if (hasPaged && writtenMs < (writeTimes.get(document.id) ?? 0)) return false;
     writeTimes.set(document.id, writtenMs);
     return true;
   }
-  const handOver = (documents: StoredDocument[]) => onPage(documents.filter(isLatest));
+  const handOver = (documents: ReadDocument[]) => onPage(documents.filter(isLatest));
 
   function readBurst(upToMs: number) {
     hasPaged = true;

@@ -2,6 +2,7 @@ import { Refusal } from '@domain/contracts/errors';
 
 const UNREACHABLE = 'Lintel could not be reached. Check your connection and try again.';
 const NO_PROPER_ANSWER = 'The server did not answer properly. Check your connection and try again.';
+export const TOO_SLOW = 'The server took too long to answer. Try again.';
 const WRONG_CREDENTIALS = 'Wrong email or password.';
 
 const MESSAGES: Record<string, string> = {
@@ -22,7 +23,7 @@ const MESSAGES: Record<string, string> = {
   unknown: NO_PROPER_ANSWER,
   'functions/internal': NO_PROPER_ANSWER,
   'functions/unavailable': UNREACHABLE,
-  'functions/deadline-exceeded': 'The server took too long to answer. Try again.',
+  'functions/deadline-exceeded': TOO_SLOW,
 };
 
 /** Any failure as a sentence for the user. */

@@ -46,6 +46,7 @@ export async function answerMessage(
       { ...past, message, conversation },
       createReplyWriter(place, message, replacedAt),
     );
-  await Promise.race([answering, delay(PREVIEW_DELAY_MS)]);
-  await Promise.all([answering, previewMessage(context, conversationId, message)]);
+  const isPreviewed = await Promise.race([answering, delay(PREVIEW_DELAY_MS)]);
+  if (!isPreviewed)
+    await Promise.all([answering, previewMessage(context, conversationId, message)]);
 }

@@ -45,7 +45,7 @@ async function tellOfFinishedTask(turn: Turn, text: string) {
   await batch.commit();
 }
 
-/** Runs the turn and ends its reply as done or failed. */
+/** Runs the turn and ends its reply as done or failed. True where it became the preview. */
 export async function writeReply(
   context: StudioContext,
   { memory, ...asked }: Asked,
@@ -69,11 +69,12 @@ export async function writeReply(
       : undefined;
 
   const isWritten = await finish({ ...ending, memory: draft.memory }, cards);
-  if (isWritten && ending.state === 'done') {
-    await Promise.all([
-      speakReply(context, conversation.id, message),
-      previewReply(context, conversation.id, message, ending.text),
-      tellOfFinishedTask(turn, ending.text),
-    ]);
-  }
+  if (!isWritten || ending.state !== 'done') return false;
+
+  await Promise.all([
+    speakReply(context, conversation.id, message),
+    previewReply(context, conversation.id, message, ending.text),
+    tellOfFinishedTask(turn, ending.text),
+  ]);
+  return true;
 }

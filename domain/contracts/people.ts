@@ -33,6 +33,8 @@ export const peopleCalls = {
 
   /** For an address that has an invite already, it sends that again with a new end date. */
   sendInvite: defineCall<{ isMailed: boolean }>()('owner', inviteFields),
+  /** Refuses where an invite could only be saved, and not mailed. */
+  checkInviteMail: defineCall()('owner', nothing),
   revokeInvite: defineCall()('owner', z.object({ inviteId: idField })),
   listMyInvites: defineCall<WaitingInvite[]>()('user', nothing),
   acceptInvite: defineCall()('user', studioRef),

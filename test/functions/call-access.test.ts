@@ -22,7 +22,7 @@ const TABLE = [
   {
     users: ['studioOwner'],
     calls: `setAutonomy updateStudio hideFirstSteps deleteStudio readArchivePage
-      sendInvite revokeInvite setRole setMaySendMail removeMember
+      sendInvite checkInviteMail revokeInvite setRole setMaySendMail removeMember
       kpis checkInvoiceMail invoicesCsv paymentsCsv
       feeReports saveFee saveRates saveBillingDetails invoicePdf
       setStyleProfile setStudioLogo approvePiece returnPiece`,

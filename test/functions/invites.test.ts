@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createLocalPorts } from '@dev/functions/local-ports';
 import { INVITES_PER_SENDER_PER_DAY } from '@domain/limits/people';
 import { acceptInvite, listMyInvites } from '@server/services/people/answer-invite';
-import { sendInvite } from '@server/services/people/send-invite';
+import { checkInviteMail, sendInvite } from '@server/services/people/send-invite';
 import { mailsTo } from '@test/support/backend';
 import { createNewcomer } from '@test/support/newcomer';
 import { createPerson, createStudio, uniqueEmail } from '@test/support/studio';
@@ -78,6 +78,7 @@ test('an invite stands without its mail, and the daily cap follows the sender to
   const context = await contextOf(owner, { mailer: undefined, now: () => nowMs });
   const invite = { email: uniqueEmail(), role: 'member' };
 
+  await expect(checkInviteMail(context)).rejects.toThrow('Mail is not set up');
   for (let sent = 0; sent < INVITES_PER_SENDER_PER_DAY; sent += 1)
     expect(await sendInvite(context, invite)).toEqual({ isMailed: false });
   expect(await list('invites')).toMatchObject([invite]);

@@ -17,7 +17,7 @@ import { deleteAccount } from '@server/services/people/delete-account';
 import { deleteStudio } from '@server/services/people/delete-studio';
 import { sweepFollowUps } from '@server/services/people/follow-ups';
 import { saveProfile } from '@server/services/people/profiles';
-import { revokeInvite, sendInvite } from '@server/services/people/send-invite';
+import { checkInviteMail, revokeInvite, sendInvite } from '@server/services/people/send-invite';
 import { hideFirstSteps, updateStudio } from '@server/services/people/studio-details';
 import { toRecord } from '@server/services/store/records';
 
@@ -46,6 +46,7 @@ export const peopleArea: Area<typeof peopleCalls> = {
     hideFirstSteps,
     deleteStudio,
     sendInvite,
+    checkInviteMail,
     revokeInvite,
     listMyInvites,
     acceptInvite,

@@ -1,7 +1,7 @@
 import { FormScreen } from '@/components/layout/form-screen';
 import { FormText } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
-import { useMailProblem } from '@/hooks/finance/use-mail-problem';
+import { useMailProblem } from '@/hooks/use-mail-problem';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { useStudio } from '@/hooks/use-studio';
 import { runAction } from '@/stores/server-calls';
@@ -20,7 +20,7 @@ type InvoiceMailScreenProps = { invoice: Invoice; kind: keyof typeof MAILS };
 
 export function InvoiceMailScreen({ invoice, kind }: InvoiceMailScreenProps) {
   const { studio, me, today } = useStudio();
-  const problem = useMailProblem();
+  const problem = useMailProblem('checkInvoiceMail');
   const { title, write } = MAILS[kind];
   const { form, editor } = useScreenForm({
     name: `invoices/${invoice.id}/${kind}`,

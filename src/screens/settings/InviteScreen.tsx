@@ -2,7 +2,9 @@ import { useWatch } from 'react-hook-form';
 
 import { FormScreen } from '@/components/layout/form-screen';
 import { FormChips, FormText } from '@/components/ui/form-fields';
+import { Notice } from '@/components/ui/notice';
 import { ROLE_CAPTIONS } from '@/constants/roles';
+import { useMailProblem } from '@/hooks/use-mail-problem';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { sendInvite } from '@/stores/send-invite';
 import { optionsOf } from '@/utils/options';
@@ -19,9 +21,11 @@ export function InviteScreen() {
   });
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
+  const mailProblem = useMailProblem('checkInviteMail');
 
   return (
     <FormScreen title="Invite a colleague" submitLabel="Send invite" editor={editor}>
+      {mailProblem ? <Notice accent="gold" message={mailProblem} /> : null}
       <FormText
         control={control}
         name="email"

@@ -58,6 +58,14 @@ export async function sendInvite(context: StudioContext, { email, role }: Invite
   }
 }
 
+export async function checkInviteMail({ ports }: StudioContext) {
+  if (!ports.mailer)
+    throw new Refusal(
+      'failed-precondition',
+      'Mail is not set up on this server, so tell your colleague yourself. They will find the invite when they sign in with this address.',
+    );
+}
+
 export async function revokeInvite({ studio }: StudioContext, { inviteId }: { inviteId: string }) {
   await collectionRef(studio.id, 'invites').doc(inviteId).delete();
 }

@@ -4,16 +4,16 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/services/firebase/describe-error';
 import { call } from '@/stores/server-calls';
 
-/** Why the studio cannot mail an invoice, once the server has said so. */
-export function useMailProblem() {
+/** Why the studio cannot send a kind of mail, once the server has said so. */
+export function useMailProblem(check: 'checkInvoiceMail' | 'checkInviteMail') {
   const isOnline = useIsOnline();
   const [problem, setProblem] = useState<string | null>(null);
 
   useEffect(() => {
     if (isOnline)
-      void call('checkInvoiceMail', {})
+      void call(check, {})
         .then(() => null, describeError)
         .then(setProblem);
-  }, [isOnline]);
+  }, [check, isOnline]);
   return problem;
 }

@@ -12,6 +12,11 @@ import type { Asset } from '@domain/schemas/visuals';
 import type { Picture } from '@domain/slides/layouts';
 import type { Brand } from '@domain/slides/scene';
 
+/** How a piece is named among other kinds of request. */
+export function pieceLabel({ format, title }: PieceFields) {
+  return `${sentenceCase(format)}: ${title}`;
+}
+
 export function slidesOf({ assetIds, headlines, layouts }: PieceFields): Slide[] {
   return assetIds.map((assetId, index) => ({
     assetId,

@@ -5,7 +5,8 @@ import { useRecord } from '@/hooks/use-records';
 import { useStudio } from '@/hooks/use-studio';
 import type { ApprovalRequest } from '@domain/queries/approvals';
 import { formatMoment } from '@domain/rules/dates';
-import { joinFacts, sentenceCase } from '@domain/rules/words';
+import { pieceLabel } from '@domain/rules/marketing';
+import { joinFacts } from '@domain/rules/words';
 import type { Piece } from '@domain/schemas/marketing';
 
 type WaitingPieceRowProps = { piece: Piece };
@@ -20,7 +21,7 @@ function WaitingPieceRow({ piece }: WaitingPieceRowProps) {
       icon="megaphone-outline"
       accent={isStudioOwner ? 'gold' : 'soft'}
       eyebrow={isStudioOwner ? 'Needs approval' : 'With a studio owner'}
-      title={`${sentenceCase(piece.format)}: ${piece.title}`}
+      title={pieceLabel(piece)}
       caption={joinFacts(owner?.name, formatMoment(studio.timeZone, piece.updatedAt, today))}
       onPress={() => go.toRecord('marketingPieces', piece.id)}
     />

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { ApprovalRequest } from '@domain/queries/approvals';
 import { CREDIT_COSTS } from '@domain/rules/credits';
+import { pieceLabel } from '@domain/rules/marketing';
 import { countOf, joinFacts } from '@domain/rules/words';
 import type { Action } from '@domain/schemas/action';
 import { findWaitingRequests } from '@server/services/assistant/records/waiting-requests';
@@ -21,7 +22,7 @@ function requestLine(turn: Turn, request: ApprovalRequest) {
   const [link, askerId] =
     'requesterId' in request
       ? [actionLink(turn, request), request.requesterId]
-      : [linkTo(turn, 'marketingPieces', request), request.ownerId];
+      : [linkTo(turn, 'marketingPieces', request, pieceLabel(request)), request.ownerId];
   return joinFacts(link, `asked by ${memberName(turn, askerId)}`);
 }
 

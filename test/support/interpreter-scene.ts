@@ -1,8 +1,13 @@
 import { expect } from 'vitest';
 
 import { interpret } from '@server/services/assistant/interpreter/interpret';
-import type { Scene } from '@server/services/assistant/interpreter/scene';
-import { memorySchema, type Request } from '@server/services/assistant/memory';
+import { type Step } from '@server/services/assistant/interpreter/respond';
+import { isChange, type Scene } from '@server/services/assistant/interpreter/scene';
+import {
+  memorySchema,
+  type Request,
+  withoutOpenQuestions,
+} from '@server/services/assistant/memory';
 
 const me = { id: 'freya', name: 'Freya Lund', role: 'owner', active: true };
 const SCENE = {
@@ -49,14 +54,19 @@ const SCENE = {
   documents: [],
 } as unknown as Scene;
 
-export function stepsOf(text: string, pins: Request['pins'] = []) {
-  const { steps } = interpret({ text, pins }, SCENE);
+/** Several messages make one conversation, of which the last is answered. */
+export function stepsOf(said: string | string[], pins: Request['pins'] = []) {
+  let { memory } = SCENE;
+  let steps: Step[] = [];
+  for (const text of [said].flat()) {
+    const read = interpret({ text, pins }, { ...SCENE, memory });
+    memory = { ...withoutOpenQuestions(memory), ...read.memory };
+    steps = read.steps;
+  }
   expect(steps.length).toBeGreaterThan(0);
   return steps;
 }
 
-export function changesIn(text: string) {
-  return stepsOf(text).filter(
-    (step) => typeof step !== 'string' && !/^(find|describe|show|brief)/.test(step.tool),
-  );
+export function changesIn(said: string | string[]) {
+  return stepsOf(said).filter(isChange);
 }

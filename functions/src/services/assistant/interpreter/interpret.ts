@@ -11,8 +11,9 @@ import {
   respond,
   UNCHANGED,
 } from '@server/services/assistant/interpreter/respond';
-import type { Scene } from '@server/services/assistant/interpreter/scene';
+import { isChange, lastChange, type Scene } from '@server/services/assistant/interpreter/scene';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
+import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Ref, Request } from '@server/services/assistant/memory';
 
 /** More than this is a pasted text, whose sentences are not the user's requests. */
@@ -55,10 +56,20 @@ function focusAfter({ clause, meaning }: Reading, focus: Ref[], isOwn: boolean):
     );
 }
 
+/** What "the same" means in the next clause. A change is forgotten once anything else is said. */
+function callAfter({ clause, meaning, unread }: Reading, scene: Scene) {
+  if (meaning?.kind === 'change' && meaning.care !== 'confirm' && unread.length === 0)
+    return meaning.calls[0] ?? null;
+  const saysMore = clause.terms.some((term) => !is(term, 'repair', ...GLUE));
+  return saysMore && lastChange(scene) ? null : scene.memory.lastQuery;
+}
+
 function readClauses(clauses: Term[][], text: string, scene: Scene) {
-  let { focus } = scene.memory;
+  let { focus, lastQuery } = scene.memory;
   const readings = clauses.map((terms) => {
-    const reading = readClause(terms, text, { ...scene, memory: { ...scene.memory, focus } });
+    const memory = { ...scene.memory, focus, lastQuery };
+    const reading = readClause(terms, text, { ...scene, memory });
+    lastQuery = callAfter(reading, { ...scene, memory });
     focus = focusAfter(reading, focus, focus !== scene.memory.focus);
     return reading;
   });
@@ -86,8 +97,7 @@ function readAsMeant(
   return { ...response, memory: { focus, ...response.memory } };
 }
 
-/** What a message asks for, as tool calls and things to say. It is pure: the tools do the rest. */
-export function interpret(request: Request, scene: Scene): Interpretation {
+function readMessage(request: Request, scene: Scene): Interpretation {
   const terms = readTerms(request, scene);
   const { offer, question } = scene.memory;
   if (offer.length > 0 && isYes(terms)) return only(offer);
@@ -95,7 +105,14 @@ export function interpret(request: Request, scene: Scene): Interpretation {
 
   const completed = question && completeRequest(question, request, terms);
   if (completed)
-    return interpret(completed, { ...scene, memory: { ...scene.memory, question: null } });
+    return readMessage(completed, { ...scene, memory: { ...scene.memory, question: null } });
 
   return readAsMeant(request, terms, scene);
+}
+
+/** What a message asks for, as tool calls and things to say. It is pure: the tools do the rest. */
+export function interpret(request: Request, scene: Scene): Interpretation {
+  const read = readMessage(request, scene);
+  const lastQuery = read.steps.findLast(isChange);
+  return lastQuery ? { ...read, memory: { ...read.memory, lastQuery } } : read;
 }

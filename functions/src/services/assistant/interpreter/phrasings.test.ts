@@ -78,6 +78,28 @@ test.each([
   'We won the hotel spa 🤞',
   '~~Delete Gate Lodge~~',
   '> Delete Gate Lodge',
+  'Glebe House is running well',
+  'Will lost the hotel spa list',
+  'Detailing is 20% over on Glebe House',
+  'The fire is out',
+  'The hotel is €200',
+  'Make the hotel spa 4m',
+  'The hotel spa proposal is in the system',
+  'June lost our proposal',
+  'Glebe House was finished in 2019',
+  'We talked about Gate Lodge',
+  'Park at Glebe House',
+  'I have the fire certificate due on Friday',
+  'Take the fire certificate to Glebe House',
+  'Will goes to Glebe House',
+  'June has been paid',
+  'Paid June 200',
+  'June received our invoice for €4,500',
+  'The new project is in Bristol',
+  'Back at Glebe House in 10 minutes',
+  'June spent 3 hours at Glebe House',
+  'Set up a 30 min call about Glebe House',
+  'I spent 2 hours stuck in traffic on the way to Glebe House',
 ])('"%s" changes nothing', (text) => {
   expect(changesIn(text)).toEqual([]);
 });
@@ -95,6 +117,26 @@ test.each([
 ])('in "%s" the order stands: %s', (frame, stands) => {
   const tools = changesIn(frame.replace('_', 'archive Glebe House')).map(({ tool }) => tool);
   expect(tools.includes('updateRecords')).toBe(stands);
+});
+
+test.each([
+  ['Mark Gate Lodge lost', 'Same for Salt Store', 'Mark Salt Store lost'],
+  ['Give Gate Lodge to Will', 'Salt Store too', 'Give Salt Store to Will'],
+  ['Move the fire cert to Friday', 'No, Monday', 'Move the fire cert to Monday'],
+  ['Set the hotel spa to 5k', 'sorry I meant 6k', 'Set the hotel spa to 6k'],
+  ['Tell me about Gate Lodge', 'Delete it', 'Delete Gate Lodge'],
+])('after "%s", "%s" means "%s"', (first, said, meant) => {
+  expect(changesIn(meant)).not.toEqual([]);
+  expect(changesIn([first, said])).toEqual(changesIn(meant));
+});
+
+test.each([
+  ['Add a note to Glebe House: the scaffold is down', 'Delete that'],
+  ['Mark Gate Lodge qualified', 'Scrap that'],
+  ['Log 2h on Glebe House', 'Make that 3 hours'],
+  ['How is Glebe House going?', 'Pause'],
+])('after "%s", "%s" is only offered', (first, said) => {
+  expect(stepsOf([first, said])).toEqual([expect.stringMatching(/^Shall I/)]);
 });
 
 test('a supposition is not passed off as worked out', () => {

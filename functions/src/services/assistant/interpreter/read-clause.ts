@@ -12,6 +12,7 @@ import { mail } from '@server/services/assistant/interpreter/changes/mail';
 import { note } from '@server/services/assistant/interpreter/changes/note';
 import { setPhase } from '@server/services/assistant/interpreter/changes/phase';
 import { remove } from '@server/services/assistant/interpreter/changes/remove';
+import { amend, amendTime, repeat } from '@server/services/assistant/interpreter/changes/sequel';
 import { logTime } from '@server/services/assistant/interpreter/changes/time';
 import { undo } from '@server/services/assistant/interpreter/changes/undo';
 import { update } from '@server/services/assistant/interpreter/changes/update';
@@ -41,6 +42,9 @@ import type { Cue } from '@server/services/assistant/interpreter/vocabulary/cues
 // Those that take free text come first, so that nothing in a mail or a note is read as a request.
 const CHANGES = [
   undo,
+  repeat,
+  amend,
+  amendTime,
   chaseInvoices,
   mail,
   note,

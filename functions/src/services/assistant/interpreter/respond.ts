@@ -17,7 +17,7 @@ export type Step = StoredCall | string;
 export type Interpretation = {
   steps: Step[];
   choices: string[];
-  memory: Partial<Pick<Memory, 'offer' | 'question' | 'focus'>>;
+  memory: Partial<Pick<Memory, 'offer' | 'question' | 'focus' | 'lastQuery'>>;
   /** Changes nothing, and was read to the last word. */
   isPlainQuestion: boolean;
 };

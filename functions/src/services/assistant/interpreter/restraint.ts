@@ -1,4 +1,5 @@
 import { type Change, isWritten } from '@server/services/assistant/interpreter/meaning';
+import { isPlainNews } from '@server/services/assistant/interpreter/news';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
@@ -140,6 +141,7 @@ const UNREAD_SIGN =
 export function isSure(readings: Reading[], reading: Reading, change: Change, text: string) {
   if (change.care === 'confirm' || reading.unread.length > 0) return false;
   if (reading.clause.has('suggestion')) return false;
+  if (reading.clause.mood === 'statement' && !isPlainNews(reading.clause, change)) return false;
   if (UNREAD_SIGN.test(text) && !isWritten(change)) return false;
   if (trailsOff(reading) && !is(reading.clause.verb, 'undo')) return false;
   if (!isAccountedFor(readings, reading, change)) return false;

@@ -1,7 +1,8 @@
 import type { RecordOf } from '@domain/collections';
 import type { Day } from '@domain/rules/dates';
 import type { Member, Studio } from '@domain/schemas/studio';
-import { type Memory, RECORD_TYPES } from '@server/services/assistant/memory';
+import { type Memory, RECORD_TYPES, type StoredCall } from '@server/services/assistant/memory';
+import type { ToolCall } from '@server/services/assistant/tools/all-tools';
 
 export const NAMED_COLLECTIONS = [...RECORD_TYPES, 'documents'] as const;
 
@@ -18,3 +19,12 @@ export type Scene = NamedRecords & {
   memory: Memory;
   hasAttachments: boolean;
 };
+
+export function isChange(step: StoredCall | string | null): step is StoredCall {
+  return step instanceof Object && !/^(find|describe|show|brief)/.test(step.tool);
+}
+
+/** The change that was last asked for, unless a question has been answered since. */
+export function lastChange({ memory: { lastQuery } }: Scene) {
+  return isChange(lastQuery) ? (lastQuery as ToolCall) : undefined;
+}

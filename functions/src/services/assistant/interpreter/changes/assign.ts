@@ -1,6 +1,6 @@
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
-import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { takeTargets } from '@server/services/assistant/interpreter/slots/bulk';
 import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
@@ -12,6 +12,12 @@ function findReceiver(clause: Clause) {
     (term) => !is(clause.after(term), 'possessive') && !says(clause.before(term), 'from', 'off'),
   );
   return people.find((term) => says(clause.before(term), 'to')) ?? people[0];
+}
+
+/** "Milo goes to Mill Lane", as against "Mill Lane goes to Milo". */
+function isOuting(clause: Clause, person: Term) {
+  const [verb, next] = clause.following(person);
+  return says(verb, 'goes to') || (says(verb, 'runs') && is(next, 'preposition', 'particle'));
 }
 
 export const assign: Pattern = (clause, scene) => {
@@ -29,6 +35,7 @@ export const assign: Pattern = (clause, scene) => {
   const namesOwner =
     receiver &&
     clause.has('owner') &&
+    !isOuting(clause, receiver) &&
     (clause.mood === 'statement' || is(clause.verb, 'set') || says(clause.verb, 'let'));
   const putsOn = receiver && says(clause.verb, 'put') && says(clause.after(receiver), 'on');
   if (!is(clause.verb, 'assign') && !movesToPerson && !namesOwner && !putsOn) return undefined;

@@ -99,6 +99,15 @@ function isCommonNoun(
   );
 }
 
+/** "The new project is in Leeds" and "a toast to the new project" speak of one that exists. */
+function isOfKnownRecord(clause: Clause, { anchor }: Creation, [first]: Term[]) {
+  if (!first || clause.terms.some((term) => is(term, 'called', 'colon', 'quote'))) return false;
+  const isDefinite = says(clause.before(anchor, 'new'), 'the', 'our') && !is(anchor, 'plural');
+  return clause.verb
+    ? isDefinite && first.start < anchor.start && !first.isProper
+    : isDefinite || says(clause.before(first), 'in');
+}
+
 export const create: Pattern = (clause, scene) => {
   const creation = takeCreation(clause);
   if (!creation) return undefined;
@@ -152,13 +161,13 @@ export const create: Pattern = (clause, scene) => {
         isTaken(one.name) &&
         one.parentId === (details.project ?? one.parentId),
     ).length > 0;
+  const isNoName = [isCommonNoun, isOfKnownRecord].some((test) => test(clause, creation, run));
   const records = names.map((name) => ({ ...details, name }));
   return {
     kind: 'change',
     calls: [{ tool: 'createRecords', input: { type, records, owner: owner?.id } }],
     summary: `add ${isRepeat ? 'a second' : 'a'} ${noun} called ${allOf(names.map((name) => `“${name}”`))}`,
     targets: names.map((id) => ({ type, id, isPlanned: true })),
-    care:
-      isRepeat || !isPlainlyNamed || isCommonNoun(clause, creation, run) ? 'confirm' : 'implied',
+    care: isRepeat || !isPlainlyNamed || isNoName ? 'confirm' : 'implied',
   };
 };

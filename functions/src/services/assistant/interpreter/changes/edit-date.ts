@@ -22,7 +22,7 @@ function currentDate({ deadlines, deals, today }: Scene, [id]: string[]) {
   return deadline?.dueAt ?? deals.find((one) => one.id === id)?.expectedClose ?? today;
 }
 
-function toDay({ ahead, isDay, dayOfMonth }: When, current: string) {
+export function toDay({ ahead, isDay, dayOfMonth }: When, current: string) {
   if (!isDay) return say('Which day should it be? Say it again with the day.');
   // "Move it to the 27th" keeps a date of a later month in that month.
   const inOwnMonth = dayOfMonth ? onDayOfMonth(current, dayOfMonth) : undefined;
@@ -53,7 +53,10 @@ export const readDateEdit: EditReader = (clause, scene) => {
   const isGoal =
     says(lead, 'to', 'until', 'till') ||
     (says(lead, 'for') && (isPushed || says(clause.verb, 'set')));
-  const isSaidDue = clause.has('due') || (clause.has('be') && (isNow || clause.has('deadlines')));
+  // "I have it due on Friday" tells what somebody believes.
+  const isHeld = clause.all('have').some((have) => is(clause.after(have, 'article'), 'name', 'it'));
+  const isSaidDue =
+    (clause.has('due') && !isHeld) || (clause.has('be') && (isNow || clause.has('deadlines')));
   const isMove = term?.span
     ? isPushed || says(clause.verb, 'add')
     : isSaidDue || (isGoal && (isPushed || /\W/.test(lead?.text ?? '') || clause.mood === 'order'));

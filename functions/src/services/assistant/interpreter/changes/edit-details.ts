@@ -153,7 +153,9 @@ const readLink: EditReader = (clause, scene) => {
     : takeLink(clause, scene, 'projects', project);
   clause.use(isClient ? label : clause.find('projects'));
   if (isSaying(link)) return { types: TYPES_WITH[field], applyTo: () => link };
-  return link && setTo(field, link.id, { shown: link.name });
+  // "Take the drawings to Mill Lane" is an errand.
+  const isUnsure = says(clause.verb, 'take', 'bring', 'drop', 'give');
+  return link && setTo(field, link.id, { shown: link.name, isUnsure });
 };
 
 export const DETAIL_READERS = [

@@ -2,24 +2,15 @@ import {
   type EditReader,
   takeTimeOfNews,
 } from '@server/services/assistant/interpreter/changes/edit';
+import { isDoubtful } from '@server/services/assistant/interpreter/changes/state-doubts';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { STATES, STATES_OF } from '@server/services/assistant/interpreter/slots/states';
-import type { Subject } from '@server/services/assistant/interpreter/slots/subject';
 import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory';
 import type { FieldsInput } from '@server/services/assistant/tools/record-fields';
 import { sayStatus } from '@server/services/assistant/wording/record-lines';
 
-const ENDINGS = [
-  'done',
-  'all done',
-  'done and dusted',
-  'complete',
-  'completed',
-  'finished',
-  'wrapped up',
-];
 const EVENTS: Cue[] = ['won', 'lost', 'done', 'contacted', 'qualified', 'converted', 'archived'];
 
 /** The state that is asked for, as against those that describe: "mark the *new* leads as *lost*". */
@@ -75,46 +66,15 @@ function isNews(clause: Clause, target: Term) {
     return says(target, 'complete') && is(clause.before(target, 'filler'), 'be', 'name');
   if (is(target, 'contacted') && !says(target, 'contacted'))
     return !is(clause.before(target, ...GLUE), 'name', 'it', 'them');
-  return hasCopula || !is(target, 'proposal') || is(clause.before(target), 'colon');
+  if (!is(target, 'proposal', 'negotiation')) return true;
+  // "The spa proposal is out" tells of a document.
+  if (is(clause.after(target), 'be', 'was', 'have', 'moved')) return false;
+  return hasCopula || is(target, 'negotiation') || is(clause.before(target), 'colon');
 }
 
 function fieldsOf(type: RecordType, state: string) {
   if (type === 'deadlines') return { done: state === 'done' };
   return (type === 'deals' ? { stage: state } : { status: state }) as FieldsInput;
-}
-
-/** "I've finished at Mill Lane" and "Mill Lane was submitted" do not end a whole project. */
-function isLooselyPut(clause: Clause, target: Term, { type, term, care }: Subject<RecordType>) {
-  const before = term && clause.before(term, 'article');
-  if (
-    before &&
-    is(before, 'preposition') &&
-    !is(clause.before(before), type) &&
-    !says(before, 'with', 'of') &&
-    !is(target, 'contacted', 'negotiation')
-  )
-    return true;
-  if (says(clause.before(target), 'basically', 'roughly', 'briefly')) return true;
-  if (is(target, 'converted') && care !== 'named') return true;
-  // Somebody else may have won it, and a deal that "is closed" may have gone either way.
-  if (
-    is(target, 'won') &&
-    clause.terms.some(
-      (other) =>
-        says(other, 'another', 'a', 'some') &&
-        says(clause.after(other), 'firm', 'studio', 'practice'),
-    )
-  )
-    return true;
-  if (
-    says(target, 'closed') &&
-    !clause.has('we') &&
-    clause.terms.filter((other) => is(other, 'won')).length === 1
-  )
-    return true;
-  return (
-    type === 'projects' && is(target, 'done') && (!says(target, ...ENDINGS) || care !== 'named')
-  );
 }
 
 /** "We got the Mill Lane job." */
@@ -173,14 +133,10 @@ export const readStateEdit: EditReader = (clause, scene) => {
         );
       }
 
-      const lead = scene.leads.find(({ id }) => subject.ids.includes(id));
-      const stepsBack = state === 'contacted' && lead !== undefined && lead.status !== 'new';
       return {
         fields: fieldsOf(subject.type, state),
         words: `to ${sayStatus(state)}`,
-        isUnsure: isStatement
-          ? stepsBack || isLooselyPut(clause, target, subject)
-          : subject.type === 'projects' && says(target, 'close', 'finish'),
+        isUnsure: isDoubtful({ clause, target, subject, state }, scene),
       };
     },
   };

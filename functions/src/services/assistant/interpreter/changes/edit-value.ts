@@ -5,6 +5,8 @@ import { say } from '@server/services/assistant/interpreter/meaning';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
 
+/** An amount this many times a deal's value, or as small a part of it, may be of something else. */
+const UNLIKELY_FACTOR = 5;
 const ONE_AT_A_TIME = 'I can raise or lower one deal at a time.';
 
 function toValue(minor: number, currency: string) {
@@ -78,9 +80,17 @@ export const readValueEdit: EditReader = (clause, { deals, studio }) => {
       const minor = direction
         ? current + direction * toMinor(amount, currency)
         : toMinor(amount, currency);
+      // "The hotel is £200" is a price, and "make the porch 4m" a length.
+      const isUnlikely =
+        !isLabelled &&
+        !says(clause.verb, 'set', 'change', 'update') &&
+        (!clause.verb || /^[\d.]+ ?m$/.test(term.words)) &&
+        current > 0 &&
+        Math.max(minor / current, current / minor) > UNLIKELY_FACTOR;
       return {
         ...toValue(minor, currency),
         isUnsure:
+          isUnlikely ||
           (!direction && says(clause.before(term), 'by')) ||
           !(isLabelled || is(term, 'money') || amount > 100),
       };

@@ -1,3 +1,4 @@
+import { daysBetween } from '@domain/rules/dates';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import type { Saying } from '@server/services/assistant/interpreter/meaning';
 import { says } from '@server/services/assistant/interpreter/reading/term';
@@ -6,6 +7,9 @@ import type { Subject } from '@server/services/assistant/interpreter/slots/subje
 import type { Cue } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { RecordType } from '@server/services/assistant/memory';
 import type { FieldsInput } from '@server/services/assistant/tools/record-fields';
+
+/** What happened longer ago is history, which the records may have outlived. */
+const NEWS_MAX_DAYS = 31;
 
 /** `words` follows the record's name: "to won". */
 export type Applied = {
@@ -39,5 +43,5 @@ export function takeTimeOfNews(clause: Clause, { today }: Scene) {
     ahead.to <= today ||
     (clause.mood === 'statement' &&
       (isDay ? !clause.has('be') && behind.to <= today : ahead.from < today));
-  if (isOver) clause.use(term);
+  if (isOver && daysBetween(behind.to, today) <= NEWS_MAX_DAYS) clause.use(term);
 }

@@ -1,7 +1,9 @@
+import { type Clause } from '@server/services/assistant/interpreter/clause';
 import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
-import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
 import { takeInvoiceFilter } from '@server/services/assistant/interpreter/slots/invoice-filter';
+import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
 import { takeWork } from '@server/services/assistant/interpreter/slots/work';
 
@@ -37,15 +39,27 @@ export const chaseInvoices: Pattern = (clause) => {
   };
 };
 
+/** "We paid Ann", "paid Ann", "Ann was paid" and "Ann received it", as against "we were paid". */
+function isOutgoing(clause: Clause, verb: Term) {
+  if (!is(verb, 'paid') && !says(verb, 'received')) return false;
+  const isClient = (term?: Term) =>
+    term !== undefined &&
+    (says(term, 'he', 'she') || namesOf(clause, 'contacts').includes(term)) &&
+    !is(clause.after(term, 'possessive'), 'invoices');
+  const subject = clause.before(verb, 'have', 'be', 'was', 'filler');
+  const isPassive = says(clause.before(verb, 'filler'), 'got', 'been', 'was', 'were');
+
+  if (isPassive || says(verb, 'received')) return isClient(subject);
+  return is(subject, 'we') || (!subject && says(verb, 'paid') && isClient(clause.after(verb)));
+}
+
 export const recordPayment: Pattern = (clause, { studio, today }) => {
   const isTold = clause.terms.some((term) => says(term, 'paid', 'settled', 'received'));
   const isOfMoney = clause.has('paid') || (isTold && clause.has('money'));
   if (!isOfMoney || !(clause.verb ? clause.orders('set', 'create') : isTold)) return undefined;
   if (clause.has('deadlines', 'all') || clause.terms.some((term) => says(term, 'invoices')))
     return undefined;
-  // "We paid Ann" is money going out.
-  if (clause.all('paid').some((term) => is(clause.before(term, 'have', 'filler'), 'we')))
-    return undefined;
+  if (clause.terms.some((term) => isOutgoing(clause, term))) return undefined;
 
   // "Ann has settled in" is no payment.
   if (

@@ -1,6 +1,7 @@
 import { specOf } from '@domain/collections';
 import { isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { lastChange } from '@server/services/assistant/interpreter/scene';
 import { takeTargets } from '@server/services/assistant/interpreter/slots/bulk';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
 import { RECORD_TYPES } from '@server/services/assistant/memory';
@@ -15,7 +16,9 @@ export const remove: Pattern = (clause, scene) => {
 
   const { type, ids, label, matches, term, care } = subject;
   const isWeak = matches.some(
-    ({ fit, spelling }) => spelling !== 'exact' || (fit === 'part' && !namesKind),
+    ({ fit, spelling }) =>
+      spelling !== 'exact' ||
+      (!namesKind && (fit === 'part' || (fit === 'start' && type === 'deadlines'))),
   );
   // "Remove the hold on X" and "remove Ann from X" take something off a record that is to stay.
   const isIndirect =
@@ -27,7 +30,16 @@ export const remove: Pattern = (clause, scene) => {
     term && says(clause.after(term, 'possessive'), 'list', 'news', 'books', 'question');
   // "The spa's contact" is a person whom the message never names.
   const isByRelation = type === 'contacts' && term?.names?.every((name) => name.type !== type);
+  // After a note or an edit, "delete that" may mean the note or the edit.
+  const isOfDeed =
+    nameCount === 0 &&
+    !namesKind &&
+    matches.length > 0 &&
+    (!term ||
+      says(clause.verb, 'scrap') ||
+      (lastChange(scene)?.tool ?? 'createRecords') !== 'createRecords');
   const asksFirst =
+    isOfDeed ||
     isByRelation ||
     isOfSomething ||
     care === 'confirm' ||

@@ -1,17 +1,56 @@
 import { formatDuration } from '@domain/rules/duration';
+import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
-import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { firstRun, takeText } from '@server/services/assistant/interpreter/slots/free-text';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
 import { takeWork } from '@server/services/assistant/interpreter/slots/work';
 import { DOUBT_CUES } from '@server/services/assistant/interpreter/vocabulary/cues';
 
+/** Any other verb, such as "schedule" or "set up", more likely plans time than reports it. */
+const LOGGING = /^(log|add|put$|record|enter|track|register|book|pop|stick|capture|\w+ down)/;
+
+/** Whether the time was worked by the speaker, and is no distance, wait or appointment. */
+function isTimeWorked(clause: Clause, duration: Term, project: Term | undefined) {
+  const lead = clause.before(duration);
+  if (clause.verb)
+    return LOGGING.test(clause.verb.words) && !(says(clause.verb, 'book') && is(lead, 'article'));
+
+  const worked = clause.terms.find((term) => is(term, 'worked'));
+  if (worked) return !is(clause.before(worked, 'have', 'filler'), 'name');
+  const link = project && clause.before(project, 'article');
+  const isPlace =
+    says(link, 'to', 'from') || (says(link, 'at') && (link?.start ?? 0) < duration.start);
+  return project !== undefined && !isPlace && !says(lead, 'in');
+}
+
+/** What is left says what the time went on, unless it is a doubt, a day to come or someone else. */
+function takeNote(clause: Clause, duration: Term) {
+  const run = firstRun(clause, clause.following(duration));
+  // With no order to log it, "2 hours on X sounds right" may be any remark.
+  const [first] = run;
+  const isSetOff =
+    first &&
+    !says(clause.before(first), 'to') &&
+    (is(clause.before(first, 'article'), 'preposition', 'comma', 'colon') ||
+      first.words.endsWith('ing') ||
+      (is(clause.before(first), 'name', 'when') &&
+        clause.terms.some((term) => is(term, 'worked'))));
+  const isNote =
+    (clause.verb || isSetOff) &&
+    !run.some(
+      (term) =>
+        is(term, 'when', 'duration', 'denial', ...DOUBT_CUES) ||
+        namesOf(clause, 'members').includes(term),
+    );
+  return isNote ? takeText(clause, run) : '';
+}
+
 export const logTime: Pattern = (clause, scene) => {
   const duration = clause.take('duration');
-  const isWorked = clause.takeAll('worked');
   const isTold =
-    isWorked ||
+    clause.takeAll('worked') ||
     (!duration?.text.includes(':') &&
       !clause.has('be', 'have', 'was', 'due', 'open', 'overdue', 'fees', 'above'));
   if (duration?.number === undefined || !(clause.verb ? clause.orders('create') : isTold))
@@ -31,37 +70,11 @@ export const logTime: Pattern = (clause, scene) => {
     );
   if (isSaying(work)) return work;
 
-  // What is left says what the time went on, unless it is a doubt, a day to come or someone else.
-  const run = firstRun(clause, clause.following(duration));
-  // With no verb to say that it was worked, "2 hours on X sounds right" may be any remark.
-  const [first] = run;
-  const isSetOff =
-    first &&
-    !says(clause.before(first), 'to') &&
-    (is(clause.before(first, 'article'), 'preposition', 'comma', 'colon') ||
-      first.words.endsWith('ing'));
-  const isNote =
-    (clause.verb || isWorked || isSetOff) &&
-    !run.some(
-      (term) =>
-        is(term, 'when', 'duration', 'denial', ...DOUBT_CUES) ||
-        namesOf(clause, 'members').includes(term),
-    );
-  const note = isNote ? takeText(clause, run) : '';
-
   const { subject, ...place } = work;
+  const note = takeNote(clause, duration);
   const input = { ...place, minutes: duration.number, day: dated?.when?.behind.to, billable, note };
-  // "Schedule 2 hours" and "book 2 hours for Friday" more likely plan work than report it.
-  const isPlan =
-    says(clause.verb, 'schedule', 'pencil') ||
-    (says(clause.verb, 'book') && (dated?.when?.ahead.to ?? '') > scene.today);
-  const care = isPlan ? 'confirm' : subject.care;
-  return changeOf(
-    { ...subject, care },
-    `log ${formatDuration(input.minutes)} on ${subject.label} for you`,
-    {
-      tool: 'logTime',
-      input,
-    },
-  );
+  const isPlan = says(clause.verb, 'book') && (dated?.when?.ahead.to ?? '') > scene.today;
+  const care = !isPlan && isTimeWorked(clause, duration, subject.term) ? subject.care : 'confirm';
+  const summary = `log ${formatDuration(input.minutes)} on ${subject.label} for you`;
+  return changeOf({ ...subject, care }, summary, { tool: 'logTime', input });
 };

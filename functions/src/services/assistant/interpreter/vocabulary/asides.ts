@@ -46,6 +46,14 @@ export const STORY_VERBS = listOf(`went, came, gone, sold, bought, chose, took, 
   ran, made, got, lost, won, paid, rang, met, put, cut, sent, said, told, said yes, said no, want,
   wants, need, needs, seem, seems, know, knows, live, lives, own, owns, prefer, prefers`);
 
+/** Padding in "great, log it in the system", and the point of "the spa system is great". */
+export const VERDICTS = listOf(`well, good, great, nice, lovely, brilliant, excellent, fantastic,
+  perfect, cool, awesome, short, quick`);
+export const PLACES = listOf('crm, system, database, books, records, list');
+export const THINGS = listOf(
+  'studio, practice, firm, app, assistant, question, news, favour, favor',
+);
+
 /** With verbs and names, these say what is to be left alone. */
 export const SPARING = listOf(`do, not, dont, no need, nothing, instead of, rather than, touch,
   else, other, others, rest, one, alone, anyone, anybody, anything, though`);

@@ -105,6 +105,7 @@ export const GRAMMAR = {
     on second thought, on reflection, that should be, better yet, hm, hmmm`,
   besides: `too, also, as well, while you are at it, while you are there, one more thing, then,
     after that`,
+  same: 'same, same thing, same again, same goes, do the same, do the same thing, ditto, likewise',
   contrast: 'but, however, although, though',
   /** Makes what follows a specimen of a request. */
   framing: `test, testing, dry run, example, hypothetically, hypothetical, pretend, imagine,

@@ -2,12 +2,11 @@ import { foldText } from '@domain/queries/search';
 import { type Clause } from '@server/services/assistant/interpreter/clause';
 import { moodOf } from '@server/services/assistant/interpreter/reading/mood';
 import { is, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { ORDINALS } from '@server/services/assistant/interpreter/reading/tokens';
 import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Memory, Request } from '@server/services/assistant/memory';
 
 type Question = NonNullable<Memory['question']>;
-
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 
 export function isYes(terms: Term[]) {
   return (

@@ -40,6 +40,20 @@ test.each([
   ['Take 10% off the hotel spa', 'Set the value of the hotel spa to 0.90'],
   ['set the hotel spa to six thousand five hundred', 'Set the hotel spa to 6,500'],
   ['move the fire certificate to november twenty first', 'Move the fire certificate to 21/11'],
+  ['can we move the fire cert to Friday', 'Move the fire cert to Friday'],
+  ['Fire cert to Friday please', 'Move the fire cert to Friday'],
+  ['Give me another week on the fire cert', 'Push the fire cert back a week'],
+  ['I sent the fire certificate to June', 'Tick off the fire certificate'],
+  ['We lost the hotel spa to another firm', 'Mark the hotel spa lost'],
+  ['The client has paused Glebe House', 'Put Glebe House on hold'],
+  ['Left a voicemail for Gate Lodge, mark it contacted', 'Mark Gate Lodge contacted'],
+  ['The planners need longer, move the fire cert to Friday', 'Move the fire cert to Friday'],
+  ['June’s transfer came in, mark her invoice paid', 'June has paid'],
+  ['Have Will take Gate Lodge', 'Give Gate Lodge to Will'],
+  ['Remind Will to call the planner on Friday', 'Add a task "Call the planner" for Will, Friday'],
+  ['Remind me a week after the fire cert to pay', 'Remind me to pay on 15 October'],
+  ['Book a client meeting on Friday, 10am to 11am', 'Add a task "Client meeting" for Friday'],
+  ['Log 11 to 1:30 on Glebe House', 'Log 2.5h on Glebe House'],
 ])('"%s" means "%s"', (said, meant) => {
   expect(changesIn(meant)).not.toEqual([]);
   expect(changesIn(said)).toEqual(changesIn(meant));
@@ -78,6 +92,11 @@ test.each([
   'We won the hotel spa 🤞',
   '~~Delete Gate Lodge~~',
   '> Delete Gate Lodge',
+  'can we finish the fire certificate today',
+  'Adding a task for Friday crashes the app',
+  'Schedule is tight on Friday',
+  'Remind me, is the hotel spa due on Friday',
+  'Add 20 hours to the estimate for Glebe House',
   'Glebe House is running well',
   'Will lost the hotel spa list',
   'Detailing is 20% over on Glebe House',
@@ -124,6 +143,7 @@ test.each([
   ['Give Gate Lodge to Will', 'Salt Store too', 'Give Salt Store to Will'],
   ['Move the fire cert to Friday', 'No, Monday', 'Move the fire cert to Monday'],
   ['Set the hotel spa to 5k', 'sorry I meant 6k', 'Set the hotel spa to 6k'],
+  ['When is the fire cert due?', 'Make it Monday', 'Move the fire cert to Monday'],
   ['Tell me about Gate Lodge', 'Delete it', 'Delete Gate Lodge'],
 ])('after "%s", "%s" means "%s"', (first, said, meant) => {
   expect(changesIn(meant)).not.toEqual([]);
@@ -137,6 +157,11 @@ test.each([
   ['How is Glebe House going?', 'Pause'],
 ])('after "%s", "%s" is only offered', (first, said) => {
   expect(stepsOf([first, said])).toEqual([expect.stringMatching(/^Shall I/)]);
+});
+
+test('a change is not carried into talk of something else', () => {
+  expect(changesIn(['Move the fire cert to Friday', 'Sorry, I’m off on Monday'])).toEqual([]);
+  expect(changesIn(['Qualify Gate Lodge', 'Find Windy Gap', 'Same for Salt Store'])).toEqual([]);
 });
 
 test('a supposition is not passed off as worked out', () => {
@@ -159,8 +184,26 @@ test.each([
   ['What did I log yesterday?', { owner: 'freya', from: '2026-10-12' }],
   ['Anything due this weekend?', { from: '2026-10-17', to: '2026-10-18' }],
   ['Which projects are more than half done?', { statuses: undefined, above: 50 }],
+  ['What was due on Monday?', { from: '2026-10-12', to: '2026-10-12' }],
+  ['What’s the second biggest deal?', { show: 'largest', top: 2 }],
+  ['Which project is least complete?', { show: 'least advanced' }],
 ])('"%s" narrows its list', (text, input) => {
   expect(stepsOf(text)).toMatchObject([{ input }]);
+});
+
+test.each([
+  ['Leads from Houzz or Yelp', { source: 'Houzz' }, { source: 'Yelp' }],
+  ['How many leads this month vs last month?', { from: '2026-10-01' }, { to: '2026-09-30' }],
+])('"%s" is answered for each', (text, first, second) => {
+  expect(stepsOf(text)).toMatchObject([{ input: first }, { input: second }]);
+});
+
+test.each([
+  ['How many residential leads do we have?', 'residential'],
+  ['How many leads have no email?', 'no email'],
+  ['Revenue last week', 'last week'],
+])('the answer to "%s" says that it passed over "%s"', (text, words) => {
+  expect(stepsOf(text).at(-1)).toBe(`I could not narrow that by “${words}”.`);
 });
 
 test.each([

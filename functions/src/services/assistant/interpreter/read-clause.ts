@@ -23,6 +23,7 @@ import {
   query,
   say,
 } from '@server/services/assistant/interpreter/meaning';
+import { splitAlternatives } from '@server/services/assistant/interpreter/queries/alternatives';
 import {
   fees,
   hours,
@@ -116,11 +117,22 @@ function readQuery(open: () => Clause, scene: Scene): Reading {
   };
 }
 
+function readQuestion(terms: Term[], text: string, scene: Scene): Reading {
+  const read = (own: Term[]) => readQuery(() => new Clause(own, text), scene);
+  const whole = read(terms);
+  const parts = splitAlternatives(terms, whole.unread).map(read);
+  const calls = parts.flatMap(({ meaning }) => (meaning?.kind === 'query' ? meaning.calls : []));
+  if (parts.length === 0 || calls.length < parts.length) return whole;
+
+  const unread = new Set(parts.flatMap((part) => part.unread));
+  return { ...whole, meaning: query(...calls), unread: [...unread] };
+}
+
 /** A question is only ever tried as a query. Of the changes that fit, the one that reads most wins. */
 export function readClause(terms: Term[], text: string, scene: Scene): Reading {
   const open = () => new Clause(terms, text);
   const clause = open();
-  if (clause.mood === 'question' || clause.mood === 'wish') return readQuery(open, scene);
+  if (clause.mood === 'question' || clause.mood === 'wish') return readQuestion(terms, text, scene);
 
   const [change] = tryEach(CHANGES, open, scene).sort((a, b) => a.unread.length - b.unread.length);
   // Nothing about finance is worth a question back to someone who may not have it.
@@ -136,5 +148,5 @@ export function readClause(terms: Term[], text: string, scene: Scene): Reading {
   const badDate = clause.find('badDate');
   if (badDate && !is(clause.verb, 'mail', 'tell', 'send'))
     return { clause, meaning: say(`There is no such day as ${badDate.words}.`), unread: [badDate] };
-  return change ?? readQuery(open, scene);
+  return change ?? readQuestion(terms, text, scene);
 }

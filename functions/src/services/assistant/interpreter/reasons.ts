@@ -4,6 +4,7 @@ import type { Change } from '@server/services/assistant/interpreter/meaning';
 import { has, namesRecord } from '@server/services/assistant/interpreter/reading/clause-shapes';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import type { Remark } from '@server/services/assistant/interpreter/remarks';
+import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import { GROUNDS, STORY_VERBS } from '@server/services/assistant/interpreter/vocabulary/asides';
 import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
@@ -29,10 +30,19 @@ function groundsIn(terms: readonly Term[], sort: Sort) {
   return GROUNDS[sort].filter((ground) => lines.some((line) => line.includes(` ${ground} `)));
 }
 
+/** The last word of "the planners" in "the planners need longer, push it back". */
+function thirdParty({ head, clause, isBefore, joint }: Remark) {
+  const noun =
+    isBefore && has(joint, 'comma') && says(head, 'the') ? clause.after(head) : undefined;
+  return is(noun, 'unknown', 'contacts') ? noun : undefined;
+}
+
 /** "They sold the house", "June is abroad": what a client has done or is, and not what is to come. */
-function isOfClient({ terms, head, clause }: Remark, sort: Sort) {
+function isOfClient(remark: Remark, sort: Sort) {
+  const { terms, head, clause } = remark;
   const isClient = namesRecord([head]) || /^(they|theyre|theyve|s?hes?)$/.test(head.words);
-  const verb = clause.after(head, 'filler');
+  const subject = isClient ? head : thirdParty(remark);
+  const verb = subject && clause.after(subject, 'filler');
   const isSettled =
     is(verb, 'be', 'was', 'have', 'not', 'auxiliary') ||
     says(verb, ...STORY_VERBS) ||
@@ -40,7 +50,20 @@ function isOfClient({ terms, head, clause }: Remark, sort: Sort) {
   const isAhead = has(terms, 'when', 'span') || terms.some(({ words }) => words.endsWith('ing'));
   const isOfRequest =
     has(terms, 'colon', 'letter') || terms.some((term) => says(term, 'it', 'text'));
-  return isClient && isSettled === true && !isOfRequest && !(isAhead && sort === 'progress');
+  return isSettled === true && !isOfRequest && !(isAhead && sort === 'progress');
+}
+
+/** "Left a message for Oak Barn, mark it contacted": a past deed that brings in the record to change. */
+function introducesTarget({ terms, head, clause, change, isBefore }: Remark) {
+  const verb = is(head, 'we') ? clause.after(head, 'have', 'filler') : head;
+  const isPast = says(verb, 'had', ...STORY_VERBS) || verb?.words.endsWith('ed');
+  const text = foldText(clause.textOf(terms));
+  const namesTarget = change.targets.some(({ id, isPlanned }) =>
+    isPlanned
+      ? text.includes(foldText(id))
+      : terms.some((term) => bestOf(term.names).some((match) => match.id === id)),
+  );
+  return isBefore && isPast === true && namesTarget && !has(terms, 'colon');
 }
 
 /** "The council approved it" and "too dear" state their ground. "With a signed copy" does not. */
@@ -103,7 +126,7 @@ export function givesReason(remark: Remark) {
   if (has(terms, 'framing') && !namesRecord(terms) && sort !== 'setback') return false;
 
   const isMarked = isBefore ? joint.some((term) => says(term, 'so')) : has(joint, 'reason');
-  const isStory = isMarked || (isOrdered && isOfClient(remark, sort));
+  const isStory = isMarked || (isOrdered && (isOfClient(remark, sort) || introducesTarget(remark)));
   const grounds = groundsIn(terms, sort);
   const isNegative = grounds.some((ground) => /^(no|never|dont)/.test(ground));
   // "They never replied" explains a loss. "They never signed" does not explain a win.

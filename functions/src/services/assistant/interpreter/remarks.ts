@@ -38,6 +38,8 @@ type Kind = (remark: Remark) => boolean;
 /** "Check with Ann" and "get it signed" read as questions too, but are steps to take first. */
 const ASKS_TO_SEE = /^(show|list|count|pull up|(tell|give|let|remind) me)/;
 
+const FIELDS = ['email', 'phone', 'company', 'address', 'value', 'due'] as const;
+
 const saysAny = (terms: readonly Term[], ...phrases: string[]) =>
   terms.some((term) => says(term, ...phrases));
 
@@ -77,7 +79,9 @@ const isOwnQuestion: Kind = ({ meaning, unread, terms, head, clause, isBefore })
 const repeats: Kind = ({ terms, head, isBefore }) =>
   !isBefore &&
   says(head, 'update', 'save', 'record', 'log', 'note', 'confirm', 'do it') &&
-  terms.every((term) => term === head || is(term, 'it', 'them', ...RECORD_TYPES, ...GLUE));
+  terms.every(
+    (term) => term === head || is(term, 'it', 'them', ...FIELDS, ...RECORD_TYPES, ...GLUE),
+  );
 
 /** "Keep the other", "don't email anyone", "nothing else". */
 const setsApart: Kind = ({ terms, head, clause, request, change }) => {

@@ -1,14 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { requestOf } from '@server/services/assistant/interpreter/answers';
+import { type Clause } from '@server/services/assistant/interpreter/clause';
 import type { Change, Query } from '@server/services/assistant/interpreter/meaning';
 import { EXAMPLES } from '@server/services/assistant/interpreter/queries/studio';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
-import { isVerb } from '@server/services/assistant/interpreter/reading/mood';
+import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { isSure, isVetoed } from '@server/services/assistant/interpreter/restraint';
-import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
-import type { Memory, Request, StoredCall } from '@server/services/assistant/memory';
+import { type Cue, DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import {
+  type Memory,
+  RECORD_TYPES,
+  type Request,
+  type StoredCall,
+} from '@server/services/assistant/memory';
 import { allOf, escapeMarkdown } from '@server/services/assistant/wording/markdown';
 
 /** A tool to call, or markdown to say. */
@@ -23,6 +29,10 @@ export type Interpretation = {
 };
 
 const UNREAD_SHOWN_TERMS = 8;
+const LIMITS: Cue[] = [
+  ...(['when', 'span', 'number', 'percent', 'except', 'name', 'channel', 'unbillable'] as const),
+  ...(['largest', 'smallest', 'oldest', 'average'] as const),
+];
 
 export const UNCHANGED = 'I have changed nothing.';
 const AS_IT_STANDS = `${UNCHANGED} This is how things stand.`;
@@ -70,8 +80,11 @@ function isHeeded(reading: Reading, at: number, readings: Reading[]) {
   const { meaning, clause, unread } = reading;
   if (isPleasantry(reading)) return readings.every(isPleasantry);
   if (isExplanation(readings, reading) || isRetold(readings.slice(0, at), reading)) return false;
-  if (unread.some((term) => is(term, 'not') && isVerb(clause.after(term, 'filler', 'preposition'))))
-    return false;
+  const isForbidden = unread.some(
+    (term) => is(term, 'not') && isVerb(clause.after(term, 'filler', 'preposition')),
+  );
+  // "Which leads have no email?" forbids nothing.
+  if (isForbidden && !is(headOf(clause.terms), 'wh')) return false;
   if (meaning?.kind !== 'query') {
     // "Hopefully it moves to May" needs no question about the day.
     const isNews = clause.mood === 'statement' && clause.terms.some((term) => is(term, 'name'));
@@ -91,6 +104,17 @@ function quoted(terms: Term[]) {
 function sayUnread(readings: Reading[]) {
   const unread = readings.flatMap((reading) => reading.unread);
   return unread.length > 0 ? [`I did not follow ${quoted(unread)}, so I have not done that.`] : [];
+}
+
+/** "*Residential* leads", "deals in *retail*", "the *oldest* invoice", "leads with *no phone*". */
+function narrows(clause: Clause, term: Term) {
+  const before = clause.before(term, 'article');
+  return (
+    is(term, ...LIMITS) ||
+    [term, before].some((one) => says(one, 'no', 'without') && one !== clause.terms[0]) ||
+    (is(term, 'unknown') &&
+      (is(clause.after(term), 'invoices', ...RECORD_TYPES) || says(before, 'in', 'how many')))
+  );
 }
 
 /** An answer says so where it may be taken for a change, or for narrower than it is. */
@@ -116,10 +140,8 @@ function answerSteps({ clause, unread }: Reading, { calls }: Query): Step[] {
   if (clause.mood !== 'question' && unread.length > 0 && (namesRecord || clause.verb))
     return [AS_IT_STANDS, ...calls];
 
-  const limits = unread.filter((term) =>
-    is(term, 'when', 'span', 'number', 'percent', 'except', 'name'),
-  );
-  return isList && limits.length > 0
+  const limits = unread.filter((term) => narrows(clause, term));
+  return (isList || calls[0]?.tool === 'showKpis') && limits.length > 0
     ? [...calls, `I could not narrow that by ${quoted(limits)}.`]
     : calls;
 }

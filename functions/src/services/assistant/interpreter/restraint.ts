@@ -3,8 +3,10 @@ import { isPlainNews } from '@server/services/assistant/interpreter/news';
 import type { Reading } from '@server/services/assistant/interpreter/read-clause';
 import { headOf, isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { sortOf } from '@server/services/assistant/interpreter/reasons';
 import { isAccountedFor } from '@server/services/assistant/interpreter/remarks';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
+import { CLERICAL_VERBS } from '@server/services/assistant/interpreter/vocabulary/asides';
 import { type Cue, DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 // Whether a change that a pattern has found was really asked for, judged on the whole message.
@@ -133,6 +135,24 @@ function trailsOff({ clause: { terms } }: Reading) {
   );
 }
 
+/** "Can we move it?" may ask for an opinion. With "please" or with no question mark, it does not. */
+function isOnlySuggested({ clause }: Reading, change: Change) {
+  const suggestion = clause.find('suggestion');
+  if (!suggestion) return false;
+  const isRequest =
+    says(suggestion, 'can we', 'could we') &&
+    says(clause.after(suggestion, 'polite'), ...CLERICAL_VERBS) &&
+    (!clause.has('questionMark') || clause.terms.some((term) => says(term, 'please', 'pls')));
+  return !isRequest || sortOf(change) === 'setback' || change.care === 'bulk';
+}
+
+/** "Would you mind adding it" is an order. "Adding it crashed the app" is not. */
+function isGerund({ clause: { verb, terms } }: Reading) {
+  return (
+    /[aeiou].*ing$/.test(verb?.words ?? '') && !terms.some(({ words }) => words.endsWith('mind'))
+  );
+}
+
 /** Struck-out or quoted text, and any emoji but a glad one. Terms hold none of these. */
 const UNREAD_SIGN =
   /~~|^ *>|(?![🎉🥳🍾🥂🙌👏👍🙏✅🚀😀😃😊🙂])\p{Emoji_Presentation}(?<!\p{Emoji_Modifier})/mu;
@@ -140,7 +160,7 @@ const UNREAD_SIGN =
 /** Whether the whole message was understood well enough to act without asking. */
 export function isSure(readings: Reading[], reading: Reading, change: Change, text: string) {
   if (change.care === 'confirm' || reading.unread.length > 0) return false;
-  if (reading.clause.has('suggestion')) return false;
+  if (isOnlySuggested(reading, change) || isGerund(reading)) return false;
   if (reading.clause.mood === 'statement' && !isPlainNews(reading.clause, change)) return false;
   if (UNREAD_SIGN.test(text) && !isWritten(change)) return false;
   if (trailsOff(reading) && !is(reading.clause.verb, 'undo')) return false;

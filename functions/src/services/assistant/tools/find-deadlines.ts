@@ -5,7 +5,7 @@ import { countOf } from '@domain/rules/words';
 import type { Deadline } from '@domain/schemas/projects';
 import { idOf, lookUp } from '@server/services/assistant/records/look-up';
 import { DEADLINE_STATES, selectDeadlines } from '@server/services/assistant/records/selections';
-import { defineTool, periodInput } from '@server/services/assistant/tools/tool';
+import { defineTool, periodInput, topInput } from '@server/services/assistant/tools/tool';
 import { listing, singledOut } from '@server/services/assistant/wording/listing';
 import { linkTo } from '@server/services/assistant/wording/markdown';
 import {
@@ -20,12 +20,13 @@ export const findDeadlines = defineTool({
   effect: 'reads',
   input: z.object({
     show: z.enum(['list', 'count', 'next', 'last']).optional(),
+    top: topInput,
     state: z.enum(DEADLINE_STATES).optional(),
     project: z.string().optional(),
     owner: z.string().optional(),
     ...periodInput,
   }),
-  async run(turn, { show, state = 'open', ...filter }) {
+  async run(turn, { show, top, state = 'open', ...filter }) {
     const [all, projects] = await Promise.all([
       turn.records.of('deadlines'),
       turn.records.of('projects'),
@@ -48,13 +49,14 @@ export const findDeadlines = defineTool({
       lineOf: (deadline: Deadline) => deadlineLine(turn, deadline, project ? [] : projects),
     };
 
-    const single =
+    if (show !== 'next' && show !== 'last') return listing(turn, list);
+    const ranked =
       show === 'next'
-        ? deadlines.find(({ dueAt }) => dueAt >= turn.today)
-        : show === 'last' && deadlines.at(-1);
-    if (!show || !single) return listing(turn, list);
+        ? deadlines.filter(({ dueAt }) => dueAt >= turn.today)
+        : deadlines.toReversed();
+    if (ranked.length === 0) return listing(turn, list);
 
-    const result = singledOut(list, show, single);
+    const result = singledOut(list, show, ranked, top);
     const lateCount = show === 'next' ? findOverdue(deadlines, turn.today).length : 0;
     if (lateCount === 0) return result;
     const text = `${result.text} You also have ${countOf(lateCount, 'overdue deadline')}.`;

@@ -2,17 +2,22 @@ import { z } from 'zod';
 
 import { isOpenDeal } from '@domain/queries/deals';
 import { groupBy } from '@domain/rules/group-by';
-import { formatMoney, formatTotals, toMinor, totalByCurrency } from '@domain/rules/money';
+import { formatTotals, totalByCurrency } from '@domain/rules/money';
 import { sumOf } from '@domain/rules/sum';
 import { countOf, joinFacts, sentenceCase } from '@domain/rules/words';
 import { type Deal, DEAL_STAGES } from '@domain/schemas/crm';
 import { idOf, lookUpAll } from '@server/services/assistant/records/look-up';
 import { selectDeals } from '@server/services/assistant/records/selections';
-import { defineTool, periodInput } from '@server/services/assistant/tools/tool';
+import { defineTool, periodInput, topInput } from '@server/services/assistant/tools/tool';
 import type { Turn } from '@server/services/assistant/turn';
 import { listing, singledOut } from '@server/services/assistant/wording/listing';
 import { bullets, eitherOf, paragraphs } from '@server/services/assistant/wording/markdown';
-import { dealLine, memberName, sayPeriod } from '@server/services/assistant/wording/record-lines';
+import {
+  dealLine,
+  memberName,
+  sayLimits,
+  sayPeriod,
+} from '@server/services/assistant/wording/record-lines';
 
 function sayTotals({ studio }: Turn, deals: Pick<Deal, 'value' | 'currency'>[]) {
   return formatTotals(
@@ -48,24 +53,25 @@ export const findDeals = defineTool({
   effect: 'reads',
   input: z.object({
     show: z.enum(['list', 'count', 'largest', 'smallest', 'average', 'stages']).optional(),
+    top: topInput,
     stages: z.array(z.enum(DEAL_STAGES)).optional(),
     contact: z.string().optional(),
     owner: z.string().optional(),
     above: z.number().optional(),
     below: z.number().optional(),
+    only: z.array(z.string()).optional(),
     except: z.array(z.string()).optional(),
     ...periodInput,
   }),
-  async run(turn, { show = 'list', except = [], ...filter }) {
-    const { stages = [], above, below } = filter;
+  async run(turn, { show = 'list', top, only, except = [], ...filter }) {
+    const { stages = [] } = filter;
     const owner = await idOf(turn, 'members', filter.owner);
     const contact = await idOf(turn, 'contacts', filter.contact);
-    const fitting = selectDeals(await turn.records.of('deals'), { ...filter, owner, contact });
+    const all = await (only?.length ? lookUpAll(turn, 'deals', only) : turn.records.of('deals'));
+    const fitting = selectDeals(all, { ...filter, owner, contact });
     const excepted = new Set(await lookUpAll(turn, 'deals', except));
     const deals = fitting.filter((deal) => !excepted.has(deal));
 
-    const { currency } = turn.studio;
-    const money = (amount: number) => formatMoney(toMinor(amount, currency), currency);
     const period = sayPeriod(filter, turn.today);
     const isOpen = stages.some((stage) => isOpenDeal({ stage }));
     const list = {
@@ -74,10 +80,10 @@ export const findDeals = defineTool({
       adjective: isOpen ? undefined : eitherOf(stages),
       qualifiers: [
         isOpen && `in ${eitherOf(stages)}`,
+        !!only?.length && 'by those names',
         contact && 'with that contact',
         owner && `owned by ${memberName(turn, owner)}`,
-        above !== undefined && `above ${money(above)}`,
-        below !== undefined && `below ${money(below)}`,
+        sayLimits(filter, turn.studio.currency),
         period && `closing ${period}`,
         deals.length > 0 && `worth ${sayTotals(turn, deals)} in total`,
       ],
@@ -92,8 +98,8 @@ export const findDeals = defineTool({
         deals.toSorted((a, b) => sign * (a.value - b.value)),
         (deal) => deal.currency,
       );
-      const results = groups.map(([deal]) =>
-        singledOut(list, groups.length > 1 ? `${show} ${deal.currency}` : show, deal),
+      const results = groups.map((group) =>
+        singledOut(list, groups.length > 1 ? `${show} ${group[0].currency}` : show, group, top),
       );
       return {
         text: paragraphs(...results.map(({ text }) => text)),

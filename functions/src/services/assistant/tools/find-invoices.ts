@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { whoOwesWhat } from '@domain/queries/invoices';
 import { balanceOf, daysLate, invoiceState } from '@domain/rules/invoice-state';
 import { totalRows } from '@domain/rules/invoice-words';
-import { formatMoney, formatTotals, totalByCurrency } from '@domain/rules/money';
+import { formatMoney, formatTotals, toMajorText, totalByCurrency } from '@domain/rules/money';
 import { countOf, joinFacts } from '@domain/rules/words';
 import type { Invoice } from '@domain/schemas/invoice';
 import type { Project } from '@domain/schemas/projects';
@@ -23,7 +23,12 @@ import {
   linkTo,
   paragraphs,
 } from '@server/services/assistant/wording/markdown';
-import { sayDay, sayPeriod, sayStatus } from '@server/services/assistant/wording/record-lines';
+import {
+  sayDay,
+  sayLimits,
+  sayPeriod,
+  sayStatus,
+} from '@server/services/assistant/wording/record-lines';
 
 function invoiceLine(turn: Turn, invoice: Invoice, projects: readonly Project[]) {
   const { amount, currency, dueAt, buyer } = invoice;
@@ -66,14 +71,25 @@ export const findInvoices = defineTool({
   description: 'List invoices, and say who owes what.',
   access: 'finance',
   effect: 'reads',
-  input: invoiceFilter.extend({ state: z.enum(INVOICE_STATES).optional(), ...invoicePeriod.shape }),
-  async run(turn, { state = 'any', ...filter }) {
-    const { invoices, isPartial } = await selectInvoices(turn, state, filter);
+  input: invoiceFilter.extend({
+    state: z.enum(INVOICE_STATES).optional(),
+    above: z.number().optional(),
+    below: z.number().optional(),
+    ...invoicePeriod.shape,
+  }),
+  async run(turn, { state = 'any', above, below, ...filter }) {
+    const { invoices: selected, isPartial } = await selectInvoices(turn, state, filter);
+    const invoices = selected.filter(({ amount, currency }) => {
+      const whole = Number(toMajorText(amount, currency));
+      return whole > (above ?? -Infinity) && whole < (below ?? Infinity);
+    });
+    const limits = sayLimits({ above, below }, turn.studio.currency);
     const noun = state === 'any' ? 'invoice' : `${state} invoice`;
     const opening = isPartial ? `Among the latest ${LATEST_INVOICES_MAX}, you have` : 'You have';
     const period = sayPeriod(filter, turn.today);
     const scope =
       (filter.project || filter.client || filter.number ? ' like that' : '') +
+      (limits && ` ${limits}`) +
       (period && ` ${filter.of === 'dueAt' ? 'due' : 'issued'} ${period}`);
     if (invoices.length === 0) return { text: `${opening} no ${noun}s${scope}.`, focus: [] };
 

@@ -32,5 +32,6 @@ export const dayInput = z
   .string()
   .refine((text) => dayField.safeParse(text).success, 'Use a date as YYYY-MM-DD');
 
+export const topInput = z.number().optional().describe('how many, with a superlative show');
 export const periodInput = { from: dayInput.optional(), to: dayInput.optional() };
 export const recordsInput = { type: z.enum(RECORD_TYPES), records: z.array(z.string()) };

@@ -38,14 +38,23 @@ export function listing<T extends AnyRecord>(turn: Turn, list: Listing<T>): Tool
   return { text: `${headline}: ${allOf(records.map((one) => linkTo(turn, type, one)))}.`, focus };
 }
 
-/** The one record that a superlative asks for. */
+/** The record that a superlative asks for, or the first few. */
 export function singledOut<T extends AnyRecord>(
   { type, lineOf }: Listing<T>,
   superlative: string,
-  record: T,
+  ranked: readonly T[],
+  top = 1,
 ): ToolResult {
+  const records = ranked.slice(0, Math.min(Math.max(top, 1), LISTED_MAX_RECORDS));
+  const noun = `${superlative} ${specOf(type).noun}`;
   return {
-    text: `The ${superlative} ${specOf(type).noun} is ${lineOf(record)}.`,
-    focus: [{ type, id: record.id }],
+    text:
+      records.length === 1
+        ? `The ${noun} is ${allOf(records.map(lineOf))}.`
+        : paragraphs(
+            `These are the ${countOf(records.length, noun)}, in order.`,
+            bullets(records, lineOf),
+          ),
+    focus: records.map(({ id }) => ({ type, id })),
   };
 }

@@ -1,5 +1,5 @@
 import { type Day, formatNearDay, isOverdue } from '@domain/rules/dates';
-import { formatMoney } from '@domain/rules/money';
+import { formatMoney, toMinor } from '@domain/rules/money';
 import { projectProgress } from '@domain/rules/progress';
 import { joinFacts } from '@domain/rules/words';
 import type { Contact, Deal, Lead } from '@domain/schemas/crm';
@@ -26,6 +26,14 @@ export function sayPeriod({ from, to }: { from?: Day; to?: Day }, today: Day) {
   const bound = (day: Day) => (day === today ? 'today' : sayDay(day, today).replace(/^\D+/, ''));
   if (from && to) return `between ${bound(from)} and ${bound(to)}`;
   return from ? `from ${bound(from)}` : to ? `by ${bound(to)}` : '';
+}
+
+export function sayLimits({ above, below }: { above?: number; below?: number }, currency: string) {
+  return Object.entries({ above, below })
+    .flatMap(([side, amount]) =>
+      amount === undefined ? [] : `${side} ${formatMoney(toMinor(amount, currency), currency)}`,
+    )
+    .join(' and ');
 }
 
 export function memberName({ members }: Turn, id: string) {

@@ -45,6 +45,7 @@ export function findLinkTerm(
     const isWhole =
       !after ||
       !clause.isFree(after) ||
+      after.words.startsWith('to ') ||
       is(after, 'called', 'due', 'value', 'when', 'quote', 'projects', 'owner', 'bound', ...GLUE);
     return (
       bestOf(term.names, [type]).length > 0 && isAnnounced && isWhole && !is(after, 'possessive')

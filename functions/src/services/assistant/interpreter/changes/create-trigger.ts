@@ -65,7 +65,19 @@ export function takeCreation(clause: Clause): Creation | undefined {
   )
     return undefined;
 
-  const kind = clause.all(...RECORD_TYPES).find((term) => namesNewRecord(clause, term));
+  // "A client meeting on Friday" is no client.
+  const describesEvent = (term: Term) => {
+    const next = clause.after(term);
+    return (
+      says(term, 'client', 'project') &&
+      clause.has('when') &&
+      is(next, 'unknown', 'video', 'reach') &&
+      !next?.isProper
+    );
+  };
+  const kind = clause
+    .all(...RECORD_TYPES)
+    .find((term) => !describesEvent(term) && namesNewRecord(clause, term));
   const type = RECORD_TYPES.find((one) => is(kind, one));
   if (kind && type) {
     const adjective = clause.before(kind, 'channel', 'money');
@@ -75,14 +87,14 @@ export function takeCreation(clause: Clause): Creation | undefined {
       clause.use(
         clause.all('number').find((term) => term.start < kind.start && !is(term, 'money')),
       );
-    const isSeveral = is(kind, 'plural') && !says(kind, 'pipeline', 'address book');
+    const isSeveral = is(kind, 'plural') && !/pipeline|address book|list/.test(kind.words);
     return { type, anchor: kind, isSeveral };
   }
 
   const isDated =
     (says(verb, ...DATING_VERBS) || (says(verb, 'put') && clause.has('quote', 'agenda'))) &&
     clause.has('when') &&
-    !clause.has('number', 'span', 'duration');
+    clause.all('number', 'span', 'duration').every((term) => is(term, 'clockTime'));
   const isKnown = namesOf(clause, 'deadlines').some(({ names }) =>
     names?.some(({ fit }) => fit === 'whole'),
   );

@@ -125,6 +125,7 @@ export const create: Pattern = (clause, scene) => {
       'for',
       'give',
       'assign',
+      'remind',
       ...(clause.has('owner') ? ['to', 'by'] : []),
     ),
   );

@@ -8,6 +8,7 @@ import {
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { say } from '@server/services/assistant/interpreter/meaning';
 import { addSpan, onDayOfMonth } from '@server/services/assistant/interpreter/reading/calendar';
+import { headOf } from '@server/services/assistant/interpreter/reading/mood';
 import {
   is,
   says,
@@ -57,9 +58,14 @@ export const readDateEdit: EditReader = (clause, scene) => {
   const isHeld = clause.all('have').some((have) => is(clause.after(have, 'article'), 'name', 'it'));
   const isSaidDue =
     (clause.has('due') && !isHeld) || (clause.has('be') && (isNow || clause.has('deadlines')));
+  const isMadeSo = says(clause.verb, 'make') && is(lead, 'it', 'name');
+  // "Tender pack to Friday" leaves out only its verb.
+  const isTerse =
+    /\W/.test(lead?.text ?? '') ||
+    (says(lead, 'to') && is(headOf(clause.terms), 'name') && !clause.has('be', 'have', 'particle'));
   const isMove = term?.span
     ? isPushed || says(clause.verb, 'add')
-    : isSaidDue || (isGoal && (isPushed || /\W/.test(lead?.text ?? '') || clause.mood === 'order'));
+    : isSaidDue || isMadeSo || (isGoal && (isPushed || isTerse || clause.mood === 'order'));
   if (
     !term ||
     !isMove ||

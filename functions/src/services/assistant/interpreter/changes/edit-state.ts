@@ -4,6 +4,7 @@ import {
 } from '@server/services/assistant/interpreter/changes/edit';
 import { isDoubtful } from '@server/services/assistant/interpreter/changes/state-doubts';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
+import { untilSeparator } from '@server/services/assistant/interpreter/reading/clause-shapes';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { STATES, STATES_OF } from '@server/services/assistant/interpreter/slots/states';
 import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
@@ -72,6 +73,14 @@ function isNews(clause: Clause, target: Term) {
   return hasCopula || is(target, 'negotiation') || is(clause.before(target), 'colon');
 }
 
+/** In "we lost it to another firm", who won it does not matter. */
+function takeRival(clause: Clause, target: Term) {
+  const to = clause.following(target).find((term) => says(term, 'to'));
+  const rival = to && says(target, 'lost') ? untilSeparator(clause.following(to)) : [];
+  if (says(rival[0], 'a', 'another', 'someone', 'somebody'))
+    clause.use(...rival.filter((term) => is(term, 'unknown', 'filler', 'about')));
+}
+
 function fieldsOf(type: RecordType, state: string) {
   if (type === 'deadlines') return { done: state === 'done' };
   return (type === 'deals' ? { stage: state } : { status: state }) as FieldsInput;
@@ -112,6 +121,7 @@ export const readStateEdit: EditReader = (clause, scene) => {
       : target.cues;
   const stateFor = (type: RecordType) => STATES_OF[type].find((state) => cues.includes(state));
   clause.use(target);
+  takeRival(clause, target);
   clause.takeAll('moved');
   if (is(target, ...EVENTS)) clause.takeAll('was');
 

@@ -4,6 +4,7 @@ import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { say } from '@server/services/assistant/interpreter/meaning';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
+import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 
 /** An amount this many times a deal's value, or as small a part of it, may be of something else. */
 const UNLIKELY_FACTOR = 5;
@@ -54,17 +55,24 @@ export const readShareEdit: EditReader = (clause, { deals }) => {
 export const readValueEdit: EditReader = (clause, { deals, studio }) => {
   takeFormer(clause, 'number');
   const term = clause.find('money') ?? clause.find('number');
-  const isLabelled = clause.has('value');
+  // A project's fee is finance, and no deal's value.
+  const fee = clause
+    .all('fees')
+    .find((one) => says(one, 'fee') && namesOf(clause, 'projects').length === 0);
+  const isLabelled = clause.has('value') || fee !== undefined;
+  const lead = term && clause.before(term, 'filler');
+  const isNewLevel =
+    says(lead, 'up to') || (lead && says(lead, 'to') && says(clause.before(lead), 'down'));
   const isNews =
     isLabelled ||
     clause.has('moved') ||
-    (is(term, 'money') && is(term && clause.before(term, 'filler'), 'be')) ||
+    (is(term, 'money') && (is(lead, 'be') || isNewLevel)) ||
     clause.terms.some((other) => says(other, 'now') || is(other, 'won'));
   if (!term || (clause.mood === 'statement' && !isNews)) return undefined;
   if (is(clause.before(term), 'above', 'below') && !says(clause.before(term), 'up to'))
     return undefined;
 
-  clause.use(term);
+  clause.use(term, fee);
   clause.takeAll('value');
   const direction = takeDirection(clause, term);
   return {

@@ -1,6 +1,7 @@
 import { type Clause } from '@server/services/assistant/interpreter/clause';
 import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { type Scene } from '@server/services/assistant/interpreter/scene';
 import { takeAmount } from '@server/services/assistant/interpreter/slots/amount';
 import { takeInvoiceFilter } from '@server/services/assistant/interpreter/slots/invoice-filter';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
@@ -53,7 +54,20 @@ function isOutgoing(clause: Clause, verb: Term) {
   return is(subject, 'we') || (!subject && says(verb, 'paid') && isClient(clause.after(verb)));
 }
 
-export const recordPayment: Pattern = (clause, { studio, today }) => {
+/** "His invoice" is that of the contact who was last spoken of. */
+function takePayer(clause: Clause, { memory }: Scene) {
+  const filter = takeInvoiceFilter(clause);
+  const [focus, ...others] = memory.focus;
+  const isPointedAt =
+    clause.terms.some((term) => says(term, 'his', 'her', 'their')) &&
+    !Object.values(filter).some(Boolean) &&
+    focus?.type === 'contacts' &&
+    others.length === 0;
+  return isPointedAt ? { ...filter, client: focus.id } : filter;
+}
+
+export const recordPayment: Pattern = (clause, scene) => {
+  const { studio, today } = scene;
   const isTold = clause.terms.some((term) => says(term, 'paid', 'settled', 'received'));
   const isOfMoney = clause.has('paid') || (isTold && clause.has('money'));
   if (!isOfMoney || !(clause.verb ? clause.orders('set', 'create') : isTold)) return undefined;
@@ -69,7 +83,7 @@ export const recordPayment: Pattern = (clause, { studio, today }) => {
   )
     return undefined;
 
-  const filter = takeInvoiceFilter(clause);
+  const filter = takePayer(clause, scene);
   const amount = takeAmount(clause, studio.currency, clause.find('number'));
   const dated = clause.all('when').find(({ when }) => when?.isDay && when.behind.to <= today);
   clause.use(
@@ -89,7 +103,9 @@ export const recordPayment: Pattern = (clause, { studio, today }) => {
       ),
     ),
   );
-  clause.takeAll('paid', 'was', 'overdue');
+  clause.takeAll('paid', 'was');
+  // "Ann paid late" may be about any invoice.
+  clause.use(clause.all('overdue').find((term) => !is(clause.before(term), 'paid')));
 
   const isDefinite = Object.values(filter).some(Boolean);
   return {

@@ -26,7 +26,14 @@ export const note: Pattern = (clause, scene) => {
   const head = headOf(clause.terms);
   const label =
     clause.find('notes') ?? (says(head, 'jot', 'jot down', 'note down') ? head : undefined);
-  const isAsked = clause.orders('create', 'note', 'set') || (head === label && clause.has('colon'));
+  const isHeading =
+    head === label ||
+    (head &&
+      label &&
+      is(head, 'name') &&
+      clause.after(head) === label &&
+      is(clause.after(label), 'colon'));
+  const isAsked = clause.orders('create', 'note', 'set') || (isHeading && clause.has('colon'));
   if (!label || !isAsked) return undefined;
 
   const opener = findOpener(clause, label);

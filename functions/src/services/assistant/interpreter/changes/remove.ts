@@ -4,6 +4,7 @@ import { is, says } from '@server/services/assistant/interpreter/reading/term';
 import { lastChange } from '@server/services/assistant/interpreter/scene';
 import { takeTargets } from '@server/services/assistant/interpreter/slots/bulk';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
+import { PLACES, THINGS } from '@server/services/assistant/interpreter/vocabulary/asides';
 import { RECORD_TYPES } from '@server/services/assistant/memory';
 
 export const remove: Pattern = (clause, scene) => {
@@ -26,8 +27,9 @@ export const remove: Pattern = (clause, scene) => {
     clause.has('status') ||
     (type !== 'deadlines' && matches.length > 0 && nameCount > matches.length);
   // "The Mill Lane list" is not Mill Lane.
+  const next = term && clause.after(term, 'possessive');
   const isOfSomething =
-    term && says(clause.after(term, 'possessive'), 'list', 'news', 'books', 'question');
+    says(next, ...THINGS, ...PLACES) || (says(next, 'entry') && type === 'projects');
   // "The spa's contact" is a person whom the message never names.
   const isByRelation = type === 'contacts' && term?.names?.every((name) => name.type !== type);
   // After a note or an edit, "delete that" may mean the note or the edit.

@@ -12,6 +12,7 @@ import {
   type Subject,
   takeSubject,
 } from '@server/services/assistant/interpreter/slots/subject';
+import { PLEASANTRIES, SEPARATORS } from '@server/services/assistant/interpreter/vocabulary/cues';
 import { type RecordType } from '@server/services/assistant/memory';
 import type { ToolCall } from '@server/services/assistant/tools/all-tools';
 
@@ -21,6 +22,7 @@ import type { ToolCall } from '@server/services/assistant/tools/all-tools';
 export const repeat: Pattern = (clause, scene) => {
   const last = lastChange(scene);
   if (last?.tool !== 'updateRecords' && last?.tool !== 'assignRecords') return undefined;
+  if (!scene.memory.focus.some(({ id }) => last.input.records.includes(id))) return undefined;
   const isSame =
     clause.takeAll('same') || clause.terms.some((term) => says(term, 'too', 'as well'));
   if (clause.verb || !clause.has('name') || !(isSame || is(clause.terms[0], 'and')))
@@ -36,11 +38,13 @@ export const repeat: Pattern = (clause, scene) => {
 
 /** Takes "no", "sorry, I meant" or "make that", and gives the value if nothing else is said. */
 function takeCorrection(clause: Clause) {
-  const isMarked = clause.takeAll('repair') || says(clause.verb, 'make');
-  if (says(clause.verb, 'make')) clause.use(clause.verb);
-  clause.takeAll('it', 'was');
-  const [value, ...others] = clause.leftovers();
-  clause.use(value);
+  const isMarked = clause.has('repair') || says(clause.verb, 'make');
+  const [value, ...others] = clause.terms.filter(
+    (term) =>
+      !is(term, 'repair', 'it', 'was', ...SEPARATORS, ...PLEASANTRIES) &&
+      !says(term, 'make', 'to', "'s"),
+  );
+  clause.use(...clause.terms);
   return isMarked && others.length === 0 ? value : undefined;
 }
 

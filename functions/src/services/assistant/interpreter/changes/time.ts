@@ -14,6 +14,8 @@ const LOGGING = /^(log|add|put$|record|enter|track|register|book|pop|stick|captu
 /** Whether the time was worked by the speaker, and is no distance, wait or appointment. */
 function isTimeWorked(clause: Clause, duration: Term, project: Term | undefined) {
   const lead = clause.before(duration);
+  if (says(lead, 'in', 'back', 'forward') && clause.before(lead as Term) !== clause.verb)
+    return false;
   if (clause.verb)
     return LOGGING.test(clause.verb.words) && !(says(clause.verb, 'book') && is(lead, 'article'));
 
@@ -22,23 +24,26 @@ function isTimeWorked(clause: Clause, duration: Term, project: Term | undefined)
   const link = project && clause.before(project, 'article');
   const isPlace =
     says(link, 'to', 'from') || (says(link, 'at') && (link?.start ?? 0) < duration.start);
-  return project !== undefined && !isPlace && !says(lead, 'in');
+  return project !== undefined && !isPlace;
 }
 
 /** What is left says what the time went on, unless it is a doubt, a day to come or someone else. */
 function takeNote(clause: Clause, duration: Term) {
   const run = firstRun(clause, clause.following(duration));
-  // With no order to log it, "2 hours on X sounds right" may be any remark.
   const [first] = run;
+  const lead = first && clause.before(first, 'article');
+  // "Add 2 hours to the estimate", "2 hours to go".
+  if (!first || says(lead, 'to')) return '';
+
+  // With no order to log it, "2 hours on X sounds right" may be any remark.
   const isSetOff =
-    first &&
-    !says(clause.before(first), 'to') &&
-    (is(clause.before(first, 'article'), 'preposition', 'comma', 'colon') ||
-      first.words.endsWith('ing') ||
-      (is(clause.before(first), 'name', 'when') &&
-        clause.terms.some((term) => is(term, 'worked'))));
+    is(lead, 'preposition', 'comma', 'colon') ||
+    first.words.endsWith('ing') ||
+    (is(lead, 'name', 'when') && clause.terms.some((term) => is(term, 'worked')));
   const isNote =
     (clause.verb || isSetOff) &&
+    !is(first, 'span', 'all') &&
+    !(is(first, 'fees') && is(lead, 'name')) &&
     !run.some(
       (term) =>
         is(term, 'when', 'duration', 'denial', ...DOUBT_CUES) ||
@@ -52,10 +57,14 @@ export const logTime: Pattern = (clause, scene) => {
   const isTold =
     clause.takeAll('worked') ||
     (!duration?.text.includes(':') &&
+      !is(duration, 'clockTime') &&
       !clause.has('be', 'have', 'was', 'due', 'open', 'overdue', 'fees', 'above'));
   if (duration?.number === undefined || !(clause.verb ? clause.orders('create') : isTold))
     return undefined;
-  if (clause.has('deadlines', 'leads', 'deals')) return undefined;
+  // "Add a site visit, 10am to 11am" is for the diary.
+  const isSlot =
+    is(duration, 'clockTime') && clause.verb && !says(clause.verb, 'log', 'record', 'track');
+  if (isSlot || clause.has('deadlines', 'leads', 'deals')) return undefined;
 
   const billable = !clause.takeAll('unbillable');
   clause.takeAll('billable', 'hours', 'me');

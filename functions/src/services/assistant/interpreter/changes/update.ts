@@ -38,16 +38,31 @@ function takeDoer(clause: Clause) {
     clause.use(doer);
   clause.use(
     clause
+      .all('contacts')
+      .find(
+        (term) =>
+          says(term, 'client') && is(clause.after(term, 'have', 'filler'), 'won', 'on_hold'),
+      ),
+  );
+  clause.use(
+    clause
       .all('set')
       .find((term) => says(term, 'put') && is(clause.before(term, 'filler'), 'be', 'have')),
   );
+}
+
+/** "I sent the survey to Ann" is the same news as "I sent the survey". */
+function takeRecipient(clause: Clause) {
+  if (!clause.all('done').some((term) => says(term, 'sent', 'issued', 'delivered', 'submitted')))
+    return;
+  clause.use(namesOf(clause, 'contacts').find((term) => says(clause.before(term), 'to')));
 }
 
 /** Any number of new values for the same records, ordered or told as news. */
 export const update: Pattern = (clause, scene) => {
   const isOrder = clause.orders('set', 'setState', 'shift', 'rename', 'remove');
   if (!isOrder && clause.mood === 'order') return undefined;
-  if (!isOrder) takeDoer(clause);
+  if (!isOrder) for (const take of [takeDoer, takeRecipient]) take(clause);
 
   // "Record that …", "update it to say …".
   const telling = clause.terms.find(

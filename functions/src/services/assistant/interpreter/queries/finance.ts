@@ -1,10 +1,11 @@
-import { type DayRange, weekOf } from '@domain/rules/dates';
+import { type Day, type DayRange, weekOf } from '@domain/rules/dates';
 import { PERIOD_UNITS, periodOf } from '@domain/rules/periods';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { type Pattern, query } from '@server/services/assistant/interpreter/meaning';
 import { says } from '@server/services/assistant/interpreter/reading/term';
 import {
   takeId,
+  takeLimits,
   takeNegated,
   takePeriod,
 } from '@server/services/assistant/interpreter/slots/filters';
@@ -15,6 +16,18 @@ import { RECORD_TYPES } from '@server/services/assistant/memory';
 /** The shortest of month, quarter and year that holds the period. */
 export function kpiPeriod({ from, to }: DayRange) {
   return { unit: PERIOD_UNITS.find((unit) => periodOf(unit, to).from <= from) ?? 'year', day: to };
+}
+
+/** A period that is no whole month, quarter or year stays unread, so that the answer says so. */
+function takeKpiRange(clause: Clause, today: Day) {
+  const term = clause.find('when');
+  if (!term?.when) return undefined;
+
+  const { behind } = term.when;
+  const range = says(clause.before(term), 'since') ? { ...behind, to: today } : behind;
+  const { unit, day } = kpiPeriod(range);
+  if (periodOf(unit, day).from === range.from) clause.use(term);
+  return range;
 }
 
 const isOfSales = (clause: Clause) =>
@@ -70,7 +83,10 @@ export const invoices: Pattern = (clause) => {
     'value',
     'revenue',
   );
-  return query({ tool: 'findInvoices', input: { ...filter, ...period, state } });
+  return query({
+    tool: 'findInvoices',
+    input: { ...filter, ...period, ...takeLimits(clause, 'number'), state },
+  });
 };
 
 export const kpis: Pattern = (clause, { today }) => {
@@ -91,8 +107,9 @@ export const kpis: Pattern = (clause, { today }) => {
   )
     return undefined;
 
-  const range = clause.take('when')?.when?.behind;
+  const range = takeKpiRange(clause, today);
   const compare = clause.terms.some((term) => /^(compar|versus|vs)/.test(term.words));
+  if (compare) clause.use(clause.all('when').find(({ words }) => words.startsWith('last')));
   clause.takeAll(
     'revenue',
     'kpis',

@@ -1,6 +1,7 @@
 import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { type Pattern, query } from '@server/services/assistant/interpreter/meaning';
-import { is, says } from '@server/services/assistant/interpreter/reading/term';
+import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
+import { ORDINALS } from '@server/services/assistant/interpreter/reading/tokens';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
 import {
   OPEN_STAGES,
@@ -22,7 +23,7 @@ const HINTS: [RecordType, Cue[]][] = [
   ['deals', ['won', 'negotiation', 'proposal', 'lost']],
   ['leads', ['arrived']],
   ['deadlines', ['due', 'overdue', 'upcoming', 'agenda', 'next', 'open', 'done']],
-  ['projects', ['active', 'on_hold', 'archived']],
+  ['projects', ['active', 'on_hold', 'archived', 'leading', 'trailing']],
   ['contacts', ['phoneValue', 'emailValue']],
   ['leads', ['new', 'untouched']],
 ];
@@ -33,19 +34,44 @@ function takeShow<S extends Cue>(clause: Clause, ...shows: S[]) {
   return show;
 }
 
+/** "The top three". "The second largest" is shown below the largest. */
+function takeTop(clause: Clause, ...superlatives: Cue[]) {
+  const placeOf = (term: Term) =>
+    is(term, 'number') && !is(term, 'money') ? term.number : ORDINALS.indexOf(term.words) + 1;
+  const term = clause
+    .all('number', 'unknown')
+    .find(
+      (one) =>
+        placeOf(one) &&
+        [clause.before(one), clause.after(one)].some((other) => is(other, ...superlatives)),
+    );
+  clause.use(term);
+  return term && placeOf(term);
+}
+
+function takeLeadSplit(clause: Clause, isOfStatus: boolean) {
+  const saysAny = (...words: string[]) => clause.terms.some((term) => says(term, ...words));
+  const isSplit = clause.takeAll('breakdown');
+  const isByOwner =
+    (saysAny('who') && clause.has('largest', 'smallest')) ||
+    ((isSplit || saysAny('by')) && (clause.has('owner', 'team') || saysAny('person')));
+  const field = clause.takeAll('source') ? 'source' : isByOwner ? 'owner' : undefined;
+  if (field) clause.takeAll('largest', 'smallest');
+  return (
+    field ??
+    (isSplit || (clause.has('status') && !isOfStatus && saysAny('by')) ? 'status' : undefined)
+  );
+}
+
 export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCall> = {
   leads(clause, scene) {
     const filter = takeLeadFilter(clause, scene);
-    const isSplit =
-      clause.takeAll('breakdown') ||
-      (clause.has('status') && !filter.statuses && clause.terms.some((term) => says(term, 'by')));
-    const splitBy = clause.takeAll('source') ? 'source' : isSplit ? 'status' : undefined;
-    const show = takeShow(
-      clause,
-      ...(clause.terms.some((term) => is(term, 'plural')) ? [] : (['newest', 'oldest'] as const)),
-    );
+    const splitBy = takeLeadSplit(clause, filter.statuses !== undefined);
+    const top = takeTop(clause, 'newest', 'oldest');
+    const isRanked = top || !clause.terms.some((term) => is(term, 'plural'));
+    const show = takeShow(clause, 'share', ...(isRanked ? (['newest', 'oldest'] as const) : []));
     clause.takeAll('report', 'arrived');
-    return { tool: 'findLeads', input: { ...filter, splitBy, show } };
+    return { tool: 'findLeads', input: { ...filter, splitBy, show, top } };
   },
 
   contacts(clause, scene) {
@@ -72,9 +98,8 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
       (clause.has('phases') && clause.terms.some((term) => says(term, 'by')));
     const asksWorth =
       clause.has('total', 'value') && !clause.has('all', 'count', 'largest', 'smallest', 'average');
-    const single = takeShow(clause, 'largest', 'smallest', 'average');
-    // "The top three" are among all of them, and are not the largest one.
-    const show = single !== 'count' && clause.has('number') ? undefined : single;
+    const top = takeTop(clause, 'largest', 'smallest');
+    const show = takeShow(clause, 'largest', 'smallest', 'average');
     clause.takeAll('value', 'owed');
 
     const isUnfiltered = Object.values(filter).every((given) => given === undefined);
@@ -82,13 +107,25 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
     const isOfContact = filter.contact && !clause.terms.some((term) => is(term, 'plural'));
     const stages =
       asksWorth && isUnfiltered ? OPEN_STAGES : isOfContact ? undefined : filter.stages;
-    return { tool: 'findDeals', input: { ...filter, stages, show: isSplit ? 'stages' : show } };
+    return {
+      tool: 'findDeals',
+      input: { ...filter, stages, top, show: isSplit ? 'stages' : show },
+    };
   },
 
-  projects: (clause, scene) => ({
-    tool: 'findProjects',
-    input: { ...takeProjectFilter(clause, scene), show: takeShow<never>(clause) },
-  }),
+  projects(clause, scene) {
+    const { statuses, ...filter } = takeProjectFilter(clause, scene);
+    const top = takeTop(clause, 'leading', 'trailing');
+    const asked = takeShow(clause, 'leading', 'trailing');
+    if (asked === undefined || asked === 'count')
+      return { tool: 'findProjects', input: { ...filter, statuses, show: asked } };
+
+    const show = asked === 'leading' ? 'most advanced' : 'least advanced';
+    return {
+      tool: 'findProjects',
+      input: { ...filter, statuses: statuses ?? ['active', 'on_hold'], show, top },
+    };
+  },
 
   deadlines(clause, scene) {
     // "What do I have to finish?" asks for what is open.
@@ -106,14 +143,17 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
     const isOwn =
       !filter.owner && clause.has('my') && selectDeadlines(scene.deadlines, own, scene).length > 0;
 
-    const isOfOne = !clause.terms.some((term) => is(term, 'plural'));
+    const top = takeTop(clause, 'next', 'newest');
+    // "The first week of June" asks for no first deadline.
+    const isRanked =
+      top || !clause.terms.some((term) => is(term, 'plural') || says(term, 'week', 'half'));
     const single =
-      isOfOne && (clause.takeAll('next') ? 'next' : clause.takeAll('newest') && 'last');
+      isRanked && (clause.takeAll('next') ? 'next' : clause.takeAll('newest') && 'last');
     const state =
       filter.state ?? (clause.has('all') && !filter.from && !filter.to ? 'any' : undefined);
     return {
       tool: 'findDeadlines',
-      input: { ...(isOwn ? own : filter), state, show: single || takeShow<never>(clause) },
+      input: { ...(isOwn ? own : filter), state, top, show: single || takeShow<never>(clause) },
     };
   },
 };

@@ -75,6 +75,13 @@ export const record: Pattern = (clause, scene) => {
   if (isSaying(records)) return records;
   if (records.length === 0) return undefined;
 
+  if (
+    records.length > 1 &&
+    records.every(({ type }) => type === 'deals') &&
+    clause.takeAll('value', 'total')
+  )
+    return query({ tool: 'findDeals', input: { only: records.map(({ id }) => id) } });
+
   const { lastQuery } = scene.memory;
   const goesOn =
     lastQuery?.tool === 'describeRecord' &&

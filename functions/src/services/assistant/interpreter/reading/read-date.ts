@@ -39,7 +39,7 @@ export const DATE_WORDS =
 const during = (range: DayRange): When => ({ ahead: range, behind: range, isDay: false });
 const upTo = (to: Day, today: Day): When => ({ ...during({ from: today, to }), isDay: true });
 
-function on(ahead: Day, behind = ahead): When {
+export function on(ahead: Day, behind = ahead): When {
   return { ahead: { from: ahead, to: ahead }, behind: { from: behind, to: behind }, isDay: true };
 }
 
@@ -174,6 +174,11 @@ const FORMS: [RegExp, Reader][] = [
       const day = addSpan(start, { count: Number(quarter ?? 1) - 1, unit: 'quarter' });
       return during(periodAround(day, quarter ? 'quarter' : 'year'));
     },
+  ],
+  [
+    form('(week|month) (?:(after next)|before last)'),
+    ([, unit = '', isAhead], today) =>
+      during(periodAround(addSpan(today, { count: isAhead ? 2 : -2, unit }), unit)),
   ],
   [
     form('(?:(next)|this|the) weekend'),

@@ -11,6 +11,7 @@ export const UNIT = 'day|week|fortnight|month|year';
 
 const HOURS = '(?:h|hrs?|hours?)';
 const MINUTES = '(?:m|mins?|minutes?)';
+const CLOCK = String.raw`(\d\d?)(?:[:.]([0-5]\d))?(?: ?([ap])m)?`;
 const CURRENCIES = {
   GBP: /£|gbp|pound|quid/,
   EUR: /€|eur/,
@@ -39,6 +40,15 @@ function duration(hours: number, minutes = 0): Sense {
   return { cues: ['duration'], number: Math.round(hours * 60 + minutes) };
 }
 
+/** "9 to 11:30", "10am until 2pm". Unless both say which half of the day, it is under 12 hours. */
+function timeBetween([, ...groups]: string[]): Sense {
+  const minutesOf = ([hour, minute = '0', half]: string[]) =>
+    ((Number(hour) % 12) + (half === 'p' ? 12 : 0)) * 60 + Number(minute);
+  const dial = (groups[2] && groups[5] ? 24 : 12) * 60;
+  const minutes = minutesOf(groups.slice(3)) - minutesOf(groups);
+  return { cues: ['duration', 'clockTime'], number: (minutes + 2 * dial) % dial };
+}
+
 function amount([text, minus, digits = '', multiple = '']: string[]): Sense {
   // Two decimals are read whatever the currency; the tool rounds to the record's own.
   const hundredths = parseAmount(digits.replace(/^(a|one)$/, '1'), 'EUR');
@@ -54,6 +64,10 @@ const FORMS: [RegExp, (groups: string[]) => Sense][] = [
   [
     form(String.raw`(?:at |by )?\d\d?(?:[:.]\d\d)? ?[ap]m|(?:at|by) (?:\d\d?:\d\d|noon|midday)`),
     () => ({ cues: ['clockTime'] }),
+  ],
+  [
+    form(String.raw`(?:from )?(?![\d.]+ \w+ [\d.]+ (?![ap]m ))${CLOCK} (?:to|until|till) ${CLOCK}`),
+    timeBetween,
   ],
   [
     form(String.raw`(-?\d+(?:\.\d+)?|(?:a |one )?hundred) (?:%|percent|per cent|pc|pct)`),

@@ -1,4 +1,5 @@
 import { foldText } from '@domain/queries/search';
+import { readDelegations } from '@server/services/assistant/interpreter/reading/delegations';
 import { readExceptions } from '@server/services/assistant/interpreter/reading/exceptions';
 import { namedBy } from '@server/services/assistant/interpreter/reading/name-index';
 import { readPassives } from '@server/services/assistant/interpreter/reading/passives';
@@ -6,6 +7,7 @@ import { joinQuotes } from '@server/services/assistant/interpreter/reading/quote
 import { readDate } from '@server/services/assistant/interpreter/reading/read-date';
 import { readName } from '@server/services/assistant/interpreter/reading/read-name';
 import { readQuantity } from '@server/services/assistant/interpreter/reading/read-quantity';
+import { joinRelativeDays } from '@server/services/assistant/interpreter/reading/relative-days';
 import { settleByNeighbours } from '@server/services/assistant/interpreter/reading/settle';
 import { type Found, is, type Term } from '@server/services/assistant/interpreter/reading/term';
 import {
@@ -140,7 +142,8 @@ export function readTerms(request: Request, scene: Scene): Term[] {
       isProper: false,
     });
   }
-  return readExceptions(readPassives(settleByNeighbours(joinQuotes(terms, text))));
+  const settled = settleByNeighbours(joinRelativeDays(joinQuotes(terms, text), text, scene));
+  return readExceptions(readPassives(readDelegations(settled)));
 }
 
 /** False where every word is the vocabulary's own, so that no record need be looked at. */

@@ -2,7 +2,11 @@ import { JOB_KINDS } from '@domain/schemas/visuals';
 import { isVerb } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { STATES } from '@server/services/assistant/interpreter/slots/states';
-import { DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import {
+  DOUBT_CUES,
+  GLUE,
+  VERB_CUES,
+} from '@server/services/assistant/interpreter/vocabulary/cues';
 import { RECORD_TYPES } from '@server/services/assistant/memory';
 
 const BEFORE_MONTH = [
@@ -17,6 +21,8 @@ const BEFORE_MONTH = [
   'next',
   'last',
 ];
+const AFTER_NOUN = ['is', 'was', 'has', 'of', 'looks', 'seems'];
+const ASKING = ['is', 'are', 'was', 'were', 'did', 'does', 'why', 'what', 'when', 'who', 'whether'];
 const LOOK_AHEAD_TERMS = 12;
 const BOUNDS = ['before', 'after', 'until', 'till', 'since'];
 
@@ -77,7 +83,13 @@ function settle(term: Term, neighbours: Neighbours): Term {
     says(before, 'a', 'an', 'another') &&
     !term.isProper &&
     !term.names?.some(({ fit }) => fit === 'whole');
-  if (is(term, 'name') && isCommonNoun) return { ...term, cues: ['unknown'] };
+  // "Hot leads" are not Holt's.
+  const isAdjective =
+    is(after, 'plural') &&
+    !term.isProper &&
+    !term.words.endsWith('s') &&
+    term.names?.every(({ spelling }) => spelling === 'guess');
+  if (is(term, 'name') && (isCommonNoun || isAdjective)) return { ...term, cues: ['unknown'] };
   if (is(term, 'name', 'quote')) return term;
   // "Wait And See" is all one name.
   if (is(term, 'and') && [before, term, after].every((one) => one?.isProper) && term.text === 'And')
@@ -118,6 +130,21 @@ function settle(term: Term, neighbours: Neighbours): Term {
     return { ...term, cues: ['stop', 'questionMark'] };
   // "The following Monday" counts from a day that is not said.
   if (says(term, 'the following') && after?.when) return { ...term, cues: ['unknown'] };
+  // In "schedule is tight" and "set of drawings", the first word is a noun.
+  if (
+    (!before || is(before, 'stop')) &&
+    isVerb(term) &&
+    says(after, ...AFTER_NOUN) &&
+    !is(term, 'remind')
+  ) {
+    const cues = term.cues.filter((cue) => !VERB_CUES.includes(cue));
+    return { ...term, cues: cues.length > 0 ? cues : ['unknown'] };
+  }
+  // "Remind me, is it due on Friday?" sets no reminder.
+  if (says(term, 'remind me') && says(is(after, 'comma', 'colon') ? afterNext : after, ...ASKING))
+    return { ...term, cues: ['show'] };
+  // "Give me another week" asks to see nothing.
+  if (says(term, 'give me') && after?.span) return { ...term, cues: ['shift'] };
   // "They called" names nothing.
   if (says(term, 'called') && (says(before, 'they', 'he', 'she', 'who') || is(after, 'when')))
     return { ...term, cues: after?.isProper ? term.cues : ['contacted'] };

@@ -56,10 +56,11 @@ const UNITS = `zero one two three four five six seven eight nine ten eleven twel
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
-const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
+export const ORDINALS =
+  `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
   thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`.split(
-  /\s+/,
-);
+    /\s+/,
+  );
 const MONTH_NAME =
   /^(january|february|march|april|may|june|july|august|(septem|octo|novem|decem)ber)$/;
 

@@ -33,10 +33,18 @@ export function takePeriod(clause: Clause, side: 'ahead' | 'behind'): Partial<Da
   if (!term?.when) return {};
 
   const { from, to } = term.when[side];
-  const last = clause.take('when')?.when?.[side];
+  const last = clause.find('when')?.when?.[side];
   const bound = clause.before(term, 'article');
   clause.takeAll('bound');
-  if (last) return { from, to: last.to };
+  const isRange = says(bound, 'between') || !is(clause.after(term), 'and', 'or', 'comma', 'versus');
+  if (
+    last &&
+    last.to >= from &&
+    (isRange || (last.from === addDays(to, 1) && !clause.has('versus')))
+  ) {
+    clause.take('when');
+    return { from, to: last.to };
+  }
   // "Before the end of the month" takes in its last day.
   if (says(bound, 'before')) return { to: term.when.isDay && from < to ? to : addDays(from, -1) };
   if (says(bound, 'after')) return { from: addDays(to, 1) };
@@ -115,7 +123,7 @@ function takeLimit(clause: Clause, cue: Cue, side: 'above' | 'below') {
   return amount.number + margin;
 }
 
-function takeLimits(clause: Clause, cue: 'number' | 'percent') {
+export function takeLimits(clause: Clause, cue: 'number' | 'percent') {
   const [low, high] = clause.all(cue);
   const between = low && clause.before(low);
   if (!low?.number || !high?.number || !says(between, 'between'))
@@ -168,7 +176,9 @@ export function takeDeadlineFilter(clause: Clause, scene: Scene) {
   if (project) clause.takeAll('projects');
   return {
     state: isOverdue ? ('overdue' as const) : state,
-    ...(isUpcoming ? soon : takePeriod(clause, 'ahead')),
+    ...(isUpcoming
+      ? soon
+      : takePeriod(clause, clause.has('was') || state === 'done' ? 'behind' : 'ahead')),
     owner: takeOwner(clause, scene),
     project,
   };

@@ -49,7 +49,9 @@ const WITHIN_NAME = ['of', 'on', 'in', 'at', "'s"];
 const isPadding = (term: Term) =>
   says(term, ...PADDING) ||
   (is(term, 'filler') &&
-    (is(term, 'yes') || /ly$|^(for|as|right|real|straight|by) [a-z]/.test(term.text)));
+    (is(term, 'yes') ||
+      /ly$|^(for|as|right|real|straight|by) [a-z]/.test(term.text) ||
+      is(term, 'agenda')));
 
 function trim(run: readonly Term[], isLoose: (term: Term) => boolean) {
   const isKept = (term: Term) => term.isProper || !isLoose(term);

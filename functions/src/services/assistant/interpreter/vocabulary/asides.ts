@@ -48,11 +48,15 @@ export const STORY_VERBS = listOf(`went, came, gone, sold, bought, chose, took, 
 
 /** Padding in "great, log it in the system", and the point of "the spa system is great". */
 export const VERDICTS = listOf(`well, good, great, nice, lovely, brilliant, excellent, fantastic,
-  perfect, cool, awesome, short, quick`);
+  perfect, cool, awesome, short, quick, some`);
 export const PLACES = listOf('crm, system, database, books, records, list');
 export const THINGS = listOf(
   'studio, practice, firm, app, assistant, question, news, favour, favor',
 );
+
+/** What is done to records, and not to the work that they stand for, as "finish" or "win" is. */
+export const CLERICAL_VERBS = listOf(`add, create, log, mark, set, change, update, rename, move,
+  push, shift, bump, postpone, reschedule, assign, reassign`);
 
 /** With verbs and names, these say what is to be left alone. */
 export const SPARING = listOf(`do, not, dont, no need, nothing, instead of, rather than, touch,

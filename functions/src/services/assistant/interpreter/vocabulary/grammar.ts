@@ -88,7 +88,7 @@ export const GRAMMAR = {
   my: 'my',
   mine: 'mine, my own, i own, assigned to me, belong to me, belongs to me, owned by me, i responsible',
   it: 'it, its, this, that, this one, that one, he, him, his, she, her, thats, hes, shes',
-  them: `them, they, their, those, these, ones, both of them, all of them, them all, all of those,
+  them: `them, they, their, those, these, ones, both of them, all of them, them all, them both, all of those,
     theyre, theyve`,
   all: 'all, every, each, everything, both, everyone, everybody',
   except: `except, apart from, other than, besides, excluding, bar, but, but not, aside from,
@@ -96,6 +96,7 @@ export const GRAMMAR = {
   called: 'called, named, titled, entitled, call it, name it, by the name of, with the name',
   and: 'and, plus, as well as',
   or: 'or, nor',
+  versus: 'vs, versus, compared to, compared with',
   link: 'then, also, so, but, after that',
   reason: 'because, cos, coz, since, now that, seeing as, given that',
   /** Where speakers correct themselves: "Monday, sorry, Tuesday". */

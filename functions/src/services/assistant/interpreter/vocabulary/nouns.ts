@@ -9,7 +9,7 @@ export const NOUNS = {
     if we win everything, if we won everything, if we win them all`,
   projects: 'project, projects, job, jobs, scheme, schemes, working on',
   deadlines: `deadline, deadlines, task, tasks, todo, todos, to do, to dos, reminder, reminders, milestone,
-    milestones, deliverable, deliverables, action item, action items`,
+    milestones, deliverable, deliverables, action item, action items, to do list, todo list, task list`,
   phases: 'phase, phases, stage, stages',
   documents:
     'document, documents, doc, docs, file, files, pdf, pdfs, attachment, attachments, paperwork',
@@ -17,7 +17,7 @@ export const NOUNS = {
     deals, opportunities, jobs, bids, quotes, pipeline, funnel, proposals, projects, schemes,
     deadlines, tasks, todos, to dos, reminders, milestones, deliverables, action items, phases,
     stages, enquired, inquired, on the table, business, potential work, potential revenue,
-    could we win, we could win, up for grabs`,
+    could we win, we could win, up for grabs, to do list, todo list, task list`,
 
   title: 'name, title',
   email: `email, e mail, mail, email address, e mail address, emails, email addresses, email for,

@@ -2,6 +2,7 @@
 export const TOPICS = {
   count: 'how many, count, number of, tally, headcount',
   total: 'how much, total, sum, sum up, add up, total up, combined, how big',
+  share: 'percent, percentage, %, proportion, fraction, what share',
   average: 'average, mean, typical',
   largest:
     'biggest, largest, highest, most valuable, top, best, most, most expensive, bigger, larger',
@@ -9,6 +10,11 @@ export const TOPICS = {
   newest: 'newest, latest, most recent, most recently, last, furthest, final',
   oldest: 'oldest, earliest, first, longest',
   next: 'next, soonest, nearest, closest, earliest, first, most urgent, most pressing',
+  leading: `furthest along, furthest ahead, furthest on, farthest along, most advanced, most complete,
+    most progress, closest to completion, nearest to completion, nearest completion, closest to done,
+    closest to finishing, closest to finished, closest to being done, closest to being finished`,
+  trailing: `furthest behind, farthest behind, most behind, least advanced, least complete,
+    least progress, least far along, lowest progress`,
   above: 'over, above, more than, greater than, bigger than, larger than, exceeding, at least',
   below: 'under, below, less than, smaller than, at most, up to',
   arrived: 'came in, come in, got in touch, received',

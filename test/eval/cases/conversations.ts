@@ -33,6 +33,10 @@ export const CONVERSATIONS = [
     ['Set construction to 40%', 'Construction (Nordlys Lobby)'],
     phase('Nordlys Lobby', 'Construction', 40),
   ),
+  does(
+    ['Remind me to print the boards on Thursday', 'sorry, Friday'],
+    created('deadlines', { title: 'Print the boards', dueAt: '2026-10-16' }),
+  ),
   does(['Add a lead', 'Lime Kiln'], created('leads', { name: 'Lime Kiln' })),
   does(
     ['Add a task to book the surveyor', 'Friday'],

@@ -80,4 +80,9 @@ export const QUESTIONS = [
   answers('Is there anything for me to approve?', ['Nothing']),
   answers('What can you help me with?', ['leads', 'email']),
   answers('What is the capital of Peru?', ['did not understand']),
+  answers('Top two deals', ['Hotel spa', 'Glebe refit'], ['Moran attic']),
+  answers('What are the orangery and the hotel spa worth together?', ['127,500']),
+  answers('Who has the most leads?', ['5 Freya Lund', '1 Will Ashby']),
+  answers('What percentage of our leads come from the website?', ['33']),
+  answers('Invoices over 6k', ['8,400'], ['5,150']),
 ];

@@ -1,5 +1,6 @@
 import { completeRequest, isNo, isYes } from '@server/services/assistant/interpreter/answers';
 import { readClause, type Reading } from '@server/services/assistant/interpreter/read-clause';
+import { namesRecord } from '@server/services/assistant/interpreter/reading/clause-shapes';
 import { headOf } from '@server/services/assistant/interpreter/reading/mood';
 import { readTerms } from '@server/services/assistant/interpreter/reading/read-terms';
 import { repaired } from '@server/services/assistant/interpreter/reading/repairs';
@@ -13,7 +14,6 @@ import {
 } from '@server/services/assistant/interpreter/respond';
 import { isChange, lastChange, type Scene } from '@server/services/assistant/interpreter/scene';
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
-import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { Ref, Request } from '@server/services/assistant/memory';
 
 /** More than this is a pasted text, whose sentences are not the user's requests. */
@@ -56,12 +56,12 @@ function focusAfter({ clause, meaning }: Reading, focus: Ref[], isOwn: boolean):
     );
 }
 
-/** What "the same" means in the next clause. A change is forgotten once anything else is said. */
+/** What "the same" means in the next clause. A change is forgotten once the talk moves on. */
 function callAfter({ clause, meaning, unread }: Reading, scene: Scene) {
   if (meaning?.kind === 'change' && meaning.care !== 'confirm' && unread.length === 0)
     return meaning.calls[0] ?? null;
-  const saysMore = clause.terms.some((term) => !is(term, 'repair', ...GLUE));
-  return saysMore && lastChange(scene) ? null : scene.memory.lastQuery;
+  const movesOn = clause.mood === 'question' || namesRecord(clause.terms);
+  return movesOn && lastChange(scene) ? null : scene.memory.lastQuery;
 }
 
 function readClauses(clauses: Term[][], text: string, scene: Scene) {

@@ -44,12 +44,25 @@ const isOtherThing: Test = (term, clause, { targets }) => {
   return mayBeAnything && !isLastWord && !isOutcome;
 };
 
+/** "So it's done then", "sorry we lost it", "I already moved it": each takes it as known. */
+function isKnownAlready({ terms }: Clause) {
+  const words = terms.filter((term) => !is(term, 'stop'));
+  return (
+    (says(words[0], 'so') && says(words.at(-1), 'then')) ||
+    (says(words[0], 'sorry') && is(words[1], 'we')) ||
+    words.some(
+      (term, at) => says(term, 'already') && says(words[at + 1], 'moved', 'changed', 'pushed'),
+    )
+  );
+}
+
 /** Whether a statement says what its pattern took it to say, and no more. */
 export function isPlainNews(clause: Clause, change: Change) {
+  if (isWritten(change)) return true;
   const start = headOf(clause.terms)?.start ?? 0;
   const tests = [isMoreThanPadding, isComparison, isOtherThing];
   return (
-    isWritten(change) ||
+    !isKnownAlready(clause) &&
     !clause.terms.some(
       (term) => term.start >= start && tests.some((test) => test(term, clause, change)),
     )

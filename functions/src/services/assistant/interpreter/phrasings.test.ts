@@ -54,6 +54,14 @@ test.each([
   ['Remind me a week after the fire cert to pay', 'Remind me to pay on 15 October'],
   ['Book a client meeting on Friday, 10am to 11am', 'Add a task "Client meeting" for Friday'],
   ['Log 11 to 1:30 on Glebe House', 'Log 2.5h on Glebe House'],
+  ['Task for Will: order tiles by Friday', 'Add a task "Order tiles" for Will, Friday'],
+  ['Put a roof survey in for Friday', 'Add a task "Roof survey" for Friday'],
+  ['Set both new leads to contacted', 'Mark all new leads as contacted'],
+  ['Add our engineer Ada Finch to contacts', 'Add a contact called Ada Finch'],
+  ['Someone called Ada Price rang, add her as a lead', 'Add a lead called "Ada Price"'],
+  ['New lead Ada Finch, loft conversion', 'Add lead Ada Finch, note: Loft conversion'],
+  ['June’s payment has landed', 'June has paid'],
+  ['No wait, put it back', 'Undo'],
 ])('"%s" means "%s"', (said, meant) => {
   expect(changesIn(meant)).not.toEqual([]);
   expect(changesIn(said)).toEqual(changesIn(meant));
@@ -97,6 +105,9 @@ test.each([
   'Schedule is tight on Friday',
   'Remind me, is the hotel spa due on Friday',
   'Add 20 hours to the estimate for Glebe House',
+  'So the fire certificate is done then',
+  'Put a hold on Glebe House until Friday',
+  'Add a lead for a loft conversion in Hackney',
   'Glebe House is running well',
   'Will lost the hotel spa list',
   'Detailing is 20% over on Glebe House',
@@ -144,6 +155,7 @@ test.each([
   ['Move the fire cert to Friday', 'No, Monday', 'Move the fire cert to Monday'],
   ['Set the hotel spa to 5k', 'sorry I meant 6k', 'Set the hotel spa to 6k'],
   ['When is the fire cert due?', 'Make it Monday', 'Move the fire cert to Monday'],
+  ['Reschedule the fire cert', 'Monday', 'Move the fire cert to Monday'],
   ['Tell me about Gate Lodge', 'Delete it', 'Delete Gate Lodge'],
 ])('after "%s", "%s" means "%s"', (first, said, meant) => {
   expect(changesIn(meant)).not.toEqual([]);
@@ -152,6 +164,7 @@ test.each([
 
 test.each([
   ['Add a note to Glebe House: the scaffold is down', 'Delete that'],
+  ['Log 2h on Glebe House', 'I forgot, delete it'],
   ['Mark Gate Lodge qualified', 'Scrap that'],
   ['Log 2h on Glebe House', 'Make that 3 hours'],
   ['How is Glebe House going?', 'Pause'],
@@ -184,6 +197,8 @@ test.each([
   ['What did I log yesterday?', { owner: 'freya', from: '2026-10-12' }],
   ['Anything due this weekend?', { from: '2026-10-17', to: '2026-10-18' }],
   ['Which projects are more than half done?', { statuses: undefined, above: 50 }],
+  ['Deadlines, including completed ones', { state: 'any' }],
+  ['I was wondering what’s due on Monday', { from: '2026-10-19' }],
   ['What was due on Monday?', { from: '2026-10-12', to: '2026-10-12' }],
   ['What’s the second biggest deal?', { show: 'largest', top: 2 }],
   ['Which project is least complete?', { show: 'least advanced' }],

@@ -30,18 +30,18 @@ function groundsIn(terms: readonly Term[], sort: Sort) {
   return GROUNDS[sort].filter((ground) => lines.some((line) => line.includes(` ${ground} `)));
 }
 
-/** The last word of "the planners" in "the planners need longer, push it back". */
+/** The last word of a subject who is not the speaker: "June", "they", "the planners". */
 function thirdParty({ head, clause, isBefore, joint }: Remark) {
+  if (namesRecord([head]) || /^(they|theyre|theyve|s?hes?)$/.test(head.words)) return head;
   const noun =
     isBefore && has(joint, 'comma') && says(head, 'the') ? clause.after(head) : undefined;
-  return is(noun, 'unknown', 'contacts') ? noun : undefined;
+  return is(noun, 'unknown', 'contacts', 'name') ? noun : undefined;
 }
 
 /** "They sold the house", "June is abroad": what a client has done or is, and not what is to come. */
 function isOfClient(remark: Remark, sort: Sort) {
-  const { terms, head, clause } = remark;
-  const isClient = namesRecord([head]) || /^(they|theyre|theyve|s?hes?)$/.test(head.words);
-  const subject = isClient ? head : thirdParty(remark);
+  const { terms, clause } = remark;
+  const subject = thirdParty(remark);
   const verb = subject && clause.after(subject, 'filler');
   const isSettled =
     is(verb, 'be', 'was', 'have', 'not', 'auxiliary') ||

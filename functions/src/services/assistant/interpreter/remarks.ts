@@ -112,7 +112,11 @@ const setsApart: Kind = ({ terms, head, clause, request, change }) => {
   );
 };
 
-const KINDS = [isCourtesy, isRequest, isOwnQuestion, repeats, setsApart, givesReason];
+/** "No wait, put it back". */
+const regrets: Kind = ({ terms, request, isBefore }) =>
+  isBefore && is(request.verb, 'undo') && terms.every((term) => is(term, 'repair', ...GLUE));
+
+const KINDS = [isCourtesy, regrets, isRequest, isOwnQuestion, repeats, setsApart, givesReason];
 
 /** "Oops, they rang". "No budget" and "sorry for the delay" take nothing back. */
 function hesitates({ terms, head, clause, isBefore, meaning, unread }: Remark) {

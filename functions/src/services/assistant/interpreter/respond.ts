@@ -150,7 +150,8 @@ function sayNothingDone(readings: Reading[]) {
   const unread = readings.flatMap((reading) => reading.unread);
   const isFollowed =
     readings.some(({ meaning }) => meaning) || !unread.some((term) => is(term, 'unknown'));
-  return isFollowed && unread.some((term) => is(term, ...DOUBT_CUES))
+  const isAsked = readings.some(({ clause }) => is(headOf(clause.terms), 'wh'));
+  return isFollowed && !isAsked && unread.some((term) => is(term, ...DOUBT_CUES))
     ? only([`Understood. ${UNCHANGED}`])
     : only([NOT_UNDERSTOOD], ['What can you do?', ...EXAMPLES]);
 }

@@ -6,6 +6,7 @@ import { takeAmount } from '@server/services/assistant/interpreter/slots/amount'
 import { bestOf } from '@server/services/assistant/interpreter/slots/candidates';
 import {
   capitalised,
+  firstRun,
   phraseAfter,
   restAfter,
   takeText,
@@ -13,7 +14,8 @@ import {
 import { namesOf, takeLink } from '@server/services/assistant/interpreter/slots/links';
 import { takeSource } from '@server/services/assistant/interpreter/slots/source';
 import { STATES_OF } from '@server/services/assistant/interpreter/slots/states';
-import { type Cue, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
+import { WORKS } from '@server/services/assistant/interpreter/vocabulary/asides';
+import { type Cue, DOUBT_CUES, GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import type { RecordType } from '@server/services/assistant/memory';
 import type { FieldsInput } from '@server/services/assistant/tools/record-fields';
 
@@ -119,6 +121,17 @@ const readTopic: DetailReader = (clause) => {
     ? { notes: capitalised(takeText(clause, [label, ...topic])) }
     : {};
 };
+
+/** "…, kitchen extension", "…, wants a loft conversion": what is left once a lead has its name. */
+export function takeWorks(clause: Clause) {
+  const works = clause
+    .leftovers()
+    .find((term) => term.words.split(' ').some((word) => WORKS.includes(word)));
+  const comma = works && clause.all('comma').findLast(({ start }) => start < works.start);
+  const run = comma ? firstRun(clause, clause.following(comma)) : [];
+  const isPlain = run.every((term) => says(term, 'wants') || !is(term, 'when', ...DOUBT_CUES));
+  return works && run.includes(works) && isPlain ? capitalised(takeText(clause, run)) : undefined;
+}
 
 const readCompany: DetailReader = (clause) => {
   const label =

@@ -2,6 +2,7 @@ import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { is, says, type Term } from '@server/services/assistant/interpreter/reading/term';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 import { STATES } from '@server/services/assistant/interpreter/slots/states';
+import { APPOINTMENTS } from '@server/services/assistant/interpreter/vocabulary/asides';
 import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory';
 
@@ -9,19 +10,28 @@ import { RECORD_TYPES, type RecordType } from '@server/services/assistant/memory
 export type Creation = { type: RecordType; anchor: Term; isSeveral: boolean };
 
 const PLAIN_VERBS = ['add', 'adding', 'create', 'creating'];
+/** "Task *for Milo on Friday*: …" */
+const HEADING = ['preposition', 'name', 'when'] as const;
 const DATING_VERBS = ['add', 'schedule', 'book', 'pencil'];
 
 function namesNewRecord(clause: Clause, kind: Term) {
   const lead = clause.before(kind, 'new', 'money', 'channel', 'quote', 'filler', ...STATES);
-  const isIndefinite = says(lead, 'a', 'an', 'another') || is(clause.before(kind), 'new');
   if (clause.mood === 'statement') {
     if (lead && says(clause.before(lead), 'needs') && is(kind, 'deadlines')) return true;
     const isAnnounced =
       is(clause.before(kind, 'channel', 'money'), 'new') ||
-      (is(clause.after(kind), 'colon') && !clause.before(kind, ...GLUE));
+      (is(clause.after(kind, ...(is(kind, 'deadlines') ? HEADING : [])), 'colon') &&
+        !clause.before(kind, ...GLUE));
     return isAnnounced && (!is(kind, 'plural') || is(clause.after(kind), 'colon'));
   }
 
+  // In "set both new leads to contacted", "new" is their status.
+  const isOfStatus =
+    is(clause.verb, 'set') &&
+    !says(clause.verb, ...PLAIN_VERBS, 'log') &&
+    (is(lead, 'all') || (is(kind, 'plural') && !says(lead, 'as') && !clause.has('colon')));
+  const isIndefinite =
+    says(lead, 'a', 'an', 'another') || (is(clause.before(kind), 'new') && !isOfStatus);
   const preposition = clause.before(
     kind,
     'article',
@@ -45,6 +55,19 @@ function namesNewRecord(clause: Clause, kind: Term) {
   return isIndefinite || joinsList || followsVerb || isDescribed;
 }
 
+/** "Put a site visit in for Friday", as against "put a hold on it until Friday". */
+function putsInDiary(clause: Clause) {
+  const { verb } = clause;
+  if (!verb || !says(verb, 'put', 'pop', 'stick')) return false;
+  const isPutIn = clause.terms.some(
+    (term) =>
+      says(term, 'in') && (clause.before(term) === verb || is(clause.after(term), 'preposition')),
+  );
+  return (
+    clause.has('quote', 'agenda') || (isPutIn && says(clause.after(verb, 'preposition'), 'a', 'an'))
+  );
+}
+
 /** "Add a lead", "new contact:", "put X down as a lead", "remind me to", "book X for Friday". */
 export function takeCreation(clause: Clause): Creation | undefined {
   const { verb } = clause;
@@ -66,15 +89,8 @@ export function takeCreation(clause: Clause): Creation | undefined {
     return undefined;
 
   // "A client meeting on Friday" is no client.
-  const describesEvent = (term: Term) => {
-    const next = clause.after(term);
-    return (
-      says(term, 'client', 'project') &&
-      clause.has('when') &&
-      is(next, 'unknown', 'video', 'reach') &&
-      !next?.isProper
-    );
-  };
+  const describesEvent = (term: Term) =>
+    says(term, 'client', 'project') && says(clause.after(term), ...APPOINTMENTS);
   const kind = clause
     .all(...RECORD_TYPES)
     .find((term) => !describesEvent(term) && namesNewRecord(clause, term));
@@ -92,7 +108,7 @@ export function takeCreation(clause: Clause): Creation | undefined {
   }
 
   const isDated =
-    (says(verb, ...DATING_VERBS) || (says(verb, 'put') && clause.has('quote', 'agenda'))) &&
+    (says(verb, ...DATING_VERBS) || putsInDiary(clause)) &&
     clause.has('when') &&
     clause.all('number', 'span', 'duration').every((term) => is(term, 'clockTime'));
   const isKnown = namesOf(clause, 'deadlines').some(({ names }) =>

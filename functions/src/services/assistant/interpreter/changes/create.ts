@@ -3,6 +3,7 @@ import { foldText } from '@domain/queries/search';
 import {
   findLinkTerm,
   takeDetails,
+  takeWorks,
 } from '@server/services/assistant/interpreter/changes/create-details';
 import {
   type Creation,
@@ -27,6 +28,19 @@ import { allOf } from '@server/services/assistant/wording/markdown';
 function titlePart(run: Term[]) {
   const end = run.findIndex((term) => says(term, 'if', 'unless', 'once', 'as soon as'));
   return trimmed(end < 0 ? run : run.slice(0, end));
+}
+
+/** "Our engineer Ada Finch" is called Ada Finch. */
+function withoutTrade(clause: Clause, { type }: Creation, run: Term[]) {
+  const start = run.findIndex((term) => term.isProper);
+  const [first] = run;
+  const isIntroduced =
+    says(first, 'our', 'my friend') ||
+    (type === 'contacts' && first && is(clause.before(first), 'article', 'my'));
+  if (!isIntroduced || start < 1 || is(run[start - 1], 'preposition')) return run;
+
+  clause.use(...run.slice(0, start));
+  return run.slice(start);
 }
 
 function findName(clause: Clause, { type, anchor }: Creation) {
@@ -95,8 +109,16 @@ function isCommonNoun(
   const before = clause.before(first);
   return (
     (isSeveral && says(before, 'a', 'an')) ||
-    (!second && (before === anchor || is(first, 'filler')))
+    (!second && (before === anchor || is(first, 'filler', 'all')))
   );
+}
+
+/** "A loft conversion in Hackney" and "joiner Ada Finch" describe somebody, and are not the name. */
+function isDescription(clause: Clause, { type }: Creation, [first, ...rest]: Term[]) {
+  if (type !== 'leads' && type !== 'contacts') return false;
+  if (!first || first.isProper || is(first, 'number')) return false;
+  const before = clause.before(first, 'filler');
+  return says(before, 'a', 'an') || (!is(before, 'called') && rest.some((term) => term.isProper));
 }
 
 /** "The new project is in Leeds" and "a toast to the new project" speak of one that exists. */
@@ -133,7 +155,7 @@ export const create: Pattern = (clause, scene) => {
   if (isSaying(owner)) return owner;
   if (owner) clause.takeAll('owner');
 
-  const run = findName(clause, creation);
+  const run = withoutTrade(clause, creation, findName(clause, creation));
 
   const isPlainlyNamed =
     clause.mood === 'order' ||
@@ -148,6 +170,7 @@ export const create: Pattern = (clause, scene) => {
   if (type === 'deadlines' && !details.date)
     return askForMore('On which day is it due?', ['Today', 'Tomorrow', 'Next Monday']);
 
+  const notes = details.notes ?? (type === 'leads' ? takeWorks(clause) : undefined);
   // What is left of "it came in today" and "who is on", once the details are taken.
   takeTimeOfNews(clause, scene);
   clause.takeAll('it', 'them', 'was', 'wh', 'arrived');
@@ -162,8 +185,10 @@ export const create: Pattern = (clause, scene) => {
         isTaken(one.name) &&
         one.parentId === (details.project ?? one.parentId),
     ).length > 0;
-  const isNoName = [isCommonNoun, isOfKnownRecord].some((test) => test(clause, creation, run));
-  const records = names.map((name) => ({ ...details, name }));
+  const isNoName = [isCommonNoun, isDescription, isOfKnownRecord].some((test) =>
+    test(clause, creation, run),
+  );
+  const records = names.map((name) => ({ ...details, notes, name }));
   return {
     kind: 'change',
     calls: [{ tool: 'createRecords', input: { type, records, owner: owner?.id } }],

@@ -53,6 +53,7 @@ export const readDateEdit: EditReader = (clause, scene) => {
   const lead = term && clause.before(term, 'article');
   const isGoal =
     says(lead, 'to', 'until', 'till') ||
+    (is(lead, 'colon') && isPushed) ||
     (says(lead, 'for') && (isPushed || says(clause.verb, 'set')));
   // "I have it due on Friday" tells what somebody believes.
   const isHeld = clause.all('have').some((have) => is(clause.after(have, 'article'), 'name', 'it'));

@@ -73,7 +73,13 @@ function pivotAfter(clause: Clause, label: Term) {
 }
 
 const readNewName: EditReader = (clause) => {
-  const called = clause.all('called').find((term) => says(clause.before(term), 'now'));
+  const called = clause
+    .all('called')
+    .find(
+      (term) =>
+        says(clause.before(term), 'now') ||
+        (says(term, 'should be called') && clause.after(term)?.isProper),
+    );
   const label = is(clause.verb, 'rename') ? clause.verb : clause.find('title');
   const pivot = called ?? (label && pivotAfter(clause, label));
   const rest = pivot ? firstRun(clause, clause.following(pivot)) : [];

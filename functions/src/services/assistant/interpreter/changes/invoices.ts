@@ -8,6 +8,16 @@ import { namesOf } from '@server/services/assistant/interpreter/slots/links';
 import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
 import { takeWork } from '@server/services/assistant/interpreter/slots/work';
 
+const ARRIVALS = [
+  'arrived',
+  'landed',
+  'cleared',
+  'came in',
+  'come in',
+  'came through',
+  'come through',
+];
+
 export const chaseInvoices: Pattern = (clause) => {
   const sendsReminder =
     is(clause.verb, 'send', 'mail') &&
@@ -68,7 +78,11 @@ function takePayer(clause: Clause, { memory }: Scene) {
 
 export const recordPayment: Pattern = (clause, scene) => {
   const { studio, today } = scene;
-  const isTold = clause.terms.some((term) => says(term, 'paid', 'settled', 'received'));
+  const arrival = clause.terms.find(
+    (term) => says(term, ...ARRIVALS) && says(clause.before(term, 'have', 'filler'), 'payment'),
+  );
+  clause.use(arrival);
+  const isTold = arrival || clause.terms.some((term) => says(term, 'paid', 'settled', 'received'));
   const isOfMoney = clause.has('paid') || (isTold && clause.has('money'));
   if (!isOfMoney || !(clause.verb ? clause.orders('set', 'create') : isTold)) return undefined;
   if (clause.has('deadlines', 'all') || clause.terms.some((term) => says(term, 'invoices')))

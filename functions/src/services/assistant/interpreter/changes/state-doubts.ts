@@ -25,6 +25,7 @@ const isOnlyMentioned: Doubt = ({ clause, target, subject: { type, term } }) => 
   const before = term && clause.before(term, 'article');
   if (!before || !is(before, 'preposition') || is(clause.before(before), type)) return false;
   if (clause.verb) return target === clause.verb && !says(before, 'on');
+  if (target.words.endsWith('go ahead')) return !says(before, 'on', 'for');
   if (is(target, 'contacted')) return !says(before, 'to', 'with');
   return (
     !is(target, 'negotiation') && !says(before, 'of', ...(type === 'projects' ? [] : ['with']))

@@ -33,7 +33,7 @@ function takeNote(clause: Clause, duration: Term) {
   const [first] = run;
   const lead = first && clause.before(first, 'article');
   // "Add 2 hours to the estimate", "2 hours to go".
-  if (!first || says(lead, 'to')) return '';
+  if (!first || (says(lead, 'to') && (!clause.verb || lead !== clause.before(first)))) return '';
 
   // With no order to log it, "2 hours on X sounds right" may be any remark.
   const isSetOff =

@@ -13,12 +13,16 @@ import {
   readValueEdit,
 } from '@server/services/assistant/interpreter/changes/edit-value';
 import type { Clause } from '@server/services/assistant/interpreter/clause';
-import { isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
+import { askForMore, isSaying, type Pattern } from '@server/services/assistant/interpreter/meaning';
 import { headOf } from '@server/services/assistant/interpreter/reading/mood';
 import { is, says } from '@server/services/assistant/interpreter/reading/term';
 import { takeTargets } from '@server/services/assistant/interpreter/slots/bulk';
 import { namesOf } from '@server/services/assistant/interpreter/slots/links';
-import { changeOf, missingSubject } from '@server/services/assistant/interpreter/slots/subject';
+import {
+  changeOf,
+  missingSubject,
+  takeSubject,
+} from '@server/services/assistant/interpreter/slots/subject';
 import { RECORD_TYPES } from '@server/services/assistant/memory';
 import { allOf } from '@server/services/assistant/wording/markdown';
 
@@ -58,6 +62,13 @@ function takeRecipient(clause: Clause) {
   clause.use(namesOf(clause, 'contacts').find((term) => says(clause.before(term), 'to')));
 }
 
+/** "Reschedule the survey" lacks only its day. */
+const askForDay: Pattern = (clause, scene) => {
+  if (!says(clause.verb, 'move', 'push', 'postpone', 'delay', 'reschedule')) return undefined;
+  const subject = takeSubject(clause, scene, ['deadlines']);
+  return subject && clause.leftovers().length === 0 ? askForMore('To which day?') : undefined;
+};
+
 /** Any number of new values for the same records, ordered or told as news. */
 export const update: Pattern = (clause, scene) => {
   const isOrder = clause.orders('set', 'setState', 'shift', 'rename', 'remove');
@@ -76,7 +87,7 @@ export const update: Pattern = (clause, scene) => {
 
   const readers = is(clause.verb, 'remove') && !is(clause.verb, 'set') ? [readClearing] : READERS;
   const edits = readers.flatMap((read) => read(clause, scene) ?? []);
-  if (edits.length === 0) return undefined;
+  if (edits.length === 0) return askForDay(clause, scene);
 
   const types = RECORD_TYPES.filter((type) => edits.every((edit) => edit.types.includes(type)));
   const subject = takeTargets(clause, scene, types);

@@ -4,6 +4,7 @@ import type { Clause } from '@server/services/assistant/interpreter/clause';
 import { type Pattern, query } from '@server/services/assistant/interpreter/meaning';
 import { says } from '@server/services/assistant/interpreter/reading/term';
 import {
+  sideOfDue,
   takeId,
   takeLimits,
   takeNegated,
@@ -39,10 +40,7 @@ const isOfSales = (clause: Clause) =>
 /** "Paid in May" dates a payment, and "owed today" no invoice at all, so those are left unread. */
 function takeInvoicePeriod(clause: Clause) {
   if (!clause.has('when')) return {};
-  if (clause.has('due')) {
-    const side = clause.has('was') ? 'behind' : 'ahead';
-    return { ...takePeriod(clause, side), of: 'dueAt' as const };
-  }
+  if (clause.has('due')) return { ...takePeriod(clause, sideOfDue(clause)), of: 'dueAt' as const };
   const issuing = clause.terms.filter((term) =>
     says(term, 'issued', 'issue', 'sent', 'send', 'raised', 'raise', 'dated', 'went', 'from'),
   );
@@ -93,7 +91,9 @@ export const kpis: Pattern = (clause, { today }) => {
   const asksTakings =
     clause.has('total', 'wh') &&
     clause.has('when') &&
-    (clause.has('paid') || clause.all('bill').some((term) => says(clause.before(term), 'we', 'i')));
+    (clause.has('paid') ||
+      (clause.has('arrived') && says(clause.find('total'), 'how much')) ||
+      clause.all('bill').some((term) => says(clause.before(term), 'we', 'i')));
   if (
     !(clause.has('revenue', 'kpis', 'billable') || asksTakings) ||
     clause.has('name', 'deadlines') ||

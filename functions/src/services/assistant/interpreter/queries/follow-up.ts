@@ -14,7 +14,8 @@ export const followUp: Pattern = (clause, scene) => {
   const goesOn =
     is(first, 'and') ||
     says(first, 'what about', 'how about', 'only', 'just') ||
-    clause.has('them') ||
+    clause.has('them', 'largest', 'smallest', 'oldest') ||
+    (clause.has('count') && clause.has('it')) ||
     isOnlyPeriod;
   if (!lastQuery || !goesOn || clause.mood === 'order' || clause.has(...RECORD_TYPES))
     return undefined;
@@ -31,10 +32,15 @@ export const followUp: Pattern = (clause, scene) => {
   if (!type) return undefined;
   const asksForList = clause.has('show') || clause.terms.some((term) => says(term, 'which', 'who'));
   const replacesDates = range || clause.has('overdue');
+  // Every list of deals has its total, so asking for that changes no filter.
+  clause.takeAll('total', 'value');
   const news = Object.entries(LISTS[type](clause, scene).input).filter(
     ([, given]) => given !== undefined,
   );
-  clause.takeAll('them');
+  clause.takeAll(
+    'them',
+    ...(clause.terms.some((term) => is(term, 'count')) ? (['it'] as const) : []),
+  );
   if (!clause.leftovers().every((term) => is(term, 'wh', 'show', 'auxiliary', 'about')))
     return undefined;
 

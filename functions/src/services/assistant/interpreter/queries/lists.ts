@@ -159,7 +159,10 @@ export const LISTS: Record<RecordType, (clause: Clause, scene: Scene) => ToolCal
 };
 
 function typesAskedFor(clause: Clause): RecordType[] {
-  const nouns = clause.all(...RECORD_TYPES);
+  // A colleague is "working on" deadlines and leads as well as projects.
+  const nouns = clause
+    .all(...RECORD_TYPES)
+    .filter((term) => !says(term, 'working on') || namesOf(clause, 'members').length === 0);
   // "Who won the world cup?" has a hint, and is about something else.
   const isStrange =
     nouns.length === 0 &&

@@ -25,7 +25,11 @@ export function nameStranger(terms: Term[]): Pieces | undefined {
   const story = terms.slice(0, Math.max(at, 0));
   const name = story.filter(
     (term, index) =>
-      is(term, 'unknown', 'name') &&
+      // A surname may be any word: "Owen Price".
+      (is(term, 'unknown', 'name') ||
+        (is(story[index - 1], 'unknown') &&
+          story[index - 1]?.isProper &&
+          !is(term, 'we', 'when'))) &&
       hasCapital(term) &&
       (term.isProper || story[index + 1]?.isProper),
   );

@@ -38,7 +38,11 @@ export function headOf(terms: readonly Term[]): Term | undefined {
 export function moodOf(terms: readonly Term[]): Mood {
   const head = headOf(terms);
   const has = (cue: 'polite' | 'intent' | 'questionMark') => terms.some((term) => is(term, cue));
-  const isAsked = has('questionMark') && !(has('polite') && isVerb(head));
+  // In "email Ann: are you free?", the question is for Ann.
+  const mark = terms.find((term) => is(term, 'colon', 'questionMark'));
+  const isDictated =
+    is(head, 'mail', 'tell', 'note') && is(mark, 'colon') && (mark?.start ?? 0) > (head?.end ?? 0);
+  const isAsked = has('questionMark') && !isDictated && !(has('polite') && isVerb(head));
 
   // "Had a call with June" only leaves out its "I".
   const isClipped =

@@ -3,6 +3,7 @@ import {
   type NameEntry,
   nameIndexes,
 } from '@server/services/assistant/interpreter/reading/name-index';
+import { DATE_WORDS } from '@server/services/assistant/interpreter/reading/read-date';
 import type { NameMatch } from '@server/services/assistant/interpreter/reading/term';
 import { isSwapOf, isTypoOf } from '@server/services/assistant/interpreter/reading/typos';
 import type { Scene } from '@server/services/assistant/interpreter/scene';
@@ -74,7 +75,9 @@ export function readName(words: string[], scene: Scene) {
 
   const indexes = nameIndexes(scene);
   const isWord = (word: string) =>
-    cuesOf(word) !== undefined || indexes.some(({ byWord }) => byWord.has(word));
+    cuesOf(word) !== undefined ||
+    DATE_WORDS.includes(word) ||
+    indexes.some(({ byWord }) => byWord.has(word));
   const isKnown = isWord(first);
 
   const entries = indexes.flatMap(({ byWord }) => {

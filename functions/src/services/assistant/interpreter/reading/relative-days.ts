@@ -7,8 +7,15 @@ import { GLUE } from '@server/services/assistant/interpreter/vocabulary/cues';
 
 const PHRASE_MAX_TERMS = 5;
 
-function readRelativeDay([first, link, ...rest]: Term[], { deadlines }: Scene) {
+function offsetOf(first: Term | undefined, link: Term | undefined) {
+  if (is(first, 'sameDay') && says(link, 'as')) return { count: 0, unit: 'day' };
   if (!first?.span || !says(link, 'before', 'after')) return undefined;
+  return says(link, 'after') ? first.span : { ...first.span, count: -first.span.count };
+}
+
+function readRelativeDay([first, link, ...rest]: Term[], { deadlines }: Scene) {
+  const offset = offsetOf(first, link);
+  if (!offset) return undefined;
   const [name, next] = is(rest[0], 'article') ? rest.slice(1) : rest;
   const [match, ...others] = bestOf(name?.names);
   const deadline = others.length === 0 && deadlines.find(({ id }) => id === match?.id);
@@ -16,9 +23,7 @@ function readRelativeDay([first, link, ...rest]: Term[], { deadlines }: Scene) {
   const goesOn =
     next && (is(next, 'be', 'have') || !(is(next, ...GLUE) || /^to /.test(next.words)));
   if (!name || !deadline || goesOn) return undefined;
-
-  const count = says(link, 'before') ? -first.span.count : first.span.count;
-  return { end: name.end, when: on(addSpan(deadline.dueAt, { ...first.span, count })) };
+  return { end: name.end, when: on(addSpan(deadline.dueAt, offset)) };
 }
 
 /** "Two days before the tender pack" becomes one term, for that day. */

@@ -97,7 +97,10 @@ function settle(term: Term, neighbours: Neighbours): Term {
   if (says(term, 'mr', 'mrs', 'ms', 'dr') && is(after, 'name') && !afterNext?.isProper)
     return { ...term, cues: ['filler'] };
   if (isNameHere(term, neighbours)) return { ...term, cues: ['name'] };
-  if (term.when && says(before, ...BEFORE_MONTH, 'for'))
+  if (
+    term.when &&
+    (says(before, ...BEFORE_MONTH, 'for') || (term.isProper && is(before, 'and', 'or', 'versus')))
+  )
     return { ...term, cues: ['when', ...term.cues.filter((cue) => cue === 'month')] };
   if (is(term, 'month') && is(after, 'possessive', 'unknown') && !is(before, 'preposition'))
     return { ...term, cues: ['unknown'] };

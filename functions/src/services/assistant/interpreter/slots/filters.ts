@@ -36,14 +36,11 @@ export function takePeriod(clause: Clause, side: 'ahead' | 'behind'): Partial<Da
   const last = clause.find('when')?.when?.[side];
   const bound = clause.before(term, 'article');
   clause.takeAll('bound');
-  const isRange = says(bound, 'between') || !is(clause.after(term), 'and', 'or', 'comma', 'versus');
-  if (
-    last &&
-    last.to >= from &&
-    (isRange || (last.from === addDays(to, 1) && !clause.has('versus')))
-  ) {
+  const isRange = says(bound, 'between') || !is(clause.after(term), 'and', 'or', 'comma');
+  if (last && !clause.has('versus') && (isRange || last.from === addDays(to, 1))) {
     clause.take('when');
-    return { from, to: last.to };
+    // On a Tuesday, "Monday to Friday" began yesterday.
+    return { from: from <= last.to ? from : term.when.behind.from, to: last.to };
   }
   // "Before the end of the month" takes in its last day.
   if (says(bound, 'before')) return { to: term.when.isDay && from < to ? to : addDays(from, -1) };
@@ -52,12 +49,21 @@ export function takePeriod(clause: Clause, side: 'ahead' | 'behind'): Partial<Da
   return says(bound, 'by', 'until', 'till') ? { to } : { from, to };
 }
 
+/** "What was due on Friday?" looks back, and "I was wondering what's due on Friday" does not. */
+export function sideOfDue(clause: Clause) {
+  return clause.all('was').some((term) => is(clause.after(term, 'filler'), 'due'))
+    ? 'behind'
+    : 'ahead';
+}
+
 /** "Not overdue", "that are not yet late". */
 export function takeNegated(clause: Clause, cue: Cue) {
   const term = clause.find(cue);
   const not = term && clause.before(term, 'filler', 'hedge', 'be');
-  if (is(not, 'not')) clause.use(not, term);
-  return is(not, 'not');
+  // "No overdue tasks?" asks whether there are any.
+  const isNegated = is(not, 'not') && not !== clause.terms[0];
+  if (isNegated) clause.use(not, term);
+  return isNegated;
 }
 
 /** People say "my leads" of the studio's. For a change it is read the narrow way. */
@@ -81,10 +87,13 @@ function takeStates<S extends Cue>(clause: Clause, all: readonly S[], open: read
   if (states.length === 0) return undefined;
 
   const first = clause.find(...all, 'open', 'active');
-  const negation = clause.all('not', 'except').find((term) => first && term.start < first.start);
-  clause.use(negation);
+  const marker = clause
+    .all('not', 'except', 'including')
+    .find((term) => first && term.start < first.start);
+  clause.use(marker);
   clause.takeAll(...all, 'open', 'active', 'or');
-  return negation ? all.filter((state) => !states.includes(state)) : states;
+  if (is(marker, 'including')) return [...all];
+  return marker ? all.filter((state) => !states.includes(state)) : states;
 }
 
 export function takeLeadFilter(clause: Clause, scene: Scene) {
@@ -164,7 +173,8 @@ export function takeDeadlineFilter(clause: Clause, scene: Scene) {
   const { today } = scene;
   const isOnTime = takeNegated(clause, 'overdue');
   const isOverdue = clause.takeAll('overdue');
-  const [state] = takeStates(clause, ['open', 'done'] as const, ['open']) ?? [];
+  const states = takeStates(clause, ['open', 'done'] as const, ['open']) ?? [];
+  const state = states.length > 1 ? ('any' as const) : states[0];
   const soon = {
     from: today,
     to: clause.terms.some((term) => says(term, 'soon')) ? addDays(today, UPCOMING_DAYS) : undefined,
@@ -176,9 +186,7 @@ export function takeDeadlineFilter(clause: Clause, scene: Scene) {
   if (project) clause.takeAll('projects');
   return {
     state: isOverdue ? ('overdue' as const) : state,
-    ...(isUpcoming
-      ? soon
-      : takePeriod(clause, clause.has('was') || state === 'done' ? 'behind' : 'ahead')),
+    ...(isUpcoming ? soon : takePeriod(clause, state === 'done' ? 'behind' : sideOfDue(clause))),
     owner: takeOwner(clause, scene),
     project,
   };

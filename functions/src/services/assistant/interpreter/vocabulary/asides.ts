@@ -24,7 +24,7 @@ export const GROUNDS = {
     too expensive, too pricey, too dear, too small, too far, too high, out of money, time waster,
     time wasters, waste of time, no budget, no money, no funding, no negotiation, no reply,
     no response, no answer, no longer, not need, not needed, dont need, not interested, not a fit,
-    not a good fit, not win, not relevant, not happening, not going ahead, not heard,
+    not a good fit, not win, not get, not relevant, not happening, not going ahead, not heard,
     never replied, nothing has happened, not afford, not a real, not real, folded, bankrupt,
     went bust, abandoned, withdrawn, withdrew, finished, wrapped up`),
   workload: listOf(`${OCCASIONS}, away, holiday, vacation, on leave, sick, unwell, travelling,
@@ -57,6 +57,14 @@ export const THINGS = listOf(
 /** What is done to records, and not to the work that they stand for, as "finish" or "win" is. */
 export const CLERICAL_VERBS = listOf(`add, create, log, mark, set, change, update, rename, move,
   push, shift, bump, postpone, reschedule, assign, reassign`);
+
+export const APPOINTMENTS = listOf(`meeting, call, visit, review, presentation, walkthrough,
+  workshop, lunch, handover, briefing, kickoff, kick off, catch up`);
+
+/** What an enquiry can be for. */
+export const WORKS = listOf(`extension, conversion, renovation, refurbishment, refurb, remodel,
+  refit, fitout, fit, redesign, restoration, addition, build, interior, interiors, kitchen,
+  bathroom, bedroom, loft, basement, garden, landscaping`);
 
 /** With verbs and names, these say what is to be left alone. */
 export const SPARING = listOf(`do, not, dont, no need, nothing, instead of, rather than, touch,

@@ -9,7 +9,8 @@ export const NOUNS = {
     if we win everything, if we won everything, if we win them all`,
   projects: 'project, projects, job, jobs, scheme, schemes, working on',
   deadlines: `deadline, deadlines, task, tasks, todo, todos, to do, to dos, reminder, reminders, milestone,
-    milestones, deliverable, deliverables, action item, action items, to do list, todo list, task list`,
+    milestones, deliverable, deliverables, action item, action items, to do list, todo list,
+    task list`,
   phases: 'phase, phases, stage, stages',
   documents:
     'document, documents, doc, docs, file, files, pdf, pdfs, attachment, attachments, paperwork',
@@ -19,7 +20,7 @@ export const NOUNS = {
     stages, enquired, inquired, on the table, business, potential work, potential revenue,
     could we win, we could win, up for grabs, to do list, todo list, task list`,
 
-  title: 'name, title',
+  title: 'name, title, spelling',
   email: `email, e mail, mail, email address, e mail address, emails, email addresses, email for,
     can be reached`,
   phone: `phone, phone number, number, mobile, mobile number, telephone, telephone number, tel,
@@ -63,7 +64,7 @@ export const NOUNS = {
   negotiation: 'negotiation, negotiations, negotiating, negotiated, in talks',
   won: `won, win, wins, closed won, closed, signed, landed, secured, bagged, sealed, clinched,
     accepted, in the bag, ours, going ahead, done deal, awarded, came through, come through,
-    confirmed`,
+    confirmed, given us the go ahead, gave us the go ahead, got the go ahead`,
   active: `active, ongoing, in progress, under way, underway, on the go, running, live, resume,
     resumed, reactivate, activate, restart, restarted, unpause, unarchive, off hold, back on,
     reopen, re open, in the works`,

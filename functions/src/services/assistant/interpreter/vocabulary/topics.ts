@@ -21,7 +21,8 @@ export const TOPICS = {
   older: 'older than',
   breakdown: 'breakdown, break down, broken down, split, grouped, per, each',
   overdue: `overdue, over due, past due, late, running late, behind, behind schedule, missed, miss,
-    slipped, slipping, past, passed, overrun, in arrears, slip, should have been done, blown`,
+    slipped, slipping, past, passed, overrun, in arrears, slip, should have been done, blown,
+    need chasing, needs chasing, be chasing`,
   upcoming: `upcoming, coming, soon, ahead, approaching, looming, imminent, on the horizon, urgent,
     around the corner`,
   agenda: `agenda, schedule, scheduled, calendar, diary, plate, planned, lined up, workload,
@@ -77,5 +78,5 @@ export const TOPICS = {
   billable: 'billable, chargeable',
   unbillable: 'non billable, nonbillable, not billable, unbillable, non chargeable, no charge',
   untouched: `uncontacted, untouched, unanswered, waiting for a first call, waiting for a call,
-    waiting for a reply, waiting to hear from us`,
+    waiting for a reply, waiting to hear from us, need to ring back, need to call back`,
 };

@@ -26,7 +26,7 @@ export const VERBS = {
   send: 'send, sending, write, draft, compose, drop, shoot, fire off, ping, prepare, forward',
   tell: 'tell, let, ask, notify, inform, remind, thank, invite',
   remind: `remind me, reminder, remember to, do not let me forget, dont let me forget, todo,
-    note to self`,
+    note to self, i need a reminder, diarise, diarize`,
   note: 'note, jot, jot down, note down, write down, leave',
   file: 'file, save, store, attach, upload, put, add, keep',
   generate:

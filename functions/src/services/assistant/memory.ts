@@ -29,7 +29,7 @@ export type StoredCall = z.infer<typeof callSchema>;
 export const memorySchema = z.object({
   /** What "it" and "them" mean. */
   focus: z.array(refSchema).default([]),
-  /** What "and last month?" asks again. */
+  /** The last question or change: what "and last month?" or "same for Oak Barn" repeats. */
   lastQuery: callSchema.nullable().default(null),
   /** What "undo that" takes back. */
   lastActionIds: z.array(z.string()).default([]),

@@ -122,6 +122,8 @@ test.each([
   'I have the fire certificate due on Friday',
   'Take the fire certificate to Glebe House',
   'Will goes to Glebe House',
+  'Remove Glebe House from my list',
+  'Add June to the call on Friday',
   'June has been paid',
   'Paid June 200',
   'June received our invoice for €4,500',

@@ -130,6 +130,11 @@ function isOfKnownRecord(clause: Clause, { anchor }: Creation, [first]: Term[]) 
     : isDefinite || says(clause.before(first), 'in');
 }
 
+/** "Add Ann to the call" joins her to something, and names no task. */
+function isJoining(_clause: Clause, { type, anchor }: Creation, [first, second]: Term[]) {
+  return type === 'deadlines' && says(anchor, 'add') && is(first, 'name') && says(second, 'to');
+}
+
 export const create: Pattern = (clause, scene) => {
   const creation = takeCreation(clause);
   if (!creation) return undefined;
@@ -185,7 +190,7 @@ export const create: Pattern = (clause, scene) => {
         isTaken(one.name) &&
         one.parentId === (details.project ?? one.parentId),
     ).length > 0;
-  const isNoName = [isCommonNoun, isDescription, isOfKnownRecord].some((test) =>
+  const isNoName = [isCommonNoun, isDescription, isOfKnownRecord, isJoining].some((test) =>
     test(clause, creation, run),
   );
   const records = names.map((name) => ({ ...details, notes, name }));

@@ -30,6 +30,10 @@ export const remove: Pattern = (clause, scene) => {
   const next = term && clause.after(term, 'possessive');
   const isOfSomething =
     says(next, ...THINGS, ...PLACES) || (says(next, 'entry') && type === 'projects');
+  // To take a record off "my list" may be to hand it over.
+  const isOffOwnList = clause.terms.some(
+    (one) => says(one, 'my') && says(clause.before(one), 'from', 'off'),
+  );
   // "The spa's contact" is a person whom the message never names.
   const isByRelation = type === 'contacts' && term?.names?.every((name) => name.type !== type);
   // After a note or an edit, "delete that" may mean the note or the edit.
@@ -44,6 +48,7 @@ export const remove: Pattern = (clause, scene) => {
     isOfDeed ||
     isByRelation ||
     isOfSomething ||
+    (isOffOwnList && type !== 'deadlines' && !namesKind) ||
     care === 'confirm' ||
     isWeak ||
     isIndirect ||

@@ -18,17 +18,19 @@ const FOR_ESBUILD = [
 ];
 const FOR_BABEL = ['@?react-native', '@?expo', 'nativewind'];
 
+const SCRIPTS = '\\.[jt]sx?$';
+
 function project(platform) {
-  const esbuild = ['<rootDir>/test/native/esbuild-transform.js', { platform }];
+  const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  const esbuildPattern = `/node_modules/(${FOR_ESBUILD.join('|')})/`;
+  const transform = ['<rootDir>/test/native/transform.js', { babelOptions, esbuildPattern }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev/client', '<rootDir>/test/native'],
     testMatch: ['**/*.test.{ts,tsx}'],
     moduleNameMapper: Object.fromEntries(aliases),
-    transform: {
-      [`/node_modules/(${FOR_ESBUILD.join('|')})/.*\\.m?[jt]sx?$`]: esbuild,
-    },
+    transform: { [SCRIPTS]: transform, '\\.mjs$': transform },
     transformIgnorePatterns: [`/node_modules/(?!${[...FOR_ESBUILD, ...FOR_BABEL].join('|')})`],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
@@ -37,4 +39,4 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 1, testTimeout: 120_000 };

@@ -9,6 +9,8 @@ export type DemoPerson = 'nora' | 'tomas' | 'priya' | 'callum';
 /** What each part of the seed works with. */
 export type Demo = StudioWriter & {
   ports: Ports;
+  /** Of the gallery, which takes most of the seed's time at full size. */
+  pictureScale: number;
   /** A day, counted from today: `day(-1)` is yesterday. */
   day: (offset: number) => Day;
   /** An instant that many days back. */

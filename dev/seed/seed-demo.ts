@@ -49,7 +49,7 @@ export async function isSeeded() {
   return (await getFirestore().doc(DONE_MARK).get()).exists;
 }
 
-export async function seedDemo() {
+export async function seedDemo({ pictureScale = 1 } = {}) {
   // Clears what an interrupted seed left behind.
   await getFirestore().recursiveDelete(studioRef(DEMO_STUDIO_ID));
   await getAuth().deleteUsers(PEOPLE.map(({ id }) => id));
@@ -72,6 +72,7 @@ export async function seedDemo() {
   const demo: Demo = {
     ...writer,
     ports,
+    pictureScale,
     ago,
     day: (offset) => addDays(dayIn(writer.studio.timeZone, Date.now()), offset),
     as: (person) => loadStudioContext(ports, DEMO_STUDIO_ID, person),

@@ -7,10 +7,10 @@ import { chargeFor } from '@domain/rules/job-credits';
 import { postCreditEntry } from '@server/services/credits/ledger';
 import { assetFiles } from '@server/services/visuals/asset-files';
 
-export async function seedVisuals({ add, ago, as, ports, studio }: Demo) {
+export async function seedVisuals({ add, ago, as, ports, studio, pictureScale }: Demo) {
   const context = await as('nora');
 
-  await runShoots(SHOOTS, async ({ projectId, by }, made) => {
+  await runShoots(SHOOTS, pictureScale, async ({ projectId, by }, made) => {
     for (const { shot, source, result } of made) {
       const { daysAgo, ...fields } = shot;
       const { id, kind } = shot;

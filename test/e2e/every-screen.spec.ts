@@ -37,7 +37,7 @@ test('every screen of the demo opens, passes axe, and fits a small phone with la
   page,
 }) => {
   test.setTimeout(600_000);
-  if (!(await isSeeded())) await seedDemo();
+  if (!(await isSeeded())) await seedDemo({ pictureScale: process.env.LINTEL_SHOTS ? 1 : 0.25 });
   const documents = Object.entries(await saveDocuments(studioRef(DEMO_STUDIO_ID))).filter(
     ([, { readerIds, participantIds }]) => (readerIds ?? participantIds)?.includes('nora') ?? true,
   );

@@ -18,6 +18,7 @@ const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 192 };
 /** Makes the shoots' pictures on several cores, and hands over each shoot as it ends. */
 export async function runShoots(
   shoots: Shoot[],
+  scale: number,
   keep: (shoot: Shoot, made: MadeShot[]) => Promise<void>,
 ) {
   const { outputFiles } = await build({
@@ -29,7 +30,12 @@ export async function runShoots(
   const waiting = shoots.values();
 
   async function work() {
-    const worker = new Worker(code, { eval: true, execArgv: [], resourceLimits: RESOURCE_LIMITS });
+    const worker = new Worker(code, {
+      eval: true,
+      execArgv: [],
+      workerData: { scale },
+      resourceLimits: RESOURCE_LIMITS,
+    });
     try {
       for (const shoot of waiting) {
         worker.postMessage(shoot);

@@ -1,10 +1,10 @@
-import { parentPort } from 'node:worker_threads';
+import { parentPort, workerData } from 'node:worker_threads';
 
 import type { MadeShot, Shoot } from '@dev/seed/gallery/shoots';
 import { imagingStandIns } from '@dev/stand-ins/imaging/imaging-stand-ins';
 import { makeResult } from '@server/services/visuals/make-result';
 
-const ports = { now: Date.now, ...imagingStandIns() };
+const ports = { now: Date.now, ...imagingStandIns(workerData.scale) };
 
 parentPort?.on('message', async ({ shots }: Shoot) => {
   const made: MadeShot[] = [];

@@ -10,7 +10,7 @@ import type { Hit } from '@dev/stand-ins/imaging/tracer/scene';
 import type { Size } from '@server/ports/imaging';
 
 // Soft light changes slowly, so it is worked out on a coarse grid and spread along each surface.
-const COLUMNS = 210;
+const CELL_PX = 6.4;
 /** Cells in a square of this side share one set of rays, so averaging them leaves no noise. */
 const PERIOD = 3;
 
@@ -29,8 +29,15 @@ function likeness({ material, normal, point }: Hit, other: Hit) {
 }
 
 // Sums are plain numbers here, not vectors: this is the innermost loop of a drawing.
-function averageNear(cells: Cell[], hit: Hit, x: number, y: number, radius: number): Cell {
-  const lastColumn = Math.min(COLUMNS, x + radius);
+function averageNear(
+  cells: Cell[],
+  columns: number,
+  hit: Hit,
+  x: number,
+  y: number,
+  radius: number,
+): Cell {
+  const lastColumn = Math.min(columns, x + radius);
   let red = 0;
   let green = 0;
   let blue = 0;
@@ -39,7 +46,7 @@ function averageNear(cells: Cell[], hit: Hit, x: number, y: number, radius: numb
 
   for (let row = Math.max(0, Math.floor(y - radius) + 1); row < y + radius; row += 1) {
     for (let column = Math.max(0, Math.floor(x - radius) + 1); column < lastColumn; column += 1) {
-      const cell = cells[row * COLUMNS + column];
+      const cell = cells[row * columns + column];
       if (!cell) break;
 
       const nearness = (radius - Math.abs(column - x)) * (radius - Math.abs(row - y));
@@ -56,12 +63,13 @@ function averageNear(cells: Cell[], hit: Hit, x: number, y: number, radius: numb
 
 /** Returns the soft light for whatever is seen at a pixel. */
 export function createLightGrid(stage: Stage, size: Size, sightAt: (x: number, y: number) => Vec) {
-  const cellPx = size.width / (COLUMNS - 1);
+  const columns = Math.round(size.width / CELL_PX);
+  const cellPx = size.width / (columns - 1);
   const rows = Math.ceil(size.height / cellPx) + 1;
 
-  const noisy = Array.from({ length: COLUMNS * rows }, (_, index): Cell => {
-    const column = index % COLUMNS;
-    const row = Math.floor(index / COLUMNS);
+  const noisy = Array.from({ length: columns * rows }, (_, index): Cell => {
+    const column = index % columns;
+    const row = Math.floor(index / columns);
     const turn = (row % PERIOD) * PERIOD + (column % PERIOD);
     const sight = sightAt(column * cellPx, row * cellPx);
     const hit = trace(stage, stage.camera.position, sight);
@@ -72,10 +80,10 @@ export function createLightGrid(stage: Stage, size: Size, sightAt: (x: number, y
   });
   const smoothen = (cells: Cell[], radius: number) =>
     cells.map(({ hit }, index) =>
-      averageNear(cells, hit, index % COLUMNS, Math.floor(index / COLUMNS), radius),
+      averageNear(cells, columns, hit, index % columns, Math.floor(index / columns), radius),
     );
   const smooth = smoothen(smoothen(noisy, PERIOD), 2);
 
   return (hit: Hit, x: number, y: number): SoftLight =>
-    averageNear(smooth, hit, x / cellPx, y / cellPx, 1);
+    averageNear(smooth, columns, hit, x / cellPx, y / cellPx, 1);
 }

@@ -1,15 +1,23 @@
+import type { LocalPorts } from '@dev/ports';
 import { exitWith } from '@dev/stack/prerequisites';
 import { missingIndexes } from '@test/support/missing-indexes';
-import { buildWebApp, runNode, runWithBackend, serveWebApp } from '@test/support/test-backend';
+import {
+  buildWebApp,
+  runNode,
+  runProgram,
+  runWithBackend,
+  serveWebApp,
+} from '@test/support/test-backend';
 
 // A short run spends more on Java's optimising compiler than it gets back.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 const [suite = 'all', ...args] = process.argv.slice(2);
 const runs = (name: string) => suite === 'all' || suite === name;
-const built = runs('e2e') && buildWebApp().catch(exitWith);
+// Minifying would take a quarter of the build's time. The benchmark runs the minified app.
+const built = runs('e2e') && buildWebApp('--no-minify').catch(exitWith);
 
-runWithBackend(`test-${suite}`, async (ports) => {
+async function runSuites(ports: LocalPorts) {
   if (suite === 'serve') {
     console.log(
       `Run suites with LINTEL_TEST_PORT=${ports.app}. Process ${process.pid} serves until stopped.`,
@@ -31,4 +39,13 @@ runWithBackend(`test-${suite}`, async (ports) => {
   for (const index of missing)
     console.error(`firestore.indexes.json lacks ${JSON.stringify(index)}`);
   return hasPassed && missing.length === 0;
-});
+}
+
+async function run() {
+  // These need no backend, and run while the web app builds.
+  for (const script of suite === 'all' ? ['typecheck', 'lint', 'test:unit'] : [])
+    if (!(await runProgram('npm', ['run', script]))) process.exit(1);
+  runWithBackend(`test-${suite}`, runSuites);
+}
+
+run().catch(exitWith);

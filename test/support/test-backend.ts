@@ -24,16 +24,18 @@ const KEPT_PORTS = process.env.LINTEL_TEST_PORT
   ? portsFrom(Number(process.env.LINTEL_TEST_PORT))
   : undefined;
 
-export async function runNode(args: string[], cwd = '.', env = {}) {
-  const [code] = await once(
-    spawn(process.execPath, args, { cwd, stdio: 'inherit', env: { ...process.env, ...env } }),
-    'exit',
-  );
+/** Whether it succeeded. It ends if this process does. */
+export async function runProgram(command: string, args: string[], cwd = '.', env = {}) {
+  const child = spawn(command, args, { cwd, stdio: 'inherit', env: { ...process.env, ...env } });
+  process.once('exit', () => child.kill());
+  const [code] = await once(child, 'exit');
   return code === 0;
 }
 
+export const runNode = runProgram.bind(null, process.execPath);
+
 /** Builds the dev entry in production mode. */
-export async function buildWebApp() {
+export async function buildWebApp(...options: string[]) {
   if (process.env.LINTEL_REUSE_BUILD) return;
 
   const args = [
@@ -42,6 +44,7 @@ export async function buildWebApp() {
     '--platform=web',
     `--max-workers=${Math.min(availableParallelism(), BUILD_WORKERS_MAX)}`,
     `--output-dir=${WEB_FOLDER}`,
+    ...options,
   ];
   if (!(await runNode(args, 'dev', { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' })))
     throw new SetupProblem('The web app did not build.');

@@ -16,6 +16,12 @@ const [suite = 'all', ...args] = process.argv.slice(2);
 const runs = (name: string) => suite === 'all' || suite === name;
 // Minifying would take a quarter of the build's time. The benchmark runs the minified app.
 const built = runs('e2e') && buildWebApp('--no-minify').catch(exitWith);
+const checked = runChecks().catch(exitWith);
+
+async function runChecks() {
+  for (const script of suite === 'all' ? ['typecheck', 'lint', 'test:unit'] : [])
+    if (!(await runProgram('npm', ['run', script]))) process.exit(1);
+}
 
 async function runSuites(ports: LocalPorts) {
   if (suite === 'serve') {
@@ -30,7 +36,7 @@ async function runSuites(ports: LocalPorts) {
   if (projects.length > 0)
     hasPassed = await runNode(['node_modules/.bin/vitest', 'run', ...projects, ...args]);
   if (built) {
-    await Promise.all([built, serveWebApp(ports)]);
+    await Promise.all([checked, built, serveWebApp(ports)]);
     hasPassed =
       (await runNode([require.resolve('@playwright/test/cli'), 'test', ...args])) && hasPassed;
   }
@@ -41,11 +47,5 @@ async function runSuites(ports: LocalPorts) {
   return hasPassed && missing.length === 0;
 }
 
-async function run() {
-  // These need no backend, and run while the web app builds.
-  for (const script of suite === 'all' ? ['typecheck', 'lint', 'test:unit'] : [])
-    if (!(await runProgram('npm', ['run', script]))) process.exit(1);
-  runWithBackend(`test-${suite}`, runSuites);
-}
-
-run().catch(exitWith);
+// The backend takes the core that the checks or the build leave first.
+void Promise.race([checked, built]).then(() => runWithBackend(`test-${suite}`, runSuites));

@@ -2,7 +2,7 @@ import type { RecordOf } from '@domain/collections';
 import type { Day } from '@domain/rules/dates';
 import type { Member, Studio } from '@domain/schemas/studio';
 import { type Memory, RECORD_TYPES, type StoredCall } from '@server/services/assistant/memory';
-import type { ToolCall } from '@server/services/assistant/tools/all-tools';
+import { type ToolCall, TOOLS } from '@server/services/assistant/tools/all-tools';
 
 export const NAMED_COLLECTIONS = [...RECORD_TYPES, 'documents'] as const;
 
@@ -21,7 +21,7 @@ export type Scene = NamedRecords & {
 };
 
 export function isChange(step: StoredCall | string | null): step is StoredCall {
-  return step instanceof Object && !/^(find|describe|show|brief)/.test(step.tool);
+  return step instanceof Object && TOOLS[step.tool as ToolCall['tool']]?.effect === 'changes';
 }
 
 /** The change that was last asked for, unless a question has been answered since. */
